@@ -1,0 +1,19 @@
+import { addDays, dateOf, instantOf, isSunday } from '../../functions/src/domain/calendar.js';
+import { LOGINS } from '../logins.js';
+import { seedCatalogue } from './catalogue.js';
+import { addPerson } from './people.js';
+import { wipe } from './wipe.js';
+
+/** 11:30 on the nearest delivery day: lunch is packed, and tomorrow can still be skipped. */
+function demoStart() {
+  const today = dateOf(Date.now());
+  return instantOf(isSunday(today) ? addDays(today, 1) : today, '11:30');
+}
+
+/** Replaces whatever the emulators hold with the demo kitchen, and sets the dev clock to `now`. */
+export async function seedDemoKitchen(backend, now = demoStart()) {
+  await wipe(backend);
+  await backend.providers.clock.set(now);
+  await seedCatalogue(backend.store, now);
+  for (const login of Object.values(LOGINS)) await addPerson(backend, login);
+}

@@ -1,0 +1,54 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+// Each layer may import only from those after it; apis/ and services/ only the entries may import.
+const APP_LAYERS = [['navigation'], ['screens'], ['components', 'hooks'], ['context'], ['utils']];
+const APP = APP_LAYERS.flat();
+const HANDED_IN = ['apis', 'services'];
+const SERVER = 'functions/src';
+
+const importZones = [
+  ...APP_LAYERS.slice(1).map((target, i) => ({ target, from: APP_LAYERS.slice(0, i + 1).flat() })),
+  { target: [...APP, 'App.js'], from: HANDED_IN },
+  { target: HANDED_IN, from: APP.slice(0, -1) },
+  { target: [...APP, ...HANDED_IN], from: 'functions', except: ['src/domain'] },
+  { target: 'functions', from: [...APP, ...HANDED_IN] },
+  { target: `${SERVER}/domain`, from: SERVER, except: ['domain'] },
+  { target: `${SERVER}/platform`, from: SERVER, except: ['domain', 'platform'] },
+  { target: [...APP, ...HANDED_IN, 'functions', 'App.js', 'index.js'], from: ['dev', 'test'] },
+];
+
+const forbid = (group, message) => ['error', { patterns: [{ group, message }] }];
+
+export default defineConfig([
+  globalIgnores(['**/dist', '**/.expo', 'screens-out', 'test-results']),
+  expo,
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    settings: {
+      // The resolver that follows package.json's "imports" and "exports". It checks no types.
+      'import/resolver': { typescript: true },
+    },
+    rules: {
+      'import/named': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': ['error', { zones: importZones }],
+      // Playwright's fixtures must destructure their first argument, even when they need none.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: [...APP.map((folder) => `${folder}/**`), `${SERVER}/domain/**`],
+    rules: {
+      'no-restricted-imports': forbid(['firebase*', 'node:*'], 'Only apis/ and the server do I/O.'),
+    },
+  },
+  {
+    files: ['functions/**', 'dev/**', 'test/**', '*.config.js'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
+]);

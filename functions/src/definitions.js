@@ -1,0 +1,21 @@
+import * as accounts from './accounts/index.js';
+import * as billing from './billing/index.js';
+import * as booking from './booking/index.js';
+import * as catalog from './catalog/index.js';
+import * as fulfilment from './fulfilment/index.js';
+import * as messaging from './messaging/index.js';
+import * as privacy from './privacy/index.js';
+
+// Every answer carries the server's time, so this call needs no body of its own.
+const clock = { calls: { getServerTime: { access: 'anyone', run: () => ({}) } } };
+
+const areas = [clock, accounts, billing, booking, catalog, fulfilment, privacy, messaging];
+const gather = (kind) => Object.assign({}, ...areas.map((area) => area[kind]));
+
+/** All that the server does, by kind and then by its deployed name. */
+export const definitions = {
+  calls: gather('calls'),
+  jobs: gather('jobs'),
+  triggers: gather('triggers'),
+  pages: gather('pages'),
+};
