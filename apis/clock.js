@@ -1,0 +1,26 @@
+const STORAGE_KEY = 'katori.clockOffset';
+
+/** The server's time, as this phone's clock plus an offset that every answer corrects. */
+export function createServerClock(storage) {
+  const listeners = new Set();
+  let offset = null;
+
+  function setOffset(next) {
+    offset = next;
+    listeners.forEach((listener) => listener());
+  }
+
+  storage.getItem(STORAGE_KEY).then((saved) => setOffset(offset ?? Number(saved)));
+
+  return {
+    now: () => Date.now() + (offset ?? 0),
+    learn(serverNow) {
+      setOffset(serverNow - Date.now());
+      storage.setItem(STORAGE_KEY, String(offset));
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}

@@ -1,0 +1,25 @@
+import { addressesApi } from './addresses';
+import { createClient } from './client';
+import { createServerClock } from './clock';
+import { deliveriesApi } from './deliveries';
+import { photosApi } from './photos';
+import { profileApi } from './profile';
+import { sessionApi } from './session';
+
+const RESOURCES = {
+  addresses: addressesApi,
+  deliveries: deliveriesApi,
+  photos: photosApi,
+  profile: profileApi,
+  session: sessionApi,
+};
+
+export function createApis(firebase, storage) {
+  const { learn, ...clock } = createServerClock(storage);
+  const client = createClient(firebase, learn);
+  const resources = Object.entries(RESOURCES).map(([name, api]) => [name, api(client, firebase)]);
+  return {
+    ...Object.fromEntries(resources),
+    clock: { ...clock, sync: () => client.call('getServerTime') },
+  };
+}

@@ -1,0 +1,4 @@
+export const photosApi = (client, { functionsUrl }) => ({
+  /** `size` is 'thumb' or 'full'. */
+  urlOf: (photoUrl, size) => `${functionsUrl}/${photoUrl}/${size}`,
+});

@@ -1,0 +1,129 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { addDays, DELIVERY_WEEKDAYS, mondayOf, weekOf } from '#domain/calendar';
+import { monthAndYear, shortDate, weekdayShort } from '#domain/wording';
+import { themedStyles } from '../context/ThemeContext';
+import { useToday } from '../hooks/useNow';
+import { RADIUS, TOUCH } from '../utils/theme';
+import IconButton from './IconButton';
+import Row from './Row';
+import Stack from './Stack';
+import Text from './Text';
+import Touchable from './Touchable';
+
+const firstOfMonth = (date) => `${date.slice(0, 8)}01`;
+
+const weeksOfMonth = (first) =>
+  [0, 1, 2, 3, 4, 5]
+    .map((week) => weekOf(addDays(mondayOf(first), week * 7)))
+    .filter((week) => week.some((date) => firstOfMonth(date) === first));
+
+/**
+ * A month of Mondays to Saturdays; Sundays are never offered. Dates from `min` to `max` can be picked
+ * unless `whyNot(date)` gives a word ("Closed"). Those from `rangeFrom` up to `value` are tinted.
+ */
+export default function DatePicker({ value, onChange, min, max, whyNot, rangeFrom }) {
+  const styles = useStyles();
+  const today = useToday();
+  const [month, setMonth] = useState(firstOfMonth(value ?? min ?? today));
+  const nextMonth = firstOfMonth(addDays(month, 31));
+
+  function renderDay(date) {
+    if (firstOfMonth(date) !== month) return <View key={date} style={styles.day} />;
+    const outOfRange = date < min || date > max;
+    const reason = outOfRange ? null : whyNot?.(date);
+    const off = outOfRange || Boolean(reason);
+    const chosen = date === value;
+    const caption = reason || (date === today ? 'Today' : null);
+    return (
+      <Touchable
+        key={date}
+        haptic
+        role="radio"
+        aria-checked={chosen}
+        aria-label={[shortDate(date), reason].filter(Boolean).join(', ')}
+        disabled={off}
+        onPress={() => onChange(date)}
+        style={[
+          styles.day,
+          off ? styles.off : styles.free,
+          (date === rangeFrom || (date > rangeFrom && date < value)) && styles.inRange,
+          chosen && styles.chosen,
+        ]}
+      >
+        <Text type="heading" color={chosen ? 'onAction' : 'ink'} maxFontSizeMultiplier={1.4}>
+          {Number(date.slice(8))}
+        </Text>
+        {caption && (
+          <Text
+            type="tag"
+            color={chosen ? 'onAction' : 'soft'}
+            maxFontSizeMultiplier={1}
+            style={styles.caption}
+          >
+            {caption}
+          </Text>
+        )}
+      </Touchable>
+    );
+  }
+
+  return (
+    <Stack gap={4}>
+      <Row style={styles.monthBar}>
+        <IconButton
+          icon="chevron-back"
+          label="Previous month"
+          disabled={month <= min}
+          onPress={() => setMonth(firstOfMonth(addDays(month, -1)))}
+        />
+        <Text type="heading" align="center" aria-live="polite" grow>
+          {monthAndYear(month)}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label="Next month"
+          disabled={nextMonth > max}
+          onPress={() => setMonth(nextMonth)}
+        />
+      </Row>
+      <Row gap={4} aria-hidden>
+        {DELIVERY_WEEKDAYS.map((weekday) => (
+          <Text
+            key={weekday}
+            type="tag"
+            color="soft"
+            align="center"
+            maxFontSizeMultiplier={1.4}
+            grow
+          >
+            {weekdayShort(weekday)}
+          </Text>
+        ))}
+      </Row>
+      {weeksOfMonth(month).map((week) => (
+        <Row key={week[0]} gap={4}>
+          {week.map(renderDay)}
+        </Row>
+      ))}
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(({ colors, shadows }) => ({
+  monthBar: { marginBottom: 6 },
+  day: {
+    flex: 1,
+    minHeight: TOUCH + 2,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  free: { backgroundColor: colors.card, borderColor: colors.line },
+  off: { opacity: 0.45 },
+  inRange: { backgroundColor: colors.fruitTint, borderColor: colors.fruitTint },
+  chosen: { backgroundColor: colors.action, borderColor: colors.action, boxShadow: shadows.glow },
+  caption: { fontSize: 10, lineHeight: 12, marginTop: -2 },
+}));

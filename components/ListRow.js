@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import Icon from './Icon';
+import IconDisc from './IconDisc';
+import Text from './Text';
+import Touchable from './Touchable';
+
+/** A title with its `detail` below, and a `value` or a control (`children`) at the right. */
+export default function ListRow({ icon, tone, leading, title, detail, value, children, ...props }) {
+  const Line = props.onPress ? Touchable : View;
+  return (
+    <Line style={[styles.row, props.disabled && styles.off]} {...props}>
+      {icon ? <IconDisc name={icon} tone={tone} size={36} /> : leading}
+      <View style={value ? styles.besideValue : styles.words}>
+        <Text type="heading" color={tone === 'danger' ? 'danger' : 'ink'}>
+          {title}
+        </Text>
+        {Boolean(detail) && (
+          <Text type="small" color="soft">
+            {detail}
+          </Text>
+        )}
+      </View>
+      {Boolean(value) && (
+        <Text type="small" color="soft" align="right" numberOfLines={2} grow>
+          {value}
+        </Text>
+      )}
+      {children}
+      {props.onPress && !props.role && <Icon name="chevron-forward" size={16} />}
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 48, paddingVertical: 10, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  words: { flex: 1 },
+  besideValue: { maxWidth: '60%' },
+  off: { opacity: 0.55 },
+});

@@ -1,0 +1,111 @@
+import { useEffect } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themedStyles } from '../context/ThemeContext';
+import { COLUMN, GAP, GUTTER, RADIUS } from '../utils/theme';
+import Footer from './Footer';
+import IconButton from './IconButton';
+import OverlayHost from './OverlayHost';
+import Row from './Row';
+import Stack from './Stack';
+import Text from './Text';
+
+const RISE = 320;
+const DRAG_TO_CLOSE = 110;
+
+/** A bottom sheet with a pinned `footer`. It is open for as long as it is mounted. */
+export default function Sheet({ title, subtitle, footer, onClose, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const drop = useSharedValue(RISE);
+  useEffect(() => drop.set(withTiming(0, { duration: 220 })), [drop]);
+
+  const sliding = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+  const dimming = useAnimatedStyle(() => ({ opacity: 1 - drop.get() / RISE }));
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(8)
+    .onUpdate(({ translationY }) => drop.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      if (translationY > DRAG_TO_CLOSE) onClose();
+      drop.set(withTiming(0));
+    });
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => onClose()}
+    >
+      <GestureHandlerRootView style={styles.stage}>
+        <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, dimming]} />
+        <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => onClose()}
+            style={[styles.outside, { minHeight: insets.top + 32 }]}
+          />
+          <Animated.View style={[styles.sheet, sliding]}>
+            <GestureDetector gesture={drag}>
+              <View collapsable={false} style={styles.head}>
+                <View style={styles.handle} />
+                <Row>
+                  <Stack gap={0} grow>
+                    <Text type="title" role="heading" aria-level={2}>
+                      {title}
+                    </Text>
+                    {Boolean(subtitle) && (
+                      <Text type="small" color="soft">
+                        {subtitle}
+                      </Text>
+                    )}
+                  </Stack>
+                  <IconButton icon="close" label="Close" onPress={onClose} />
+                </Row>
+              </View>
+            </GestureDetector>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                styles.body,
+                !footer && { paddingBottom: insets.bottom + 24 },
+              ]}
+            >
+              {children}
+            </ScrollView>
+            {footer && <Footer>{footer}</Footer>}
+          </Animated.View>
+        </KeyboardAvoidingView>
+        <OverlayHost overSheet />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ colors, isDark }) => ({
+  stage: { flex: 1, overflow: 'hidden' },
+  scrim: { backgroundColor: colors.scrim },
+  outside: { flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0 },
+  sheet: {
+    ...COLUMN,
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: isDark ? colors.pageTop : colors.pageBottom,
+  },
+  head: { paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 4, gap: 6 },
+  handle: {
+    alignSelf: 'center',
+    width: 44,
+    height: 5,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.line,
+  },
+  body: { padding: GUTTER, paddingTop: 8, gap: GAP },
+}));

@@ -1,0 +1,45 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import { useTheme } from '../context/ThemeContext';
+import { RADIUS } from '../utils/theme';
+
+const CLEAR = 'rgba(255, 255, 255, 0)';
+
+/** A shimmering block. Lay several out in the shape of what is loading. */
+export default function Skeleton({ height, width, radius = RADIUS.card, grow }) {
+  const { colors } = useTheme();
+  const sweep = useSharedValue(-100);
+  useEffect(() => sweep.set(withRepeat(withTiming(100, { duration: 1200 }), -1)), [sweep]);
+  const moving = useAnimatedStyle(() => ({ transform: [{ translateX: `${sweep.get()}%` }] }));
+
+  return (
+    <View
+      style={[
+        styles.block,
+        { height, width, borderRadius: radius, backgroundColor: colors.line },
+        grow && styles.fill,
+      ]}
+    >
+      <Animated.View style={[styles.fill, moving]}>
+        <LinearGradient
+          colors={[CLEAR, colors.shimmer, CLEAR]}
+          start={[0, 0]}
+          end={[1, 0]}
+          style={styles.fill}
+        />
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { overflow: 'hidden', opacity: 0.7 },
+  fill: { flex: 1 },
+});

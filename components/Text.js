@@ -1,0 +1,20 @@
+import { Text as NativeText } from 'react-native';
+import { useTheme } from '../context/ThemeContext';
+import { TYPE } from '../utils/theme';
+
+/** `type` is a key of TYPE and `color` a key of the theme's colours. `grow` fills a row. */
+export default function Text({ type = 'body', color = 'ink', align, grow, style, ...props }) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[
+        TYPE[type],
+        { color: colors[color] ?? color, textAlign: align, flexShrink: 1 },
+        grow && { flex: 1 },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import { createContext, useContext, useEffect, useId, useMemo, useState } from 'react';
+
+const StateContext = createContext(null);
+const ControlsContext = createContext(null);
+
+const timeToRead = ({ message, action }) => 2500 + message.length * 45 + (action ? 4000 : 0);
+
+export function OverlayProvider({ children }) {
+  const [toast, showToast] = useState(null);
+  const [dialog, setDialog] = useState(null);
+  const [hosts, setHosts] = useState([]);
+
+  useEffect(() => {
+    const timer = toast && setTimeout(() => showToast(null), timeToRead(toast));
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const controls = useMemo(() => {
+    const confirm = (question) =>
+      new Promise((resolve) => {
+        function answer(agreed) {
+          setDialog(null);
+          resolve(agreed);
+        }
+        setDialog({ ...question, answer });
+      });
+    return { showToast, confirm, setHosts };
+  }, []);
+
+  return (
+    <ControlsContext value={controls}>
+      <StateContext value={{ toast, dialog, topHost: hosts.at(-1) }}>{children}</StateContext>
+    </ControlsContext>
+  );
+}
+
+/** `toast({ message, tone?: 'good' | 'info' | 'warning' | 'danger', action?: { label, onPress } })` */
+export const useToast = () => useContext(ControlsContext).showToast;
+
+/** `await confirm({ title, message, yes, no?, danger?, icon? })` is true when the user agrees. */
+export const useConfirm = () => useContext(ControlsContext).confirm;
+
+/** A sheet covers everything under it, so only the newest host is given anything to show. */
+export function useOverlayHost() {
+  const id = useId();
+  const { setHosts } = useContext(ControlsContext);
+  const { topHost, ...overlays } = useContext(StateContext);
+
+  useEffect(() => {
+    setHosts((hosts) => [...hosts, id]);
+    return () => setHosts((hosts) => hosts.filter((host) => host !== id));
+  }, [id, setHosts]);
+
+  return topHost === id ? overlays : {};
+}

@@ -1,0 +1,8 @@
+export default {
+  name: 'Katori',
+  slug: 'katori',
+  scheme: 'katori',
+  userInterfaceStyle: 'automatic',
+  platforms: ['android', 'ios', 'web'],
+  web: { output: 'single' },
+};

@@ -1,0 +1,28 @@
+// `npm test` runs every suite; `npm test -- domain e2e` runs the named ones.
+import { EXPORT_WEB, requirePrerequisites, runOnEmulators, runOrExit } from './tools.js';
+
+const nodeTests = (folder) => `node --test --test-reporter=spec test/${folder}/*.test.js`;
+
+const SUITES = {
+  lint: { alone: 'npm run lint' },
+  domain: { alone: nodeTests('domain') },
+  app: { alone: 'jest' },
+  server: { onEmulators: nodeTests('server') },
+  rules: { onEmulators: nodeTests('rules') },
+  e2e: { alone: EXPORT_WEB, onEmulators: 'playwright test --project e2e' },
+  release: { alone: `npm run build && ${nodeTests('release')}` },
+};
+
+const names = process.argv.length > 2 ? process.argv.slice(2) : Object.keys(SUITES);
+const unknown = names.find((name) => !SUITES[name]);
+if (unknown) {
+  console.error(`There is no suite "${unknown}". Choose from: ${Object.keys(SUITES).join(', ')}.`);
+  process.exit(1);
+}
+
+const scriptFor = (step) => names.flatMap((name) => SUITES[name][step] ?? []).join(' && ');
+const env = { EXPO_UNSTABLE_HEADLESS: '1' };
+
+if (scriptFor('onEmulators')) requirePrerequisites();
+if (scriptFor('alone')) await runOrExit(scriptFor('alone'), { shell: true, env });
+if (scriptFor('onEmulators')) await runOnEmulators(scriptFor('onEmulators'));

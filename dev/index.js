@@ -1,0 +1,28 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { Platform } from 'react-native';
+import App from '../App';
+import { createApis } from '../apis';
+import { createClient } from '../apis/client';
+import { connectToEmulators } from './connect';
+import DevPanel from './panel/DevPanel';
+
+// The phone's modules crash a browser as they load, so each set is required only where it runs.
+const deviceServices =
+  Platform.OS === 'web'
+    ? require('./browser').browserServices
+    : require('../services/phone').phoneServices;
+
+const firebase = connectToEmulators(deviceServices.authPersistence);
+const apis = createApis(firebase, deviceServices.storage);
+const { call } = createClient(firebase, () => {});
+const services = { ...deviceServices };
+
+// Browser tests sign in through this, and it is handy in the console.
+globalThis.katori = { apis, call };
+
+registerRootComponent(() => (
+  <App apis={apis} services={services}>
+    <DevPanel call={call} functionsUrl={firebase.functionsUrl} />
+  </App>
+));

@@ -1,0 +1,17 @@
+import { useAccount } from '../context/AccountContext';
+import { useApis } from '../context/PlatformContext';
+import { useLiveQuery } from './useLiveQuery';
+
+const defaultFirst = (addresses) =>
+  [...addresses].sort((a, b) => b.isDefault - a.isDefault || a.createdAt - b.createdAt);
+
+export function useAddresses() {
+  const { addresses } = useApis();
+  const { uid } = useAccount();
+  return useLiveQuery({
+    queryKey: ['addresses'],
+    watch: () => addresses.watch(uid),
+    select: defaultFirst,
+    saved: true,
+  });
+}

@@ -1,0 +1,18 @@
+import { mondayOf } from '#domain/calendar';
+import { useAccount } from '../context/AccountContext';
+import { useApis } from '../context/PlatformContext';
+import { useLiveQuery } from './useLiveQuery';
+import { useToday } from './useNow';
+
+/** The customer's deliveries from this Monday on, in date order, whatever their status. */
+export function useCurrentDeliveries() {
+  const { deliveries } = useApis();
+  const { uid } = useAccount();
+  const monday = mondayOf(useToday());
+  // The key leaves the date out, so that last week's saved copy is still found offline.
+  return useLiveQuery({
+    queryKey: ['deliveries', 'current'],
+    watch: () => deliveries.watchFrom(uid, monday),
+    saved: true,
+  });
+}

@@ -1,0 +1,16 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { REGION } from '#domain/deployment';
+import App from './App';
+import { createApis } from './apis';
+import { openFirebase } from './apis/firebase';
+import { phoneServices } from './services/phone';
+
+const settings = Constants.expoConfig.extra.firebase;
+const functionsUrl = `https://${REGION}-${settings.projectId}.cloudfunctions.net`;
+
+const firebase = openFirebase({ ...settings, functionsUrl }, phoneServices.authPersistence);
+const apis = createApis(firebase, phoneServices.storage);
+const services = { ...phoneServices };
+
+registerRootComponent(() => <App apis={apis} services={services} />);

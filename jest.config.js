@@ -1,0 +1,20 @@
+// Jest renders the app under each phone's preset. The server's tests run on Node's own runner.
+const UNTRANSPILED = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify',
+  'standard-navigation',
+];
+
+export default {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/app/**/*.test.js'],
+    setupFiles: ['<rootDir>/test/app/support/nativeMocks.js'],
+    transformIgnorePatterns: [`/node_modules/(?!(${UNTRANSPILED.join('|')}))`],
+  })),
+};

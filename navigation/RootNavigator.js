@@ -1,0 +1,41 @@
+import { hide as hideSplash } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { useAccount } from '../context/AccountContext';
+import { useTheme } from '../context/ThemeContext';
+import { useClockSync } from '../hooks/useNow';
+import { useProfile, useRole } from '../hooks/useProfile';
+import OpeningScreen from '../screens/auth/OpeningScreen';
+import { setupRoutes, signInRoutes } from './authRoutes';
+import { customerRoutes } from './customerRoutes';
+import Flow from './Flow';
+import { kitchenRoutes } from './kitchenRoutes';
+import { riderRoutes } from './riderRoutes';
+
+const ROUTES_BY_ROLE = { customer: customerRoutes, kitchen: kitchenRoutes, rider: riderRoutes };
+const ADDRESS_FIRST = { routes: [{ name: 'Tabs' }, { name: 'AddressForm' }] };
+
+function SignedIn() {
+  const profile = useProfile();
+  const role = useRole();
+  const [isNew, setIsNew] = useState(false);
+  if (profile === null && !isNew) setIsNew(true);
+
+  if (profile === undefined) return <OpeningScreen />;
+  if (profile === null) return <Flow key="setup" routes={setupRoutes} />;
+  const initialState = isNew && role === 'customer' ? ADDRESS_FIRST : undefined;
+  return <Flow key={role} routes={ROUTES_BY_ROLE[role]} initialState={initialState} />;
+}
+
+export default function RootNavigator() {
+  const account = useAccount();
+  const { isDark } = useTheme();
+  useClockSync();
+  useEffect(() => void hideSplash(), []);
+  return (
+    <>
+      <StatusBar style={isDark ? 'light' : 'dark'} />
+      {account ? <SignedIn /> : <Flow routes={signInRoutes} />}
+    </>
+  );
+}

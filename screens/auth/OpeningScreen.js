@@ -1,0 +1,16 @@
+import Loaded from '../../components/Loaded';
+import Screen from '../../components/Screen';
+import SkeletonCards from '../../components/SkeletonCards';
+import Text from '../../components/Text';
+import { useProfileQuery } from '../../hooks/useProfile';
+
+/** Shown between signing in and knowing whose app to open. */
+export default function OpeningScreen() {
+  return (
+    <Screen header={<Text type="display">Katori</Text>}>
+      <Loaded queries={[useProfileQuery()]} skeleton={<SkeletonCards heights={[240, 80, 124]} />}>
+        {() => null}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { test as base, expect } from '@playwright/test';
+import { PORTS } from '../../dev/emulators.js';
+import { openDevBackend } from '../../dev/functions/devBackend.js';
+import { recordMailIn, startMailCatcher } from '../../dev/mailCatcher.js';
+import { seedCatalogue } from '../../dev/seed/catalogue.js';
+import { seedDemoKitchen } from '../../dev/seed/index.js';
+import { wipe } from '../../dev/seed/wipe.js';
+import { kitchenOn, THURSDAY } from './kitchen.js';
+
+const backend = openDevBackend();
+
+/** Opens the app at `path`, signed in as `person`. */
+export async function openAs(page, person, path = '/') {
+  const token = await backend.auth.createCustomToken(person.uid);
+  await page.goto('/');
+  await page.evaluate(
+    (value) => globalThis.katori.apis.session.signInWithToken(value).then(() => {}),
+    token,
+  );
+  await expect(page.getByRole('tablist')).toBeVisible();
+  if (path !== '/') await page.goto(path);
+}
+
+/** What is on screen with this text. Screens under the top one stay in the page, hidden. */
+export const shown = (page, text, options) =>
+  page
+    .getByText(text, options)
+    .and(page.locator(':not([aria-hidden="true"] *)'))
+    .filter({ visible: true });
+
+export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+
+export const test = base.extend({
+  mailCatcher: [
+    async ({}, provide) => {
+      const catcher = await startMailCatcher(PORTS.mail, recordMailIn(backend.providers.feed));
+      await provide(catcher);
+      await catcher.stop();
+    },
+    { scope: 'worker', auto: true },
+  ],
+
+  /** The app's own emulated project with only the catalogue in it, at THURSDAY on a running clock. */
+  async kitchen({}, provide) {
+    await wipe(backend);
+    await backend.providers.clock.set(THURSDAY);
+    await seedCatalogue(backend.store, THURSDAY);
+    await provide(kitchenOn(backend));
+  },
+
+  /** The same, holding the whole demo kitchen. */
+  async demo({}, provide) {
+    await seedDemoKitchen(backend, THURSDAY);
+    await provide(kitchenOn(backend));
+  },
+
+  async page({ page }, provide) {
+    const crashes = [];
+    page.on('pageerror', (error) => crashes.push(error.stack));
+    await provide(page);
+    expect(crashes).toEqual([]);
+  },
+});
+
+export { expect };
