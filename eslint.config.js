@@ -36,7 +36,7 @@ export default defineConfig([
       'import/no-restricted-paths': ['error', { zones: importZones }],
       // Playwright's fixtures must destructure their first argument, even when they need none.
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
-      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'prefer-const': 'error',
     },
   },
