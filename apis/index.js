@@ -5,6 +5,7 @@ import { deliveriesApi } from './deliveries';
 import { photosApi } from './photos';
 import { profileApi } from './profile';
 import { sessionApi } from './session';
+import { settingsApi } from './settings';
 
 const RESOURCES = {
   addresses: addressesApi,
@@ -12,6 +13,7 @@ const RESOURCES = {
   photos: photosApi,
   profile: profileApi,
   session: sessionApi,
+  settings: settingsApi,
 };
 
 export function createApis(firebase, storage) {

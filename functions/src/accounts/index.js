@@ -1,1 +1,12 @@
-export const calls = {};
+import { saveAddress, setDefaultAddress } from './addresses.js';
+import { saveProfile } from './profile.js';
+import { linkPhone, requestOtp, verifyOtp } from './signIn.js';
+
+export const calls = {
+  requestOtp,
+  verifyOtp,
+  linkPhone,
+  saveProfile,
+  saveAddress,
+  setDefaultAddress,
+};

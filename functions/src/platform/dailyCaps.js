@@ -19,3 +19,9 @@ export async function checkDailyCaps(tx, now, caps) {
   const removeAt = endOfDate(today) + DAY;
   return () => ids.forEach((id, i) => tx.swap('dailyCaps', id, { count: counts[i] + 1, removeAt }));
 }
+
+/** Takes back a use that was counted at `now`, for something that then failed on our side. */
+export async function returnDailyUse(tx, now, { key }) {
+  const { id, count } = await tx.peek('dailyCaps', idOf(dateOf(now), key));
+  tx.swap('dailyCaps', id, { count: count - 1 });
+}

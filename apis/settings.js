@@ -1,0 +1,3 @@
+export const settingsApi = ({ watchOne }) => ({
+  watch: (name) => watchOne('settings', name),
+});

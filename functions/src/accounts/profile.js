@@ -1,0 +1,36 @@
+import { newUser } from '../domain/newUser.js';
+import { profileInput } from '../domain/profile.js';
+import { Refusal } from '../domain/refusal.js';
+import { UNFINISHED } from '../domain/statuses.js';
+import { firstNameOf } from '../domain/wording.js';
+
+// Auth's own record is asked, since a token can outlive its role and even its account.
+async function createProfile({ auth, caller: { uid }, now }, tx, details) {
+  const [account] = (await auth.getUsers([{ uid }])).users;
+  if (!account) throw new Refusal('signed-out', 'Please sign in again.');
+  const { phoneNumber: phone, customClaims } = account;
+  tx.create('users', uid, newUser({ ...details, phone, role: customClaims?.role }, now));
+}
+
+async function renameOnDeliveries(tx, userId, firstName) {
+  const unfinished = await tx.find(
+    tx.query('deliveries').where('userId', '==', userId).where('status', 'in', UNFINISHED),
+  );
+  unfinished.forEach(({ id }) => tx.update('deliveries', id, { firstName }));
+}
+
+export const saveProfile = {
+  access: 'signedIn',
+  input: profileInput,
+  run: (ctx, details) =>
+    ctx.store.transact(async (tx) => {
+      const user = await tx.get('users', ctx.caller.uid);
+      if (!user) return createProfile(ctx, tx, details);
+      if (user.deletionRequestedAt) {
+        throw new Refusal('not-allowed', 'This account is being deleted.');
+      }
+      tx.update('users', user.id, details);
+      const firstName = firstNameOf(details.name);
+      if (firstName !== firstNameOf(user.name)) await renameOnDeliveries(tx, user.id, firstName);
+    }),
+};
