@@ -2,7 +2,9 @@ import { addressesApi } from './addresses';
 import { createClient } from './client';
 import { createServerClock } from './clock';
 import { deliveriesApi } from './deliveries';
+import { paymentsApi } from './payments';
 import { photosApi } from './photos';
+import { productsApi } from './products';
 import { profileApi } from './profile';
 import { sessionApi } from './session';
 import { settingsApi } from './settings';
@@ -10,7 +12,9 @@ import { settingsApi } from './settings';
 const RESOURCES = {
   addresses: addressesApi,
   deliveries: deliveriesApi,
+  payments: paymentsApi,
   photos: photosApi,
+  products: productsApi,
   profile: profileApi,
   session: sessionApi,
   settings: settingsApi,

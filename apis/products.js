@@ -1,0 +1,3 @@
+export const productsApi = ({ watchAll }) => ({
+  watch: () => watchAll('passProducts'),
+});
