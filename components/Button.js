@@ -16,6 +16,7 @@ export default function Button({
   label,
   kind = 'action',
   icon,
+  leading,
   compact,
   grow,
   busy = false,
@@ -47,7 +48,7 @@ export default function Button({
       {...props}
     >
       {busy && <ActivityIndicator aria-hidden color={colors[ink]} />}
-      {!busy && shownIcon && <Icon name={shownIcon} size={18} color={ink} />}
+      {!busy && (shownIcon ? <Icon name={shownIcon} size={18} color={ink} /> : leading)}
       <Text type={compact ? 'label' : 'heading'} color={ink} align="center">
         {label}
       </Text>

@@ -2,19 +2,19 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { GAP } from '../utils/theme';
 import ScreenFrame, { useContentStyle } from './ScreenFrame';
 
-// Room under a focused field for its error, and for the footer that rides on the keyboard.
+// Room under a focused field for its error, and for a button below it or in the footer.
 const ERROR_ROOM = 48;
 const FOOTER_ROOM = 80;
 
 /** A scrolling page. It owns the safe area, the keyboard and the background; see ScreenFrame. */
-export default function Screen({ scrollRef, children, ...frame }) {
+export default function Screen({ scrollRef, buttonUnderField, children, ...frame }) {
   const content = useContentStyle(frame);
   return (
     <ScreenFrame {...frame}>
       <KeyboardAwareScrollView
         ref={scrollRef}
         tabIndex={0}
-        bottomOffset={ERROR_ROOM + (frame.footer ? FOOTER_ROOM : 0)}
+        bottomOffset={ERROR_ROOM + (frame.footer || buttonUnderField ? FOOTER_ROOM : 0)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[content, { gap: GAP }]}
       >

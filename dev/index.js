@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import App from '../App';
 import { createApis } from '../apis';
 import { createClient } from '../apis/client';
+import GoogleChooser from './browser/GoogleChooser';
 import { connectToEmulators } from './connect';
 import DevPanel from './panel/DevPanel';
 
@@ -23,6 +24,7 @@ globalThis.katori = { apis, call };
 
 registerRootComponent(() => (
   <App apis={apis} services={services}>
+    <GoogleChooser />
     <DevPanel call={call} functionsUrl={firebase.functionsUrl} />
   </App>
 ));

@@ -5,3 +5,9 @@ export const LOGINS = {
   rider: { uid: 'demo-imran', name: 'Imran Shaikh', phone: '+919825000003', role: 'rider' },
   secondRider: { uid: 'demo-kajal', name: 'Kajal Parmar', phone: '+919825000004', role: 'rider' },
 };
+
+/** Who the browser's Google chooser offers. Neither has an account until they first sign in. */
+export const GOOGLE_ACCOUNTS = [
+  { name: 'Meera Desai', email: 'meera.desai@example.com' },
+  { name: 'Rohan Trivedi', email: 'rohan.trivedi@example.com' },
+];

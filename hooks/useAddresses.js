@@ -1,5 +1,6 @@
 import { useAccount } from '../context/AccountContext';
 import { useApis } from '../context/PlatformContext';
+import { useAction } from './useAction';
 import { useLiveQuery } from './useLiveQuery';
 
 const defaultFirst = (addresses) =>
@@ -15,3 +16,7 @@ export function useAddresses() {
     saved: true,
   });
 }
+
+export const useSaveAddress = () => useAction(useApis().addresses.save);
+export const useDeleteAddress = () => useAction(useApis().addresses.remove);
+export const useSetDefaultAddress = () => useAction(useApis().addresses.setDefault);

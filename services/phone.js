@@ -1,11 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 // eslint-disable-next-line import/named -- only Firebase's React Native build exports it
 import { getReactNativePersistence } from 'firebase/auth';
+import { googleSignIn } from './googleSignIn';
+import { location } from './location';
+import { MapView } from './map';
 import { network } from './network';
 
 /** What the app needs from the phone that it runs on. */
 export const phoneServices = {
   authPersistence: getReactNativePersistence(AsyncStorage),
+  googleSignIn,
+  location,
+  MapView,
   network,
   signInStorage: AsyncStorage,
   storage: AsyncStorage,

@@ -1,11 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserSessionPersistence } from 'firebase/auth';
+import { location } from '../../services/location';
 import { network } from '../../services/network';
+import { googleSignIn } from './GoogleChooser';
+import SchematicMap from './map/SchematicMap';
 import './phoneFrame.css';
 
 /** The browser's versions of the phone's services. Each tab keeps a sign-in of its own. */
 export const browserServices = {
   authPersistence: browserSessionPersistence,
+  googleSignIn,
+  location,
+  MapView: SchematicMap,
   network,
   signInStorage: {
     getItem: async (key) => sessionStorage.getItem(key),

@@ -1,5 +1,37 @@
+import Button from '../../components/Button';
+import PhoneProof from '../../components/PhoneProof';
 import Screen from '../../components/Screen';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import { useSignInWithCode, useSignInWithGoogle } from '../../hooks/useSession';
+import BowlsHero from './BowlsHero';
+import GoogleMark from './GoogleMark';
+import Wordmark from './Wordmark';
 
 export default function SignInScreen() {
-  return <Screen title="Sign in" />;
+  const byCode = useSignInWithCode();
+  const byGoogle = useSignInWithGoogle();
+  return (
+    <Screen header={<Wordmark />} buttonUnderField>
+      <BowlsHero />
+      <Stack gap={6} style={{ marginBottom: 6 }}>
+        <Text type="display" role="heading" aria-level={2} maxFontSizeMultiplier={1.4}>
+          Fresh bowls,{'\n'}right at your desk
+        </Text>
+        <Text color="soft">
+          Salads and fruit on a meal pass. Pick your days, and skip without losing a meal.
+        </Text>
+      </Stack>
+      <PhoneProof action={byCode} label="Sign in">
+        <Button
+          kind="outline"
+          label="Continue with Google"
+          leading={<GoogleMark />}
+          needsConnection
+          busy={byGoogle.pending}
+          onPress={byGoogle.run}
+        />
+      </PhoneProof>
+    </Screen>
+  );
 }

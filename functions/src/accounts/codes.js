@@ -20,11 +20,11 @@ function hashesFor({ providers }, phone) {
   return { id: hash(phone), hashOf: (code) => hash(`${phone} ${code}`) };
 }
 
-function refuseIfTooSoon(last, now) {
+function refuseIfTooSoon(last, phone, now) {
   const waitSeconds = last ? Math.ceil((last.resendAt - now) / SECOND) : 0;
   if (waitSeconds <= 0) return;
   const message = `Wait ${counted(waitSeconds, 'second')} before asking for another code`;
-  throw new Refusal('too-soon', message, { field: 'phone', waitSeconds });
+  throw new Refusal('too-soon', message, { field: 'phone', phone, waitSeconds });
 }
 
 export async function sendCode(ctx, phone) {
@@ -33,7 +33,7 @@ export async function sendCode(ctx, phone) {
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
 
   await store.transact(async (tx) => {
-    refuseIfTooSoon(await tx.peek('signInCodes', id), now);
+    refuseIfTooSoon(await tx.peek('signInCodes', id), phone, now);
     const [countText] = await Promise.all([
       checkDailyCaps(tx, now, [textsToNumber(id), textsFromAddress(ip), textsInAll]),
       checkDailyCaps(tx, now, [wrongGuesses(id, 'phone')]),

@@ -10,7 +10,8 @@ export const OUT_OF_AREA = "We don't deliver here yet";
 export const pinOf = ({ lat, lng }) =>
   Number.isFinite(lat) && Number.isFinite(lng) ? { lat, lng } : null;
 
-export const pincode = digits(6, 'Enter a 6-digit pincode');
+const pincode = digits(6, 'Enter a 6-digit pincode');
+export const isPincode = (typed) => v.is(pincode, typed);
 
 const addressId = id('Choose an address');
 const coordinate = optional(v.number('Place the pin on the map again'));

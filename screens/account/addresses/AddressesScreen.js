@@ -1,5 +1,55 @@
+import { MOST_ADDRESSES, pinOf, TOO_MANY_ADDRESSES } from '#domain/address';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import Loaded from '../../../components/Loaded';
+import Notice from '../../../components/Notice';
+import PinMap from '../../../components/PinMap';
 import Screen from '../../../components/Screen';
+import SkeletonCards from '../../../components/SkeletonCards';
+import { useAddresses } from '../../../hooks/useAddresses';
+import AddressCard from './AddressCard';
 
-export default function AddressesScreen() {
-  return <Screen title="Addresses" />;
+export default function AddressesScreen({ navigation }) {
+  const query = useAddresses();
+  const addresses = query.data ?? [];
+  const add = {
+    label: 'Add address',
+    icon: 'add',
+    onPress: () => navigation.navigate('AddressForm'),
+  };
+  const pins = addresses
+    .filter(pinOf)
+    .map((address) => ({ kind: 'desk', title: address.label, ...pinOf(address) }));
+  const footer =
+    addresses.length < MOST_ADDRESSES ? (
+      <Button {...add} />
+    ) : (
+      <Notice message={TOO_MANY_ADDRESSES} />
+    );
+
+  return (
+    <Screen title="Addresses" footer={addresses.length > 0 && footer}>
+      {pins.length > 0 && <PinMap still height={160} pins={pins} />}
+      <Loaded queries={[query]} skeleton={<SkeletonCards heights={[160, 150, 150]} />}>
+        {() =>
+          addresses.length ? (
+            addresses.map((address) => (
+              <AddressCard
+                key={address.id}
+                address={address}
+                others={addresses.filter((other) => other !== address)}
+              />
+            ))
+          ) : (
+            <EmptyState
+              icon="location-outline"
+              title="No address yet"
+              message="Tell us where your desk or door is, and your bowls will find you."
+              action={add}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
 }

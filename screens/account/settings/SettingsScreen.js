@@ -1,5 +1,10 @@
 import Screen from '../../../components/Screen';
+import SignInMethods from './SignInMethods';
 
 export default function SettingsScreen() {
-  return <Screen title="Settings" />;
+  return (
+    <Screen title="Settings">
+      <SignInMethods />
+    </Screen>
+  );
 }

@@ -1,0 +1,100 @@
+import { useId } from 'react';
+import { TYPE } from '../../../utils/theme';
+import { AREAS, HIGHWAYS, LAKES, PARKS, RIVER, ROADS } from './ahmedabad';
+
+const LIGHT = {
+  land: '#edf3f7',
+  lane: '#f9fbfd',
+  road: '#ffffff',
+  kerb: '#d5e1ea',
+  highway: '#ffe7b3',
+  water: '#a9dbf7',
+  park: '#cdedd6',
+};
+const DARK = {
+  land: '#0f2540',
+  lane: '#152f4f',
+  road: '#27496f',
+  kerb: '#0a1b30',
+  highway: '#566079',
+  water: '#14598a',
+  park: '#124339',
+};
+
+const RIVER_WIDTH = 0.0034;
+const BLOCK_WIDTH = 0.02;
+const LANES =
+  'M0 14H100M0 47H62M38 66H100M0 86H100M12 0V100M38 14V86M62 0V66M84 14V100M12 30H38M62 36H84M58 86V100';
+
+/** A line that rounds each corner of `points`. */
+function curveThrough([first, ...rest]) {
+  const bends = rest.map(([x, y], i) => {
+    const [nextX, nextY] = rest[i + 1] ?? [x, y];
+    return `Q${x} ${y} ${(x + nextX) / 2} ${(y + nextY) / 2}`;
+  });
+  return `M${first.join(' ')}${bends.join('')}`;
+}
+
+/** `project([lat, lng])` gives `[x, y]`, and `scale` is degrees per point. */
+export default function CityDrawing({ project, scale, theme }) {
+  const id = useId();
+  const paint = theme.isDark ? DARK : LIGHT;
+  const curves = (lines) => lines.map((line) => curveThrough(line.map(project))).join('');
+  const roads = curves(ROADS);
+  const highways = curves(Object.values(HIGHWAYS));
+  const discs = (places, fill) =>
+    places.map((place) => {
+      const [x, y] = project(place);
+      return <circle key={place} cx={x} cy={y} r={place[2] / scale} fill={fill} />;
+    });
+
+  return (
+    <g fill="none" strokeLinecap="round" strokeLinejoin="round" fontFamily={TYPE.tag.fontFamily}>
+      <pattern
+        id={id}
+        width={100}
+        height={100}
+        patternUnits="userSpaceOnUse"
+        patternTransform={`translate(${project(RIVER[0])}) rotate(14) scale(${BLOCK_WIDTH / scale / 100})`}
+      >
+        <path d={LANES} stroke={paint.lane} strokeWidth={2} />
+      </pattern>
+      <rect width="100%" height="100%" fill={paint.land} />
+      <rect width="100%" height="100%" fill={`url(#${id})`} />
+      {discs(PARKS, paint.park)}
+      {discs(LAKES, paint.water)}
+      <path
+        id={`${id}river`}
+        d={curves([[...RIVER].reverse()])}
+        stroke={paint.water}
+        strokeWidth={RIVER_WIDTH / scale}
+      />
+      <path d={roads} stroke={paint.kerb} strokeWidth={5} />
+      <path d={roads} stroke={paint.road} strokeWidth={3.5} />
+      <path d={highways} stroke={paint.kerb} strokeWidth={8} />
+      {Object.values(HIGHWAYS).map((line, i) => (
+        <path key={i} id={`${id}${i}`} d={curves([line])} stroke={paint.highway} strokeWidth={6} />
+      ))}
+      <g
+        fill={theme.colors.soft}
+        stroke={paint.land}
+        strokeWidth={3}
+        paintOrder="stroke"
+        textAnchor="middle"
+      >
+        {[...Object.keys(HIGHWAYS).entries(), ['river', 'Sabarmati']].map(([line, name]) => (
+          <text key={name} fontSize={9} dy={-7}>
+            <textPath href={`#${id}${line}`} startOffset="42%">
+              {name}
+            </textPath>
+          </text>
+        ))}
+        {Object.entries(AREAS).map(([name, place]) => (
+          <text key={name} transform={`translate(${project(place)})`} fontSize={10.5}>
+            {name}
+          </text>
+        ))}
+      </g>
+    </g>
+  );
+}

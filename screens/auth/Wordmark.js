@@ -1,0 +1,16 @@
+import Badge from '../../components/Badge';
+import Logo from '../../components/Logo';
+import Row from '../../components/Row';
+import Text from '../../components/Text';
+
+export default function Wordmark() {
+  return (
+    <Row gap={8}>
+      <Logo size={44} />
+      <Text type="display" role="heading" aria-level={1} maxFontSizeMultiplier={1} grow>
+        Katori
+      </Text>
+      <Badge raised icon="location" label="Ahmedabad" />
+    </Row>
+  );
+}

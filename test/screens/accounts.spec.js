@@ -1,0 +1,74 @@
+import { button, expect, openAs, shown, test } from '../support/browser.js';
+import { capture } from '../support/capture.js';
+import { codeSentTo, otherThan } from '../support/signIn.js';
+
+const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+const PLACES = [
+  {
+    label: 'Office',
+    line1: 'Shivalik Shilp, Iscon Cross Road',
+    floorDesk: '7th floor, desk 14',
+    area: 'Bodakdev',
+    pincode: '380054',
+    lat: 23.028,
+    lng: 72.507,
+  },
+  {
+    label: 'Home',
+    line1: 'Sahjanand Apartments, Bhattha',
+    floorDesk: 'B-302',
+    area: 'Paldi',
+    pincode: '380007',
+    lat: 23.011,
+    lng: 72.556,
+  },
+];
+
+test('signing in', async ({ page, kitchen }) => {
+  await page.goto('/');
+  await expect(button(page, 'Send code')).toBeVisible();
+  await capture(page, 'everyone-sign-in');
+
+  await field(page, 'Mobile number').fill('98250 12345');
+  await button(page, 'Send code').click();
+  await page.getByTestId('text-message').click();
+  await field(page, '6-digit code').fill(otherThan(await codeSentTo(kitchen, '+919825012345')));
+  await expect(shown(page, '4 tries left')).toBeVisible();
+  await capture(page, 'everyone-sign-in-wrong-code');
+
+  await button(page, 'Change number').click();
+  await button(page, 'Continue with Google').click();
+  await page.getByRole('button', { name: 'Meera Desai' }).click();
+  await expect(field(page, 'Your name')).toBeVisible();
+  await capture(page, 'everyone-profile-setup');
+
+  await button(page, 'Continue').click();
+  await button(page, 'Later').click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await button(page, 'Add mobile number').click();
+  await capture(page, 'everyone-add-phone');
+});
+
+test('adding an address', async ({ page, kitchen }) => {
+  await openAs(page, await kitchen.addPerson(), '/addresses');
+  await expect(shown(page, 'No address yet')).toBeVisible();
+  await capture(page, 'customer-addresses-empty');
+
+  await button(page, 'Add address').click();
+  await field(page, 'Building').fill('Sakar VII, Nehru Bridge Corner');
+  await field(page, 'Pincode').fill('380009');
+  await capture(page, 'customer-address-form');
+
+  await button(page, 'Place a pin').click();
+  await page.getByRole('group', { name: 'Map of Ahmedabad' }).click();
+  await capture(page, 'customer-address-form-pin');
+});
+
+test('saved addresses', async ({ page, kitchen }) => {
+  const asha = await kitchen.addPerson();
+  for (const place of PLACES) await asha.call('saveAddress', { ...place, requestId: place.label });
+  await openAs(page, asha, '/addresses');
+  await expect(shown(page, 'B-302')).toBeVisible();
+  await capture(page, 'customer-addresses');
+});
