@@ -14,12 +14,27 @@ export default {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   platforms: ['android', 'ios'],
+  icon: './assets/icon.png',
   ios: { bundleIdentifier: 'app.katori.meals' },
   android: {
     package: 'app.katori.meals',
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      monochromeImage: './assets/icon-monochrome.png',
+      backgroundColor: '#e0f2fe',
+    },
     config: { googleMaps: { apiKey: env.GOOGLE_MAPS_API_KEY } },
   },
   plugins: [
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 160,
+        backgroundColor: '#e0f2fe',
+        dark: { image: './assets/splash.png', backgroundColor: '#0c2340' },
+      },
+    ],
     [
       'expo-location',
       {

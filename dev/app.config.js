@@ -7,5 +7,5 @@ export default {
   userInterfaceStyle: 'automatic',
   platforms: ['android', 'ios', 'web'],
   extra: app.extra,
-  web: { output: 'single' },
+  web: { output: 'single', favicon: './favicon.png' },
 };

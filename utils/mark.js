@@ -1,5 +1,5 @@
 // Katori's mark on a 100 by 100 square. The logo, the app icons and the splash are drawn from it.
-export const BRAND_ORANGE = '#ff5a1f';
+const BRAND_ORANGE = '#ff5a1f';
 
 export const MARK = [
   { fill: '#22a565', d: 'M50 45C36 34 38 17 53 6C65 19 63 35 50 45Z' },

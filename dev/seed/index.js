@@ -1,6 +1,7 @@
 import { addDays, dateOf, instantOf, isSunday } from '../../functions/src/domain/calendar.js';
 import { LOGINS } from '../logins.js';
 import { seedCatalogue } from './catalogue.js';
+import { seedMenu } from './menu.js';
 import { addPerson } from './people.js';
 import { wipe } from './wipe.js';
 
@@ -15,5 +16,6 @@ export async function seedDemoKitchen(backend, now = demoStart()) {
   await wipe(backend);
   await backend.providers.clock.set(now);
   await seedCatalogue(backend.store, now);
+  await seedMenu(backend.store, now);
   for (const login of Object.values(LOGINS)) await addPerson(backend, login);
 }

@@ -1,1 +1,5 @@
+import { photo } from './photoPage.js';
+
 export const calls = {};
+
+export const pages = { photo };
