@@ -2,6 +2,7 @@ import { addressesApi } from './addresses';
 import { createClient } from './client';
 import { createServerClock } from './clock';
 import { deliveriesApi } from './deliveries';
+import { menuApi } from './menu';
 import { paymentsApi } from './payments';
 import { photosApi } from './photos';
 import { productsApi } from './products';
@@ -12,6 +13,7 @@ import { settingsApi } from './settings';
 const RESOURCES = {
   addresses: addressesApi,
   deliveries: deliveriesApi,
+  menu: menuApi,
   payments: paymentsApi,
   photos: photosApi,
   products: productsApi,
