@@ -1,1 +1,2 @@
-export const calls = {};
+export { calls } from './calls.js';
+export { jobs } from './jobs.js';

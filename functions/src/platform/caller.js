@@ -3,6 +3,10 @@ import { Refusal } from '../domain/refusal.js';
 // A phone code ends in a custom token. Any other way into Firebase Auth counts as signed out.
 const SIGN_IN_METHODS = ['custom', 'google.com'];
 
+export function refuseIfLeaving(user) {
+  if (user.deletionRequestedAt) throw new Refusal('not-allowed', 'This account is being deleted.');
+}
+
 /**
  * Checks who is calling against a call's `access`:
  * 'anyone', 'signedIn' (a profile is optional, and may await deletion), or a list of roles.
@@ -20,6 +24,6 @@ export async function admitCaller(store, token, access) {
 
   if (!access.includes(role)) throw new Refusal('not-allowed', "Your account can't do this.");
   if (!user) throw new Refusal('no-profile', 'Tell us your name first.');
-  if (user.deletionRequestedAt) throw new Refusal('not-allowed', 'This account is being deleted.');
+  refuseIfLeaving(user);
   return caller;
 }

@@ -1,0 +1,75 @@
+// Ways to read a customer's book: `{ userId, passes, schedules, deliveries }`.
+import { dateOf } from '../calendar.js';
+import { isUnfinished } from '../statuses.js';
+
+export const sumOf = (list, amountOf) => list.reduce((sum, entry) => sum + amountOf(entry), 0);
+
+const compare = (a, b) => Number(a > b) - Number(a < b);
+
+export const inDateOrder = (deliveries) =>
+  [...deliveries].sort(
+    (a, b) => compare(a.date, b.date) || compare(a.isExtra, b.isExtra) || compare(a.id, b.id),
+  );
+
+/** Open and not skipped: its bowls will come unless the customer says otherwise. */
+export const isBooked = (delivery, now) =>
+  delivery.status === 'scheduled' && now < delivery.cutoffAt;
+
+export const holdsPlace = ({ status }) => status !== 'skipped' && status !== 'cancelled';
+
+export const creditsIn = (draws) => sumOf(draws, (draw) => draw.credits);
+
+/** How many of a pass's credits these deliveries hold. */
+export const heldFrom = (passId, deliveries) =>
+  sumOf(deliveries, ({ draws }) => creditsIn(draws.filter((draw) => draw.passId === passId)));
+
+/** The last date that a pass is good on. */
+export const lastDateOf = (pass) => dateOf(pass.expiresAt);
+
+export const isLive = (pass, now) => pass.status !== 'expired' && now <= pass.expiresAt;
+
+/** In the order they are drawn on: soonest expiry first. */
+export const livePasses = ({ passes }, type, now) =>
+  passes
+    .filter((pass) => pass.type === type && isLive(pass, now))
+    .sort(
+      (a, b) => a.expiresAt - b.expiresAt || a.purchasedAt - b.purchasedAt || compare(a.id, b.id),
+    );
+
+/** Where each of a pass's credits is. The five add up to `creditsTotal`. */
+export function creditsOf(pass, deliveries, now) {
+  const left = isLive(pass, now) ? pass.creditsLeft : 0;
+  const lapsed = pass.creditsLapsed + pass.creditsLeft - left;
+  const booked = heldFrom(pass.id, deliveries.filter(isUnfinished));
+  const refunded = pass.voidedAt ? pass.creditsTotal - lapsed : 0;
+  // The app hears of a pass and of its deliveries a moment apart.
+  const used = Math.max(0, pass.creditsTotal - left - booked - lapsed - refunded);
+  return { left, booked, used, lapsed, refunded };
+}
+
+/** The meals of one type still to come, booked or not. */
+export const mealsToGo = (book, type, now) =>
+  sumOf(livePasses(book, type, now), (pass) => {
+    const { left, booked } = creditsOf(pass, book.deliveries, now);
+    return left + booked;
+  });
+
+export const scheduleOf = ({ schedules }, type) =>
+  schedules.find((schedule) => schedule.type === type) ?? null;
+
+/** A schedule's deliveries that are not cancelled: at most one per date. */
+export const scheduledFor = ({ deliveries }, type) =>
+  inDateOrder(
+    deliveries.filter((one) => one.type === type && !one.isExtra && one.status !== 'cancelled'),
+  );
+
+/** The pause that is running or still to come, as `{ from, to }`, or null. */
+export const pauseOf = ({ pause }, today) => (pause && pause.to >= today ? pause : null);
+
+export const isPausedOn = ({ pause }, date) =>
+  Boolean(pause) && pause.from <= date && date <= pause.to;
+
+export const addressIdsOf = ({ addressId, addressByDay }) => [
+  addressId,
+  ...Object.values(addressByDay),
+];
