@@ -28,9 +28,14 @@ export default function CodeForm({ sent, label, resending, onResend, onChangeNum
 
   return (
     <Stack>
-      <Text color="soft">
-        Enter the code we texted to <Text type="strong">{phoneInWords(phone)}</Text>
-      </Text>
+      <Stack gap={2}>
+        <Text type="title" role="heading" aria-level={2}>
+          Enter your code
+        </Text>
+        <Text color="soft">
+          We texted it to <Text type="strong">{phoneInWords(phone)}</Text>
+        </Text>
+      </Stack>
       <CodeInput ref={ref} value={value} onChange={change} error={error?.message} />
       <Button label={label} needsConnection busy={form.pending} onPress={form.submit} />
       <Row justify="space-between" gap={0} wrap>

@@ -69,5 +69,11 @@ const useStyles = themedStyles(({ colors }) => ({
   wrong: { borderColor: colors.danger },
   caret: { width: 2, height: 26, borderRadius: 1, backgroundColor: colors.link },
   // iOS sends no touch to a view that is fully clear.
-  input: { opacity: 0.02, color: 'transparent', fontSize: 1 },
+  input: {
+    opacity: 0.02,
+    color: 'transparent',
+    fontSize: 1,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 }));

@@ -12,9 +12,9 @@ const sentTo = (phone, wait = RESEND_WAIT) => ({ phone, resendAt: Date.now() + w
 
 /**
  * Asks for a number and then its code, and runs `action` with both. `label` names that last step,
- * and `children` show under the number.
+ * and `intro` and `children` show above and below the number.
  */
-export default function PhoneProof({ action, label, onDone, children }) {
+export default function PhoneProof({ action, label, onDone, intro, children }) {
   const [sent, setSent] = useState(null);
   const request = useRequestCode();
   const onSent = (result, { phone }) => setSent(sentTo(phone));
@@ -57,6 +57,7 @@ export default function PhoneProof({ action, label, onDone, children }) {
   }
   return (
     <Stack>
+      {intro}
       <FormField
         form={form}
         name="phone"

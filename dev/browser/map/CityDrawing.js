@@ -22,6 +22,7 @@ const DARK = {
 };
 
 const RIVER_WIDTH = 0.0034;
+const GRID_TILT = 14;
 const BLOCK_WIDTH = 0.02;
 const LANES =
   'M0 14H100M0 47H62M38 66H100M0 86H100M12 0V100M38 14V86M62 0V66M84 14V100M12 30H38M62 36H84M58 86V100';
@@ -42,10 +43,21 @@ export default function CityDrawing({ project, scale, theme }) {
   const curves = (lines) => lines.map((line) => curveThrough(line.map(project))).join('');
   const roads = curves(ROADS);
   const highways = curves(Object.values(HIGHWAYS));
-  const discs = (places, fill) =>
+  const patches = (places, fill, roundness) =>
     places.map((place) => {
       const [x, y] = project(place);
-      return <circle key={place} cx={x} cy={y} r={place[2] / scale} fill={fill} />;
+      const r = place[2] / scale;
+      const transform = `translate(${x} ${y}) rotate(${GRID_TILT}) translate(${-r} ${-r})`;
+      return (
+        <rect
+          key={place}
+          width={2 * r}
+          height={2 * r}
+          rx={r * roundness}
+          fill={fill}
+          transform={transform}
+        />
+      );
     });
 
   return (
@@ -55,14 +67,14 @@ export default function CityDrawing({ project, scale, theme }) {
         width={100}
         height={100}
         patternUnits="userSpaceOnUse"
-        patternTransform={`translate(${project(RIVER[0])}) rotate(14) scale(${BLOCK_WIDTH / scale / 100})`}
+        patternTransform={`translate(${project(RIVER[0])}) rotate(${GRID_TILT}) scale(${BLOCK_WIDTH / scale / 100})`}
       >
         <path d={LANES} stroke={paint.lane} strokeWidth={2} />
       </pattern>
       <rect width="100%" height="100%" fill={paint.land} />
       <rect width="100%" height="100%" fill={`url(#${id})`} />
-      {discs(PARKS, paint.park)}
-      {discs(LAKES, paint.water)}
+      {patches(PARKS, paint.park, 0.35)}
+      {patches(LAKES, paint.water, 0.9)}
       <path
         id={`${id}river`}
         d={curves([[...RIVER].reverse()])}
@@ -83,8 +95,8 @@ export default function CityDrawing({ project, scale, theme }) {
         textAnchor="middle"
       >
         {[...Object.keys(HIGHWAYS).entries(), ['river', 'Sabarmati']].map(([line, name]) => (
-          <text key={name} fontSize={9} dy={-7}>
-            <textPath href={`#${id}${line}`} startOffset="42%">
+          <text key={name} fontSize={9} dy={-7} stroke="none">
+            <textPath href={`#${id}${line}`} startOffset={line === 'river' ? '46%' : '52%'}>
               {name}
             </textPath>
           </text>

@@ -1,7 +1,7 @@
 import { newUser } from '../domain/newUser.js';
 import { profileInput } from '../domain/profile.js';
 import { Refusal } from '../domain/refusal.js';
-import { UNFINISHED } from '../domain/statuses.js';
+import { isOpen, isUnfinished, UNFINISHED } from '../domain/statuses.js';
 import { firstNameOf } from '../domain/wording.js';
 
 // Auth's own record is asked, since a token can outlive its role and even its account.
@@ -12,11 +12,13 @@ async function createProfile({ auth, caller: { uid }, now }, tx, details) {
   tx.create('users', uid, newUser({ ...details, phone, role: customClaims?.role }, now));
 }
 
-async function renameOnDeliveries(tx, userId, firstName) {
-  const unfinished = await tx.find(
-    tx.query('deliveries').where('userId', '==', userId).where('status', 'in', UNFINISHED),
-  );
-  unfinished.forEach(({ id }) => tx.update('deliveries', id, { firstName }));
+// An open skip counts too, since it can still be put back.
+async function renameOnDeliveries({ caller, now }, tx, firstName) {
+  const own = tx.query('deliveries').where('userId', '==', caller.uid);
+  const deliveries = await tx.find(own.where('status', 'in', [...UNFINISHED, 'skipped']));
+  deliveries
+    .filter((delivery) => isUnfinished(delivery) || isOpen(delivery, now))
+    .forEach(({ id }) => tx.update('deliveries', id, { firstName }));
 }
 
 export const saveProfile = {
@@ -31,6 +33,6 @@ export const saveProfile = {
       }
       tx.update('users', user.id, details);
       const firstName = firstNameOf(details.name);
-      if (firstName !== firstNameOf(user.name)) await renameOnDeliveries(tx, user.id, firstName);
+      if (firstName !== firstNameOf(user.name)) await renameOnDeliveries(ctx, tx, firstName);
     }),
 };

@@ -42,9 +42,7 @@ export default function AddressForm({ title, address, saved, onLeave }) {
   return (
     <Screen
       title={title}
-      subtitle={
-        address ? 'Orders past their cutoff keep the old one.' : 'Where should your bowls go?'
-      }
+      subtitle={address ? 'Orders past their cutoff keep the old one.' : 'Where do we deliver?'}
       aside={!saved.length && <Button compact kind="quiet" label="Later" onPress={onLeave} />}
       footer={
         <Button label="Save address" needsConnection busy={form.pending} onPress={form.submit} />
