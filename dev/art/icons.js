@@ -1,5 +1,6 @@
 import { MARK } from '../../utils/mark.js';
 import { THEMES } from '../../utils/theme.js';
+import { MAP_PINS } from './mapPins.js';
 import { glow, moved, shape, svg, tag } from './svg.js';
 
 const { pageTop: SKY } = THEMES.light.colors;
@@ -31,4 +32,5 @@ export const ICONS = {
   ),
   'assets/splash.png': square(1024, mark(0.9)),
   'dev/favicon.png': square(96, mark(1)),
+  ...MAP_PINS,
 };
