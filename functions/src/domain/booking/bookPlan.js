@@ -47,7 +47,7 @@ function tellOfGaps(draft, { type }, known, unbooked) {
     kind: 'delivery',
     title: `No ${BOWL_NAMES[type].one} booked for ${datesInWords(gaps)}`,
     body: unbookedInWords(gaps).join(' '),
-    link: `/schedule?type=${type}`,
+    link: `schedule?type=${type}`,
   });
 }
 
@@ -57,7 +57,7 @@ function tellOfFreedPlace(draft, { id, type, date, qty, slot }) {
     kind: 'delivery',
     title: `A place freed up on ${shortDate(date)}`,
     body: `We booked ${bowlsInWords(qty, type)} for ${clockTime(slot.start)}. Skip it if your plans have changed.`,
-    link: `/orders/${id}`,
+    link: `orders/${id}`,
   });
 }
 

@@ -67,6 +67,7 @@ export function addDelivery(draft, world, details) {
     ...dishOnMenu(world, details),
     riderNote: riderNote ?? null,
     riderId: null,
+    riderName: null,
     failReason: null,
     cancelReason: null,
     cancelNote: null,

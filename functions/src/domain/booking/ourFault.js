@@ -47,7 +47,7 @@ export function cancelAndRepay(draft, now, delivery, { reason, note }) {
     kind: 'delivery',
     title: `Your ${BOWL_NAMES[delivery.type].one} for ${shortDate(delivery.date)} is cancelled`,
     body: `${cancelReasonInWords(delivery)}. ${repaidInWords(delivery, pass)}`,
-    link: `/orders/${delivery.id}`,
+    link: `orders/${delivery.id}`,
   });
 }
 
@@ -77,7 +77,7 @@ export const makeDeliveryGood = operation((draft, { now }, { deliveryId, reason 
     kind: 'account',
     title: `Sorry about ${shortDate(delivery.date)}`,
     body: repaidInWords(delivery, pass),
-    link: `/passes/${pass.id}`,
+    link: `passes/${pass.id}`,
   });
   return { credits: delivery.qty, pass };
 });

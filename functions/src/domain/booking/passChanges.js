@@ -50,7 +50,7 @@ export const expirePasses = operation((draft, { now }) => {
       kind: 'account',
       title: `${pass.name} has ended`,
       body: `${counted(pass.creditsLeft, 'unused meal')} lapsed on ${shortDate(lastDateOf(pass))}.`,
-      link: `/passes/${pass.id}`,
+      link: `passes/${pass.id}`,
     });
   }
 });
@@ -72,7 +72,7 @@ export const extendPass = operation((draft, { now }, { passId, lastDate }) => {
     kind: 'account',
     title: `${pass.name} is extended`,
     body: `It is now good through ${shortDate(lastDate)}.`,
-    link: `/passes/${passId}`,
+    link: `passes/${passId}`,
   });
   return { pass, creditsBack };
 });

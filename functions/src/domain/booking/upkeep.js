@@ -18,7 +18,7 @@ function turnOffIdle(draft, schedule) {
     kind: 'account',
     title: `Your ${type} schedule is off`,
     body: 'It had no credits for two weeks. Your days are saved for when you come back.',
-    link: `/schedule?type=${type}`,
+    link: `schedule?type=${type}`,
   });
 }
 
@@ -54,7 +54,7 @@ export const moveOffSlot = operation((draft, { now }, { slotId, replacement }) =
       kind: 'delivery',
       title: `Your bowls now come ${timeRange(replacement)}`,
       body: 'The kitchen no longer offers your old time slot. You can pick another at any time.',
-      link: '/orders',
+      link: 'orders',
     });
   }
   return { moved: moved.length, kept: open.length - moved.length };
