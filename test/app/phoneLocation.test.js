@@ -28,7 +28,7 @@ async function askForLocation({ granted = true, fix }) {
   });
   native.getCurrentPositionAsync = jest.fn(fix);
   const onFound = jest.fn();
-  await renderWithFakes(<MyLocationButton onFound={onFound} />);
+  await renderWithFakes(<MyLocationButton onFound={onFound} />, { services: { location } });
   await userEvent.press(screen.getByRole('button', { name: 'Use my location' }));
   await act(() => jest.advanceTimersByTimeAsync(PATIENCE_MS + 1));
   return onFound;

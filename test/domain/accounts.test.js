@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import * as v from 'valibot';
 import { addressInput, addressInWords, pinOf, servedAreaOf, streetInWords } from '#domain/address';
 import { mobileNumber, phoneInWords } from '#domain/phone';

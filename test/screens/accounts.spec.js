@@ -1,29 +1,7 @@
-import { button, expect, openAs, shown, test } from '../support/browser.js';
+import { addCustomer } from '../support/booking.js';
+import { button, expect, field, openAs, shown, test } from '../support/browser.js';
 import { capture } from '../support/capture.js';
 import { codeSentTo, otherThan } from '../support/signIn.js';
-
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-
-const PLACES = [
-  {
-    label: 'Office',
-    line1: 'Shivalik Shilp, Iscon Cross Road',
-    floorDesk: '7th floor, desk 14',
-    area: 'Bodakdev',
-    pincode: '380054',
-    lat: 23.028,
-    lng: 72.507,
-  },
-  {
-    label: 'Home',
-    line1: 'Sahjanand Apartments, Bhattha',
-    floorDesk: 'B-302',
-    area: 'Paldi',
-    pincode: '380007',
-    lat: 23.011,
-    lng: 72.556,
-  },
-];
 
 test('signing in', async ({ page, kitchen }) => {
   await page.goto('/');
@@ -50,12 +28,19 @@ test('signing in', async ({ page, kitchen }) => {
   await capture(page, 'everyone-add-phone');
 });
 
-test('adding an address', async ({ page, kitchen }) => {
+test('adding an address', async ({ page, context, kitchen }) => {
+  await context.grantPermissions([]);
   await openAs(page, await kitchen.addPerson(), '/addresses');
   await expect(shown(page, 'No address yet')).toBeVisible();
   await capture(page, 'customer-addresses-empty');
 
   await button(page, 'Add address').click();
+  await field(page, 'Pincode').fill('400001');
+  await button(page, 'Save address').click();
+  await button(page, 'Use my location').click();
+  await expect(shown(page, 'The typed address is all we need')).toBeVisible();
+  await capture(page, 'customer-address-form-refused');
+
   await field(page, 'Building').fill('Sakar VII, Nehru Bridge Corner');
   await field(page, 'Pincode').fill('380009');
   await capture(page, 'customer-address-form');
@@ -66,9 +51,24 @@ test('adding an address', async ({ page, kitchen }) => {
 });
 
 test('saved addresses', async ({ page, kitchen }) => {
-  const asha = await kitchen.addPerson();
-  for (const place of PLACES) await asha.call('saveAddress', { ...place, requestId: place.label });
+  const asha = await addCustomer(kitchen, ['salad-5']);
+  await asha.addAddress({ id: asha.addressId, lat: 23.028, lng: 72.507 });
+  await asha.addAddress({
+    label: 'Home',
+    line1: 'Sahjanand Apartments',
+    floorDesk: 'B-302',
+    area: 'Paldi',
+    pincode: '380007',
+    lat: 23.011,
+    lng: 72.556,
+  });
+  await asha.schedule();
   await openAs(page, asha, '/addresses');
   await expect(shown(page, 'B-302')).toBeVisible();
   await capture(page, 'customer-addresses');
+
+  await button(page, 'Delete').first().click();
+  await button(page, 'Delete address').click();
+  await expect(button(page, 'Move and delete')).toBeVisible();
+  await capture(page, 'customer-addresses-replacement');
 });

@@ -3,7 +3,7 @@ import { dateOf } from '#domain/calendar';
 import { grantPass } from '../../functions/src/booking/passes.js';
 import { contextOf } from '../../functions/src/platform/invoke.js';
 
-const OFFICE = {
+export const OFFICE = {
   label: 'Office',
   line1: 'Shivalik Shilp',
   floorDesk: '7th floor, desk 14',

@@ -30,6 +30,8 @@ export const shown = (page, text, options) =>
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 
+export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
+
 export const test = base.extend({
   mailCatcher: [
     async ({}, provide) => {

@@ -1,6 +1,7 @@
-import { createHash } from 'node:crypto';
+import { applyAddressEdit, isAddressInUse, replaceAddress } from '../booking/addresses.js';
 import {
   addressChoiceInput,
+  addressDeletionInput,
   addressInput,
   MOST_ADDRESSES,
   OUT_OF_AREA,
@@ -8,29 +9,35 @@ import {
   TOO_MANY_ADDRESSES,
 } from '../domain/address.js';
 import { Refusal } from '../domain/refusal.js';
+import { idForRequest } from '../platform/requestIds.js';
 
-/** Runs `work(tx, addresses)` on the caller's addresses, oldest first. */
-const withOwnAddresses = ({ store, caller: { uid } }, work) =>
+/**
+ * Runs `change(tx, addresses)` on the caller's addresses, which come default first and then oldest
+ * first. It gives back those that remain, and the first of them ends up as the only default.
+ */
+const changeAddresses = ({ store, caller: { uid } }, change) =>
   store.transact(async (tx) => {
-    // Locking the profile makes two first addresses take turns, so only one becomes the default.
+    // Every change reads and writes the profile, so one customer's changes take turns.
     await tx.get('users', uid);
-    const addresses = await tx.find(tx.query('addresses').where('userId', '==', uid));
-    addresses.sort((a, b) => a.createdAt - b.createdAt);
-    return work(tx, addresses);
+    const addresses = await store.find(store.query('addresses').where('userId', '==', uid));
+    addresses.sort((a, b) => b.isDefault - a.isDefault || a.createdAt - b.createdAt);
+
+    const remaining = await change(tx, addresses);
+    const defaultAddressId = remaining[0]?.id ?? null;
+    remaining
+      .filter(({ id, isDefault }) => isDefault !== (id === defaultAddressId))
+      .forEach(({ id, isDefault }) => tx.update('addresses', id, { isDefault: !isDefault }));
+    tx.update('users', uid, { defaultAddressId });
   });
 
-function pick(addresses, id, field) {
+function pick(addresses, id) {
   const address = addresses.find((own) => own.id === id);
-  if (!address) throw new Refusal('not-found', "That address isn't one of yours.", { field });
+  if (!address) throw new Refusal('not-found', "That address isn't one of yours.");
   return address;
 }
 
-function makeDefault(tx, userId, addresses, defaultAddressId) {
-  addresses
-    .filter(({ id, isDefault }) => isDefault !== (id === defaultAddressId))
-    .forEach(({ id, isDefault }) => tx.update('addresses', id, { isDefault: !isDefault }));
-  tx.update('users', userId, { defaultAddressId });
-}
+const without = (addresses, address) => addresses.filter((other) => other !== address);
+const ledBy = (addresses, address) => [address, ...without(addresses, address)];
 
 export const saveAddress = {
   access: ['customer'],
@@ -40,20 +47,21 @@ export const saveAddress = {
       throw new Refusal('out-of-area', OUT_OF_AREA, { field: 'pincode' });
     }
     const userId = ctx.caller.uid;
-    const addressId =
-      id ?? createHash('sha256').update(`${userId} ${requestId}`).digest('hex').slice(0, 24);
+    const addressId = id ?? idForRequest(userId, requestId);
 
-    await withOwnAddresses(ctx, async (tx, addresses) => {
+    await changeAddresses(ctx, async (tx, addresses) => {
       // A retry finds what its first attempt made, and keeps anything corrected in between.
       if (id || addresses.some((own) => own.id === addressId)) {
-        pick(addresses, addressId, 'id');
+        const address = { ...pick(addresses, addressId), ...place };
         tx.update('addresses', addressId, place);
-        return;
+        await applyAddressEdit(ctx, tx, { userId, address });
+        return addresses;
       }
       if (addresses.length >= MOST_ADDRESSES) throw new Refusal('too-many', TOO_MANY_ADDRESSES);
       const isDefault = !addresses.length;
-      tx.create('addresses', addressId, { ...place, userId, isDefault, createdAt: ctx.now });
-      if (isDefault) makeDefault(tx, userId, addresses, addressId);
+      const address = { ...place, id: addressId, userId, isDefault, createdAt: ctx.now };
+      tx.create('addresses', addressId, address);
+      return [...addresses, address];
     });
     return { addressId };
   },
@@ -63,7 +71,27 @@ export const setDefaultAddress = {
   access: ['customer'],
   input: addressChoiceInput,
   run: (ctx, { addressId }) =>
-    withOwnAddresses(ctx, (tx, addresses) =>
-      makeDefault(tx, ctx.caller.uid, addresses, pick(addresses, addressId, 'addressId').id),
-    ),
+    changeAddresses(ctx, (tx, addresses) => ledBy(addresses, pick(addresses, addressId))),
+};
+
+export const deleteAddress = {
+  access: ['customer'],
+  input: addressDeletionInput,
+  run: (ctx, { addressId, replacementId }) =>
+    changeAddresses(ctx, async (tx, addresses) => {
+      // A retry finds it already gone.
+      if (!(await ctx.store.get('addresses', addressId))) return addresses;
+      const address = pick(addresses, addressId);
+      const others = without(addresses, address);
+      const replacement = replacementId ? pick(others, replacementId) : others[0];
+      const leaving = { userId: ctx.caller.uid, addressId };
+
+      if (!replacementId && (await isAddressInUse(ctx, tx, leaving))) {
+        throw new Refusal('in-use', 'Bowls are still going here. Choose another address for them.');
+      }
+      // Also when it is unused, since a stopped schedule may still name it.
+      if (replacement) await replaceAddress(ctx, tx, { ...leaving, replacement });
+      tx.remove('addresses', addressId);
+      return address.isDefault && replacement ? ledBy(others, replacement) : others;
+    }),
 };

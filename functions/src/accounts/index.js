@@ -1,4 +1,4 @@
-import { saveAddress, setDefaultAddress } from './addresses.js';
+import { deleteAddress, saveAddress, setDefaultAddress } from './addresses.js';
 import { saveProfile } from './profile.js';
 import { linkPhone, requestOtp, verifyOtp } from './signIn.js';
 
@@ -8,5 +8,6 @@ export const calls = {
   linkPhone,
   saveProfile,
   saveAddress,
+  deleteAddress,
   setDefaultAddress,
 };

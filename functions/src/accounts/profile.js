@@ -3,6 +3,7 @@ import { profileInput } from '../domain/profile.js';
 import { Refusal } from '../domain/refusal.js';
 import { isOpen, isUnfinished, UNFINISHED } from '../domain/statuses.js';
 import { firstNameOf } from '../domain/wording.js';
+import { refuseIfLeaving } from '../platform/caller.js';
 
 // Auth's own record is asked, since a token can outlive its role and even its account.
 async function createProfile({ auth, caller: { uid }, now }, tx, details) {
@@ -13,9 +14,9 @@ async function createProfile({ auth, caller: { uid }, now }, tx, details) {
 }
 
 // An open skip counts too, since it can still be put back.
-async function renameOnDeliveries({ caller, now }, tx, firstName) {
-  const own = tx.query('deliveries').where('userId', '==', caller.uid);
-  const deliveries = await tx.find(own.where('status', 'in', [...UNFINISHED, 'skipped']));
+async function renameOnDeliveries({ store, caller, now }, tx, firstName) {
+  const own = store.query('deliveries').where('userId', '==', caller.uid);
+  const deliveries = await store.find(own.where('status', 'in', [...UNFINISHED, 'skipped']));
   deliveries
     .filter((delivery) => isUnfinished(delivery) || isOpen(delivery, now))
     .forEach(({ id }) => tx.update('deliveries', id, { firstName }));
@@ -28,9 +29,7 @@ export const saveProfile = {
     ctx.store.transact(async (tx) => {
       const user = await tx.get('users', ctx.caller.uid);
       if (!user) return createProfile(ctx, tx, details);
-      if (user.deletionRequestedAt) {
-        throw new Refusal('not-allowed', 'This account is being deleted.');
-      }
+      refuseIfLeaving(user);
       tx.update('users', user.id, details);
       const firstName = firstNameOf(details.name);
       if (firstName !== firstNameOf(user.name)) await renameOnDeliveries(ctx, tx, firstName);

@@ -1,10 +1,10 @@
-import { createHash } from 'node:crypto';
 import { DAY } from '../domain/calendar.js';
 import { RECHECK_DAYS } from '../domain/checkout.js';
 import { canInvoice } from '../domain/invoiceRecord.js';
 import { Refusal } from '../domain/refusal.js';
 import { rupees } from '../domain/wording.js';
 import { checkDailyCaps } from '../platform/dailyCaps.js';
+import { idForRequest } from '../platform/requestIds.js';
 import { recheck } from './confirmation.js';
 import {
   answerFor,
@@ -20,9 +20,6 @@ import { countCouponTry, priceFor, productOnSale } from './quotes.js';
 import { completeSale } from './sale.js';
 
 const ORDERS_A_DAY = 30;
-
-const orderIdOf = (userId, requestId) =>
-  createHash('sha256').update(`${userId} ${requestId}`).digest('hex').slice(0, 24);
 
 const checkOrderCap = (ctx, tx) =>
   checkDailyCaps(tx, ctx.now, [
@@ -110,7 +107,7 @@ const place = (ctx, order) =>
   });
 
 export async function createOrder(ctx, input) {
-  const id = orderIdOf(ctx.caller.uid, input.requestId);
+  const id = idForRequest(ctx.caller.uid, input.requestId);
   const first = await ctx.store.get('payments', id);
   if (first) return answerFor(await recheck(ctx, first));
 

@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import * as deliveries from '../domain/booking/deliveryChanges.js';
 import * as inputs from '../domain/booking/inputs.js';
 import * as schedules from '../domain/booking/scheduleChanges.js';
 import { refuseIfLeaving } from '../platform/caller.js';
+import { idForRequest } from '../platform/requestIds.js';
 import { changeBook } from './changeBook.js';
 import { planningNeeds } from './world.js';
 
@@ -48,8 +48,7 @@ const addExtraDelivery = {
   input: inputs.extraInput,
   run(ctx, input) {
     // Hashed, since a delivery outlives its customer's account and must not name them.
-    const hash = createHash('sha256').update(`${ctx.caller.uid} ${input.requestId}`);
-    const deliveryId = hash.digest('hex').slice(0, 24);
+    const deliveryId = idForRequest(ctx.caller.uid, input.requestId);
     const needs = () => ({ places: [input], addressIds: [input.addressId] });
     return changeOwnBook(ctx, deliveries.addExtraDelivery, { ...input, deliveryId }, needs);
   },

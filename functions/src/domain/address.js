@@ -20,7 +20,7 @@ const pinIsUsable = ({ lat, lng }) => (lat === null && lng === null) || isInCity
 export const addressInput = v.pipe(
   form({
     id: optional(addressId),
-    label: text('a label', 24),
+    label: text('the label', 24),
     line1: text('the building', 120),
     floorDesk: v.nullish(line('the floor and desk', 60), ''),
     pincode,
