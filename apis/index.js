@@ -3,23 +3,29 @@ import { createClient } from './client';
 import { createServerClock } from './clock';
 import { deliveriesApi } from './deliveries';
 import { menuApi } from './menu';
+import { passesApi } from './passes';
 import { paymentsApi } from './payments';
 import { photosApi } from './photos';
 import { productsApi } from './products';
 import { profileApi } from './profile';
+import { schedulesApi } from './schedules';
 import { sessionApi } from './session';
 import { settingsApi } from './settings';
+import { slotsApi } from './slots';
 
 const RESOURCES = {
   addresses: addressesApi,
   deliveries: deliveriesApi,
   menu: menuApi,
+  passes: passesApi,
   payments: paymentsApi,
   photos: photosApi,
   products: productsApi,
   profile: profileApi,
+  schedules: schedulesApi,
   session: sessionApi,
   settings: settingsApi,
+  slots: slotsApi,
 };
 
 export function createApis(firebase, storage) {

@@ -1,6 +1,7 @@
 import { mondayOf } from '#domain/calendar';
 import { useAccount } from '../context/AccountContext';
 import { useApis } from '../context/PlatformContext';
+import { useAction } from './useAction';
 import { useLiveQuery } from './useLiveQuery';
 import { useToday } from './useNow';
 
@@ -16,3 +17,6 @@ export function useCurrentDeliveries() {
     saved: true,
   });
 }
+
+export const useAddExtra = () => useAction(useApis().deliveries.addExtra);
+export const useChangeDelivery = () => useAction(useApis().deliveries.change);

@@ -1,0 +1,90 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useForm, useWatch } from 'react-hook-form';
+import { changeDelivery } from '#domain/booking/deliveryChanges';
+import { changeInput } from '#domain/booking/inputs';
+import { placeProblem } from '#domain/booking/places';
+import { shortDate } from '#domain/wording';
+import { useBookWithPlaces } from '../hooks/useBook';
+import { useChangeDelivery } from '../hooks/useDeliveries';
+import { useDeliveryPreview } from '../hooks/useDeliveryPreview';
+import { useReportToast } from '../hooks/useReportToast';
+import AddressOptions from './AddressOptions';
+import BowlsRow from './BowlsRow';
+import Button from './Button';
+import FormField from './FormField';
+import ListCard from './ListCard';
+import Loaded from './Loaded';
+import PreviewWarnings from './PreviewWarnings';
+import Section from './Section';
+import Sheet from './Sheet';
+import SkeletonCards from './SkeletonCards';
+import SlotChips from './SlotChips';
+
+/** Changes one open delivery's slot, bowls, address or note, and leaves its schedule alone. */
+export default function ChangeDeliverySheet({ delivery, onClose }) {
+  const { id: deliveryId, date, slotId, qty, addressId, riderNote } = delivery;
+  const query = useBookWithPlaces();
+  const change = useChangeDelivery();
+  const showReport = useReportToast();
+  const form = useForm({
+    resolver: valibotResolver(changeInput),
+    defaultValues: { deliveryId, slotId, qty, addressId, riderNote: riderNote ?? '' },
+  });
+  const values = useWatch({ control: form.control });
+  const outcome = useDeliveryPreview(changeDelivery, query.data, values);
+  const bind = (name) => ({
+    value: values[name],
+    onChange: (value) => form.setValue(name, value, { shouldDirty: true }),
+  });
+
+  function onDone(report) {
+    onClose();
+    showReport(report);
+  }
+  const submit = form.handleSubmit((changes) =>
+    change.run({ ...changes, whenShort: outcome.whenShort }, { onDone }),
+  );
+
+  return (
+    <Sheet
+      title={`Change ${shortDate(date)}`}
+      subtitle="Only this delivery changes"
+      onClose={onClose}
+      footer={
+        <Button
+          needsConnection
+          label="Save changes"
+          busy={change.pending}
+          disabled={!form.formState.isDirty || !outcome?.report}
+          onPress={submit}
+        />
+      }
+    >
+      <Loaded queries={[query]} skeleton={<SkeletonCards heights={[76, 72, 100, 76]} />}>
+        {({ world }) => (
+          <>
+            <SlotChips
+              slots={world.slots}
+              problemWith={(slot) => slot.id !== slotId && placeProblem(world, date, slot)}
+              {...bind('slotId')}
+            />
+            <ListCard>
+              <BowlsRow {...bind('qty')} />
+            </ListCard>
+            <PreviewWarnings outcome={outcome} />
+            <Section title="Deliver to">
+              <AddressOptions addresses={world.addresses} {...bind('addressId')} />
+            </Section>
+            <FormField
+              optional
+              form={{ ...form, submit }}
+              name="riderNote"
+              label="Note for the rider"
+              placeholder="Leave it at reception"
+            />
+          </>
+        )}
+      </Loaded>
+    </Sheet>
+  );
+}

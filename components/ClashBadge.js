@@ -1,0 +1,9 @@
+import { clashOf } from '#domain/clashes';
+import { useProfile } from '../hooks/useProfile';
+import Badge from './Badge';
+
+/** Warns when `dish` holds something that the customer avoids. */
+export default function ClashBadge({ dish }) {
+  const clash = clashOf(dish, useProfile());
+  return clash && <Badge tone="warning" icon="alert-circle" label={clash} />;
+}

@@ -1,0 +1,59 @@
+import { useDeferredValue, useMemo } from 'react';
+import { forecastOf } from '#domain/booking/forecast';
+import { smallestFix } from '#domain/booking/preview';
+import { forecastInWords } from '#domain/booking/words';
+import { counted } from '#domain/wording';
+import { useReportToast } from '../hooks/useReportToast';
+import { useSaveSchedule } from '../hooks/useSchedules';
+import Button from './Button';
+import Icon from './Icon';
+import Notice from './Notice';
+import Row from './Row';
+import Text from './Text';
+
+const promiseOf = ({ lapsing }) =>
+  lapsing ? `This saves all but ${counted(lapsing, 'meal')}:` : 'One change saves every meal:';
+
+/**
+ * When the last bowl of `type` (or of `passId`) comes, or what would lapse and the smallest fix.
+ * The fix is saved at a tap, unless `onFix(settings)` takes it. `fallback` shows when there is none.
+ */
+export default function Forecast({ book, world, type, passId, onFix, fallback }) {
+  const save = useSaveSchedule();
+  const showReport = useReportToast();
+  // Finding the fix tries many schedules, which must not hold up a tap on a day.
+  const asked = useDeferredValue(useMemo(() => [book, world, type], [book, world, type]));
+  const forecast = useMemo(() => forecastOf(...asked, passId), [asked, passId]);
+  const fix = useMemo(() => smallestFix(...asked), [asked]);
+  const words = forecastInWords(forecast);
+
+  if (!words) return null;
+  if (!forecast.lapsing) {
+    return (
+      <Row gap={8} align="flex-start">
+        <Icon name="checkmark-circle" size={18} color="salad" />
+        <Text type="small" grow>
+          {words}
+        </Text>
+      </Row>
+    );
+  }
+  const apply = onFix ?? ((settings) => save.run(settings, { onDone: showReport }));
+  return (
+    <Notice tone="warning" icon="hourglass" title={words} message={fix && promiseOf(fix)}>
+      {fix ? (
+        <Button
+          compact
+          kind="outline"
+          icon="sparkles"
+          label={fix.label}
+          busy={save.pending}
+          needsConnection={!onFix}
+          onPress={() => apply(fix.settings)}
+        />
+      ) : (
+        fallback
+      )}
+    </Notice>
+  );
+}
