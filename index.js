@@ -4,6 +4,7 @@ import { REGION } from '#domain/deployment';
 import App from './App';
 import { createApis } from './apis';
 import { openFirebase } from './apis/firebase';
+import { createPaymentGateway, unpluggedSheet } from './services/paymentGateway';
 import { phoneServices } from './services/phone';
 
 const settings = Constants.expoConfig.extra.firebase;
@@ -11,6 +12,9 @@ const functionsUrl = `https://${REGION}-${settings.projectId}.cloudfunctions.net
 
 const firebase = openFirebase({ ...settings, functionsUrl }, phoneServices.authPersistence);
 const apis = createApis(firebase, phoneServices.storage);
-const services = { ...phoneServices };
+const services = {
+  ...phoneServices,
+  paymentGateway: createPaymentGateway(apis.payments, unpluggedSheet),
+};
 
 registerRootComponent(() => <App apis={apis} services={services} />);

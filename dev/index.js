@@ -1,12 +1,15 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
+import { createRef } from 'react';
 import { Platform } from 'react-native';
 import App from '../App';
 import { createApis } from '../apis';
 import { createClient } from '../apis/client';
+import { createPaymentGateway } from '../services/paymentGateway';
 import GoogleChooser from './browser/GoogleChooser';
 import { connectToEmulators } from './connect';
 import DevPanel from './panel/DevPanel';
+import PaymentSheet from './standIns/PaymentSheet';
 
 // The phone's modules crash a browser as they load, so each set is required only where it runs.
 const deviceServices =
@@ -17,7 +20,11 @@ const deviceServices =
 const firebase = connectToEmulators(deviceServices.authPersistence);
 const apis = createApis(firebase, deviceServices.storage);
 const { call } = createClient(firebase, () => {});
-const services = { ...deviceServices };
+const paymentSheet = createRef();
+const services = {
+  ...deviceServices,
+  paymentGateway: createPaymentGateway(apis.payments, (order) => paymentSheet.current.open(order)),
+};
 
 // Browser tests sign in through this, and it is handy in the console.
 globalThis.katori = { apis, call };
@@ -25,6 +32,7 @@ globalThis.katori = { apis, call };
 registerRootComponent(() => (
   <App apis={apis} services={services}>
     <GoogleChooser />
+    <PaymentSheet ref={paymentSheet} call={call} />
     <DevPanel call={call} functionsUrl={firebase.functionsUrl} />
   </App>
 ));
