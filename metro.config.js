@@ -1,4 +1,7 @@
 import { getDefaultConfig } from 'expo/metro-config.js';
+import { buildPdfViewer } from './services/pdf/buildViewer.js';
+
+buildPdfViewer();
 
 export function metroConfigFor(projectRoot) {
   const config = getDefaultConfig(projectRoot);

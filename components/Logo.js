@@ -1,5 +1,5 @@
 import Svg, { Path } from 'react-native-svg';
-import { MARK } from '../utils/mark';
+import { MARK } from '#domain/mark';
 
 /** Katori's mark. It is decoration: put the name beside it in words. */
 export default function Logo({ size = 48 }) {

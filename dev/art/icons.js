@@ -1,4 +1,4 @@
-import { MARK } from '../../utils/mark.js';
+import { MARK } from '../../functions/src/domain/mark.js';
 import { THEMES } from '../../utils/theme.js';
 import { MAP_PINS } from './mapPins.js';
 import { glow, moved, shape, svg, tag } from './svg.js';

@@ -2,17 +2,21 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserSessionPersistence } from 'firebase/auth';
 import { location } from '../../services/location';
 import { network } from '../../services/network';
+import { files } from './files';
 import { googleSignIn } from './GoogleChooser';
 import SchematicMap from './map/SchematicMap';
+import PdfFrame from './PdfFrame';
 import './phoneFrame.css';
 
 /** The browser's versions of the phone's services. Each tab keeps a sign-in of its own. */
 export const browserServices = {
   authPersistence: browserSessionPersistence,
+  files,
   googleSignIn,
   location,
   MapView: SchematicMap,
   network,
+  PdfView: PdfFrame,
   signInStorage: {
     getItem: async (key) => sessionStorage.getItem(key),
     setItem: async (key, value) => sessionStorage.setItem(key, value),

@@ -1,4 +1,4 @@
-// Katori's mark on a 100 by 100 square. The logo, the app icons and the splash are drawn from it.
+// Katori's mark on a 100 by 100 square. The logo, the icons and the PDFs are drawn from it.
 const BRAND_ORANGE = '#ff5a1f';
 
 export const MARK = [

@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+import { useFileActions } from '../hooks/useFileActions';
+import Button from './Button';
+import Row from './Row';
+
+/** Share and Download for what `getFile` gives. `kind` is Download's; other props go to both. */
+export default function FileButtons({ getFile, kind, ...both }) {
+  const { download, share } = useFileActions(getFile);
+  const propsFor = ({ pending, run }) => ({
+    busy: pending,
+    onPress: run,
+    style: styles.half,
+    ...both,
+  });
+  return (
+    <Row wrap>
+      <Button label="Share" icon="share-outline" kind="soft" {...propsFor(share)} />
+      <Button label="Download" icon="download-outline" kind={kind} {...propsFor(download)} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  half: { flexGrow: 1, minWidth: '40%' },
+});
