@@ -34,7 +34,7 @@ function markWrongAmount(ctx, payment, receivedPaise) {
       kind: 'account',
       title: "Your payment didn't match the price",
       body: `We received ${rupees(receivedPaise)} for an order of ${rupees(order.amountPaise)}, so there is no pass yet. The kitchen has been told and will put it right.`,
-      link: '/wallet',
+      link: 'wallet',
     });
     return { ...failing(order).to, receivedPaise, problem: 'wrong-amount', needsReview: true };
   });

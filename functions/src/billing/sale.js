@@ -13,7 +13,7 @@ async function takeInvoiceNumber(tx, now) {
 }
 
 function tellCustomer(tx, now, { id, userId, product, amountPaise, passId, problem }) {
-  const message = { userId, kind: 'account', link: `/passes/${passId}` };
+  const message = { userId, kind: 'account', link: `passes/${passId}` };
   const cost = amountPaise ? `You paid ${rupees(amountPaise)}` : 'It was on the house';
   queueMessage(tx, now, {
     ...message,

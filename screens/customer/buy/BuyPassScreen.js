@@ -1,5 +1,78 @@
+import { useState } from 'react';
+import { BOWL_NAMES, BOWL_TYPES } from '#domain/bowls';
+import { savingPercent } from '#domain/pricing';
+import { rupees } from '#domain/wording';
+import Button from '../../../components/Button';
+import ChipGroup from '../../../components/ChipGroup';
+import EmptyState from '../../../components/EmptyState';
+import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
+import SkeletonCards from '../../../components/SkeletonCards';
+import Stack from '../../../components/Stack';
+import { useMenuItems } from '../../../hooks/useMenu';
+import { useProducts } from '../../../hooks/useProducts';
+import PassPromises from './PassPromises';
+import ProductChoice from './ProductChoice';
 
-export default function BuyPassScreen() {
-  return <Screen title="Buy a pass" />;
+const TYPES = BOWL_TYPES.map((value) => ({ value, label: `${BOWL_NAMES[value].title} bowls` }));
+
+export default function BuyPassScreen({ navigation, route }) {
+  const products = useProducts();
+  const { data: dishes = [] } = useMenuItems();
+  const [choice, setChoice] = useState(route.params ?? {});
+
+  const onSale = products.data ?? [];
+  const picked = onSale.find(({ id }) => id === choice.productId);
+  const type = [picked?.type, choice.type, ...BOWL_TYPES].find((one) => BOWL_TYPES.includes(one));
+  const offered = onSale.filter((product) => product.type === type);
+  const chosen = picked ?? offered[Math.floor((offered.length - 1) / 2)];
+  const pictured = dishes.filter((dish) => dish.type === type && dish.photoUrl);
+
+  const footer = chosen && (
+    <Button
+      label={`Continue · ${rupees(chosen.pricePaise)}`}
+      onPress={() => navigation.navigate('Checkout', { productId: chosen.id })}
+    />
+  );
+
+  const renderOffers = () =>
+    offered.length ? (
+      <>
+        <Stack role="radiogroup" aria-label="Pass">
+          {offered.map((product, i) => (
+            <ProductChoice
+              key={product.id}
+              product={product}
+              photoUrl={pictured[i]?.photoUrl}
+              saving={savingPercent(product, offered)}
+              chosen={product === chosen}
+              onPress={() => setChoice({ type, productId: product.id })}
+            />
+          ))}
+        </Stack>
+        <PassPromises />
+      </>
+    ) : (
+      <EmptyState
+        icon="ticket-outline"
+        tone={type}
+        title={`No ${BOWL_NAMES[type].one} passes just now`}
+        message="They will show here as soon as the kitchen puts them on sale."
+      />
+    );
+
+  return (
+    <Screen title="Buy a pass" footer={footer}>
+      <ChipGroup
+        fill
+        label="Kind of bowl"
+        options={TYPES}
+        value={type}
+        onChange={(next) => setChoice({ type: next })}
+      />
+      <Loaded queries={[products]} skeleton={<SkeletonCards heights={[136, 136, 136]} />}>
+        {renderOffers}
+      </Loaded>
+    </Screen>
+  );
 }

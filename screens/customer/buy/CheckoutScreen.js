@@ -1,5 +1,44 @@
+import { canInvoice } from '#domain/invoiceRecord';
+import EmptyState from '../../../components/EmptyState';
+import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
+import SkeletonCards from '../../../components/SkeletonCards';
+import { useBookWithPlaces } from '../../../hooks/useBook';
+import { useProducts } from '../../../hooks/useProducts';
+import { useSettings } from '../../../hooks/useSettings';
+import CheckoutForm from './CheckoutForm';
 
-export default function CheckoutScreen() {
-  return <Screen title="Checkout" />;
+export default function CheckoutScreen({ navigation, route }) {
+  const products = useProducts();
+  const business = useSettings('business');
+  const booking = useBookWithPlaces();
+  const product = products.data?.find(({ id }) => id === route.params.productId);
+  if (product && booking.data && canInvoice(business.data)) {
+    return (
+      <CheckoutForm
+        key={product.id}
+        product={product}
+        gstPercent={business.data.gstPercent}
+        {...booking.data}
+      />
+    );
+  }
+
+  const whyNot = product
+    ? { title: "We're not selling passes yet", message: 'The kitchen opens soon. Do come back.' }
+    : {
+        title: 'This pass is no longer on sale',
+        message: 'Have a look at the ones that are.',
+        action: { label: 'See passes', onPress: () => navigation.popTo('BuyPass') },
+      };
+  return (
+    <Screen title="Checkout">
+      <Loaded
+        queries={[products, business, booking]}
+        skeleton={<SkeletonCards heights={[100, 74, 124, 70]} />}
+      >
+        {() => <EmptyState icon="ticket-outline" {...whyNot} />}
+      </Loaded>
+    </Screen>
+  );
 }
