@@ -2,6 +2,14 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useConfirm } from '../context/OverlayContext';
 
+export const DISCARD_QUESTION = {
+  title: 'Discard your changes?',
+  message: "What you typed hasn't been saved.",
+  yes: 'Discard',
+  no: 'Keep editing',
+  danger: true,
+};
+
 /** Asks before a screen with `unsaved` typing closes. Call what it gives once the typing is saved. */
 export function useLeaveGuard(unsaved) {
   const navigation = useNavigation();
@@ -9,15 +17,7 @@ export function useLeaveGuard(unsaved) {
   const saved = useRef(false);
 
   usePreventRemove(unsaved, async ({ data }) => {
-    const mayLeave =
-      saved.current ||
-      (await confirm({
-        title: 'Discard your changes?',
-        message: "What you typed hasn't been saved.",
-        yes: 'Discard',
-        no: 'Keep editing',
-        danger: true,
-      }));
+    const mayLeave = saved.current || (await confirm(DISCARD_QUESTION));
     if (mayLeave) navigation.dispatch(data.action);
   });
 

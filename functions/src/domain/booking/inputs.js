@@ -50,6 +50,8 @@ export const pauseInput = v.pipe(
   ),
 );
 
+export const riderNoteInput = form({ riderNote });
+
 export const deliveryInput = form({ deliveryId });
 
 export const unskipInput = form({ deliveryId, whenShort });

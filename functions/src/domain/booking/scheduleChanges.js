@@ -35,19 +35,22 @@ export function isSlotFull(book, world, settings) {
   return problems.includes('full') && problems.every(Boolean);
 }
 
+/** What the schedule of `type` has booked, and the credits that leaves. */
+export function standingOf(book, now, type) {
+  const upcoming = bookedFor(book, type, now).map(({ date, qty }) => ({ date, qty }));
+  const creditsLeft = creditsIn(sparePurse(book, type, now).pockets);
+  const message = `${counted(upcoming.length, 'delivery', 'deliveries')} now, ${counted(creditsLeft, 'credit')} left`;
+  return { upcoming, creditsLeft, message };
+}
+
 /** Plans again after an edit, and reports on the schedule as it now stands. */
 function replan(draft, world, schedule, { bookedBefore, kept = [] }) {
-  const { type, qty } = schedule;
   const result = { ...bookPlan(draft, world, schedule, { reorder: true }), kept };
-  const upcoming = bookedFor(draft, type, world.now);
-  const creditsLeft = creditsIn(sparePurse(draft, type, world.now).pockets);
   return {
     ...result,
-    upcoming: upcoming.map((delivery) => ({ date: delivery.date, qty: delivery.qty })),
-    cancelledDates: bookedBefore.filter((one) => !upcoming.includes(one)).map(({ date }) => date),
-    creditsLeft,
-    message: `${counted(upcoming.length, 'delivery', 'deliveries')} now, ${counted(creditsLeft, 'credit')} left`,
-    warnings: planWarnings(result, qty),
+    ...standingOf(draft, world.now, schedule.type),
+    cancelledDates: bookedBefore.filter((one) => !isBooked(one, world.now)).map(({ date }) => date),
+    warnings: planWarnings(result, schedule.qty),
   };
 }
 

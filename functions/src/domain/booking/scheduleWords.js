@@ -1,0 +1,30 @@
+// A schedule, and what a pause or a stop would do to it, said before the customer decides.
+import { counted, listed, shortDate, weekdayShort } from '../wording.js';
+import { isPausedOn, scheduledFor, sumOf } from './book.js';
+import { planWarnings } from './planWords.js';
+
+/** "Mon, Wed, Fri", "5 days a week", "Paused" */
+export function rhythmInWords(schedule, today) {
+  if (!schedule?.active) return 'No schedule';
+  if (isPausedOn(schedule, today)) return 'Paused';
+  const { days } = schedule;
+  return days.length > 3 ? `${days.length} days a week` : days.map(weekdayShort).join(', ');
+}
+
+/** What the `cancelledDates` of a previewed report would give back to `book`. */
+export function returnInWords(book, type, { cancelledDates }) {
+  const lost = scheduledFor(book, type).filter(({ date }) => cancelledDates.includes(date));
+  if (!lost.length) return 'No booked delivery is cancelled';
+  const credits = sumOf(lost, ({ qty }) => qty);
+  return `${counted(lost.length, 'delivery is', 'deliveries are')} cancelled, and ${counted(credits, 'credit comes', 'credits come')} back`;
+}
+
+/** What else a previewed pause would do: the days it can't reach, and those it books instead. */
+export const pauseNotesInWords = ({ kept, bookedDates }) =>
+  [
+    ...planWarnings({ kept, capped: [], unbooked: [] }),
+    bookedDates.length ? `We'll book ${listed(bookedDates.map(shortDate))}.` : null,
+    'Your schedule carries on by itself afterwards.',
+  ]
+    .filter(Boolean)
+    .join(' ');
