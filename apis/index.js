@@ -2,6 +2,8 @@ import { addressesApi } from './addresses';
 import { createClient } from './client';
 import { createServerClock } from './clock';
 import { deliveriesApi } from './deliveries';
+import { invoicesApi } from './invoices';
+import { ledgerApi } from './ledger';
 import { menuApi } from './menu';
 import { passesApi } from './passes';
 import { paymentsApi } from './payments';
@@ -16,6 +18,8 @@ import { slotsApi } from './slots';
 const RESOURCES = {
   addresses: addressesApi,
   deliveries: deliveriesApi,
+  invoices: invoicesApi,
+  ledger: ledgerApi,
   menu: menuApi,
   passes: passesApi,
   payments: paymentsApi,

@@ -3,7 +3,8 @@ import { ownedBy } from './client';
 
 const LAST_TO_END_FIRST = orderBy('expiresAt', 'desc');
 
-export const passesApi = ({ watchAll }) => ({
+export const passesApi = ({ watchAll, watchOne }) => ({
+  watchOne: (passId) => watchOne('passes', passId),
   watchEndingFrom: (uid, instant) =>
     watchAll(
       'passes',

@@ -1,6 +1,7 @@
 import { addDays, instantOf } from '#domain/calendar';
 import { useAccount } from '../context/AccountContext';
 import { useApis } from '../context/PlatformContext';
+import { useLivePages } from './useLivePages';
 import { useLiveQuery } from './useLiveQuery';
 import { useToday } from './useNow';
 
@@ -27,5 +28,24 @@ export function useLatestPass() {
     watch: () => passes.watchLatest(uid, 1),
     select: firstOrNull,
     saved: true,
+  });
+}
+
+/** Every pass, the last to end first. */
+export function useAllPasses() {
+  const { passes } = useApis();
+  const { uid } = useAccount();
+  const watch = (count) => passes.watchLatest(uid, count);
+  return useLivePages({ queryKey: ['passes', 'all'], watch, saved: true });
+}
+
+/** One pass. A recent one shows from the saved lists at once, and offline. */
+export function usePass(passId) {
+  const { passes } = useApis();
+  const saved = [useCurrentPasses(), useAllPasses()].flatMap(({ data = [] }) => data);
+  return useLiveQuery({
+    queryKey: ['pass', passId],
+    watch: () => passes.watchOne(passId),
+    placeholderData: saved.find(({ id }) => id === passId),
   });
 }

@@ -1,5 +1,40 @@
-import Screen from '../../../components/Screen';
+import { dateOf } from '#domain/calendar';
+import { namedDate } from '#domain/wording';
+import ListScreen from '../../../components/ListScreen';
+import NotInWallet, { isDenied } from '../../../components/NotInWallet';
+import SkeletonCards from '../../../components/SkeletonCards';
+import { useCurrentDeliveries } from '../../../hooks/useDeliveries';
+import { useStatement } from '../../../hooks/useLedger';
+import { useToday } from '../../../hooks/useNow';
+import { usePass } from '../../../hooks/usePasses';
+import { groupedList } from './groupedList';
+import PassOverview from './PassOverview';
+import { originInWords } from './passWords';
+import RenewButton from './RenewButton';
+import StatementLine from './StatementLine';
 
-export default function PassScreen() {
-  return <Screen title="Pass" />;
+const TITLE = 'Your pass';
+
+export default function PassScreen({ route }) {
+  const record = usePass(route.params.passId);
+  const statement = useStatement(route.params.passId);
+  const deliveries = useCurrentDeliveries();
+  const today = useToday();
+  if (isDenied(record)) return <NotInWallet title={TITLE} what="pass" />;
+
+  const pass = deliveries.data && record.data;
+  const dayOf = ({ at }) => namedDate(dateOf(at), today, ' · ');
+  return (
+    <ListScreen
+      title={TITLE}
+      subtitle={pass && originInWords(pass)}
+      footer={pass && !pass.isMakeGood && <RenewButton pass={pass} />}
+      queries={[record, deliveries, statement]}
+      skeleton={<SkeletonCards heights={pass ? [70, 190] : [204, 120, 70, 190]} />}
+      list={{
+        ...groupedList(pass ? statement : {}, dayOf, StatementLine),
+        ListHeaderComponent: pass && <PassOverview pass={pass} deliveries={deliveries.data} />,
+      }}
+    />
+  );
 }

@@ -9,6 +9,7 @@ const FACT_STEP = 130;
 const PADDING = 12;
 const SECTION_GAP = 24;
 const FOOT_TOP = 786;
+const LONG_NAME = 64;
 
 const DESCRIPTION = { title: 'Description', x: 56, width: 246 };
 const FIGURES = [
@@ -46,7 +47,8 @@ function letterhead(doc, { title, facts }) {
 
 function party(doc, { heading, name, lines, numbers }, column, top) {
   let y = writeText(doc, heading, { ...column, ...LABEL, y: top });
-  y = writeText(doc, name, { ...column, ...NAME, y: y + 2 }) + 2;
+  const size = name.length > LONG_NAME ? STRONG.size : NAME.size;
+  y = writeText(doc, name, { ...column, ...NAME, size, y: y + 2 }) + 2;
   for (const line of lines) y = writeText(doc, line, { ...column, ...PLAIN, y, maxLines: 4 });
   y += 4;
   for (const number of numbers) y = writeText(doc, number, { ...column, ...STRONG, y });

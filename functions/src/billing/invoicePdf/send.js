@@ -22,11 +22,14 @@ const claim = ({ store, now }, invoiceId) =>
     return invoice;
   });
 
-async function storedPdf(store, invoice) {
+async function storedPdf({ store, now }, invoice) {
   const stored = await store.get('invoiceFiles', invoice.id);
   if (stored) return stored.base64;
   const base64 = (await taxDocumentPdf(invoiceContent(invoice))).toString('base64');
-  await store.set('invoiceFiles', invoice.id, { userId: invoice.userId, base64 });
+  await store.batch((batch) => {
+    batch.set('invoiceFiles', invoice.id, { userId: invoice.userId, base64 });
+    batch.update('invoices', invoice.id, { pdfAt: now });
+  });
   return base64;
 }
 
@@ -41,7 +44,7 @@ export async function sendInvoice(ctx, invoiceId) {
   const { store, providers, now } = ctx;
   const invoice = await claim(ctx, invoiceId);
   if (!invoice) return;
-  const base64 = await storedPdf(store, invoice);
+  const base64 = await storedPdf(ctx, invoice);
   const mailed = await wantsMail(ctx, invoice);
   if (mailed) await providers.mail.send(invoiceMail(invoice, base64));
   await store.update('invoices', invoiceId, { sentAt: now, mailed });

@@ -1,0 +1,22 @@
+import { StyleSheet, View } from 'react-native';
+import Skeleton from '../../../components/Skeleton';
+import Text from '../../../components/Text';
+import { useOnline } from '../../../hooks/useOnline';
+import { GAP } from '../../../utils/theme';
+
+/** The foot of a list that has another page. */
+export default function MoreToCome() {
+  return useOnline() ? (
+    <View style={styles.foot}>
+      <Skeleton height={64} />
+    </View>
+  ) : (
+    <Text type="small" color="soft" align="center" style={styles.foot}>
+      Older ones will load when you&apos;re back online.
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  foot: { marginTop: GAP },
+});

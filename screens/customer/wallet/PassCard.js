@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+import { creditsOf, isLive } from '#domain/booking/book';
+import Badge from '../../../components/Badge';
+import BowlPicture from '../../../components/BowlPicture';
+import Card from '../../../components/Card';
+import CreditsBar from '../../../components/CreditsBar';
+import Icon from '../../../components/Icon';
+import Row from '../../../components/Row';
+import Stack from '../../../components/Stack';
+import Text from '../../../components/Text';
+import { useTheme } from '../../../context/ThemeContext';
+import { useNow } from '../../../hooks/useNow';
+import { GUTTER } from '../../../utils/theme';
+import CreditFigures from './CreditFigures';
+import { countdownOf, validityInWords } from './passWords';
+
+const BOWL = 168;
+
+export default function PassCard({ pass, deliveries, onPress }) {
+  const { type, name, isMakeGood, creditsTotal } = pass;
+  const now = useNow();
+  const live = isLive(pass, now);
+  const { ground } = useTheme().tones[live ? type : 'neutral'];
+  const credits = creditsOf(pass, deliveries, now);
+
+  return (
+    <Card flush testID="pass-card" onPress={onPress}>
+      <View style={[styles.face, { backgroundColor: ground }]}>
+        {isMakeGood ? (
+          <Icon name="gift" size={112} color={type} style={styles.gift} />
+        ) : (
+          <BowlPicture type={type} size={BOWL} style={[styles.bowl, !live && styles.faded]} />
+        )}
+        <Stack gap={2} align="flex-start">
+          <Row gap={4} wrap style={styles.badges}>
+            <Badge raised {...countdownOf(pass, now)} />
+            {isMakeGood && <Badge raised tone={type} label="On us" />}
+          </Row>
+          <Text type="title">{name}</Text>
+          <Text type="small" color="soft">
+            {validityInWords(pass, now)}
+          </Text>
+        </Stack>
+      </View>
+      <Stack gap={10} style={styles.credits}>
+        <Row>
+          <CreditFigures type={type} credits={credits} />
+          {onPress && <Icon name="chevron-forward" size={16} />}
+        </Row>
+        <CreditsBar type={type} left={credits.left} booked={credits.booked} total={creditsTotal} />
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: { padding: GUTTER, paddingRight: BOWL - 36, overflow: 'hidden' },
+  bowl: { position: 'absolute', top: 4, right: -30 },
+  gift: { position: 'absolute', top: 12, right: 8, opacity: 0.3, transform: [{ rotate: '12deg' }] },
+  faded: { opacity: 0.45 },
+  badges: { alignSelf: 'stretch', marginBottom: 6 },
+  credits: { padding: GUTTER, paddingTop: 10 },
+});

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { isLive } from '#domain/booking/book';
+import { counted } from '#domain/wording';
+import Button from '../../../components/Button';
+import Row from '../../../components/Row';
+import Stack from '../../../components/Stack';
+import Text from '../../../components/Text';
+import { useNow } from '../../../hooks/useNow';
+import PassCard from './PassCard';
+import PassForecast from './PassForecast';
+
+/** All that stands above a pass's statement. */
+export default function PassOverview({ pass, deliveries }) {
+  const { type, paymentId, entryCount } = pass;
+  const navigation = useNavigation();
+  const live = isLive(pass, useNow());
+  const linkTo = (...route) => ({
+    compact: true,
+    kind: 'outline',
+    style: styles.link,
+    onPress: () => navigation.navigate(...route),
+  });
+
+  return (
+    <Stack>
+      <PassCard pass={pass} deliveries={deliveries} />
+      {live && <PassForecast pass={pass} />}
+      <Row wrap>
+        {live && (
+          <Button label="Schedule" icon="calendar-outline" {...linkTo('Schedule', { type })} />
+        )}
+        {Boolean(paymentId) && (
+          <Button
+            label="Invoice"
+            icon="document-text-outline"
+            {...linkTo('Invoice', { invoiceId: paymentId })}
+          />
+        )}
+      </Row>
+      <Row justify="space-between" align="baseline" wrap style={styles.heading}>
+        <Text type="title" role="heading" aria-level={2}>
+          Credit statement
+        </Text>
+        <Text type="small" color="soft">
+          {counted(entryCount, 'entry', 'entries')}
+        </Text>
+      </Row>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { flexGrow: 1, minWidth: '40%' },
+  heading: { marginVertical: 6 },
+});

@@ -1,0 +1,18 @@
+import { dateOf } from '#domain/calendar';
+import { monthAndYear } from '#domain/wording';
+import { useInvoices } from '../../../hooks/useInvoices';
+import { groupedList } from './groupedList';
+import InvoiceLine from './InvoiceLine';
+
+export function useInvoiceShelf() {
+  const invoices = useInvoices();
+  return {
+    queries: [invoices],
+    list: groupedList(invoices, ({ issuedAt }) => monthAndYear(dateOf(issuedAt)), InvoiceLine),
+    empty: {
+      icon: 'document-text-outline',
+      title: 'No invoices yet',
+      message: 'Every pass comes with a GST invoice, ready for your expense claim.',
+    },
+  };
+}

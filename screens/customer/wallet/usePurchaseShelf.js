@@ -1,0 +1,18 @@
+import { dateOf } from '#domain/calendar';
+import { monthAndYear } from '#domain/wording';
+import { usePayments } from '../../../hooks/usePayments';
+import { groupedList } from './groupedList';
+import PurchaseLine from './PurchaseLine';
+
+export function usePurchaseShelf() {
+  const payments = usePayments();
+  return {
+    queries: [payments],
+    list: groupedList(payments, ({ createdAt }) => monthAndYear(dateOf(createdAt)), PurchaseLine),
+    empty: {
+      icon: 'card-outline',
+      title: 'No purchases yet',
+      message: 'Each payment will be listed here, whether or not it went through.',
+    },
+  };
+}
