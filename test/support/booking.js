@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { dateOf } from '#domain/calendar';
 import { grantPass } from '../../functions/src/booking/passes.js';
 import { contextOf } from '../../functions/src/platform/invoke.js';
+import { openKitchen } from './kitchen.js';
 
 export const OFFICE = {
   label: 'Office',
@@ -71,4 +72,12 @@ export async function addCustomer(kitchen, productIds = [], details = {}) {
   };
   for (const productId of productIds) await customer.grant(productId);
   return customer;
+}
+
+/** A new kitchen in which `asha` has Salad 20 and the usual schedule, with `changes`. */
+export async function openWithSchedule(changes) {
+  const kitchen = await openKitchen();
+  const asha = await addCustomer(kitchen, ['salad-20']);
+  await asha.schedule(changes);
+  return { kitchen, asha };
 }

@@ -1,7 +1,7 @@
 // `books/{uid}` lists, by bowl type, the passes and deliveries that still matter. So a book is read
 // by id alone: the reads don't grow with history, and no lock reaches beyond its customer.
 import { isDeepStrictEqual } from 'node:util';
-import { creditsIn, heldFrom, isBooked } from '../domain/booking/book.js';
+import { creditsIn, heldFrom, isBooked, isCalledOff } from '../domain/booking/book.js';
 import { BOWL_TYPES } from '../domain/bowls.js';
 import { dateOf } from '../domain/calendar.js';
 import { isUnfinished } from '../domain/statuses.js';
@@ -77,7 +77,8 @@ function writeChanges(tx, collection, before, after, stamp) {
 function indexOf({ passes, deliveries }, type, today) {
   const ids = (records) => records.filter((one) => one.type === type).map(({ id }) => id);
   const current = deliveries.filter(
-    (one) => isUnfinished(one) || (one.date >= today && one.status !== 'cancelled'),
+    (one) =>
+      isUnfinished(one) || (one.date >= today && (one.status !== 'cancelled' || isCalledOff(one))),
   );
   const inUse = passes.filter(({ id, status }) => status !== 'expired' || heldFrom(id, current));
   return { passIds: ids(inUse).sort(), deliveryIds: ids(current).sort() };

@@ -17,6 +17,9 @@ export const isBooked = (delivery, now) =>
 
 export const holdsPlace = ({ status }) => status !== 'skipped' && status !== 'cancelled';
 
+/** The kitchen cancelled this one drop, so the schedule must not quietly book its date again. */
+export const isCalledOff = ({ cancelReason }) => cancelReason === 'kitchen';
+
 export const creditsIn = (draws) => sumOf(draws, (draw) => draw.credits);
 
 /** How many of a pass's credits these deliveries hold. */

@@ -4,8 +4,6 @@ import { bowlType, date, form, id, line, optional, requestId, wholeNumber } from
 
 export const MAX_QTY = 5;
 
-const MONDAY_TO_SATURDAY = 'We deliver Monday to Saturday';
-
 const qty = wholeNumber(1, MAX_QTY, `Choose a quantity of 1 to ${MAX_QTY} bowls`);
 const slotId = id('Pick a time slot');
 const addressId = id('Pick an address');
@@ -13,16 +11,19 @@ const deliveryId = id('Pick a delivery');
 const riderNote = optional(line('the note', 140));
 const whenShort = optional(v.picklist(['ask', 'take', 'cap'], 'Choose ask, take or cap'));
 
+const isDeliveryDay = (day) => DELIVERY_WEEKDAYS.includes(day);
+
+// Each is checked whole, so that a fault is reported at the field and not at one of its entries.
 const days = v.pipe(
-  v.array(v.picklist(DELIVERY_WEEKDAYS, MONDAY_TO_SATURDAY), 'Pick at least one day'),
+  v.array(v.unknown(), 'Pick at least one day'),
   v.nonEmpty('Pick at least one day'),
+  v.everyItem(isDeliveryDay, 'We deliver Monday to Saturday'),
   v.transform((picked) => DELIVERY_WEEKDAYS.filter((day) => picked.includes(day))),
 );
 
-const addressByDay = v.record(
-  v.picklist(DELIVERY_WEEKDAYS.map(String), MONDAY_TO_SATURDAY),
-  addressId,
-  'Pick an address for each day',
+const addressByDay = v.custom(
+  (sent) => v.is(v.record(v.picklist(DELIVERY_WEEKDAYS.map(String)), addressId), sent),
+  'Pick a saved address for each day from Monday to Saturday',
 );
 
 export const scheduleInput = form({

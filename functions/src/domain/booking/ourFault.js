@@ -51,6 +51,12 @@ export function cancelAndRepay(draft, now, delivery, { reason, note }) {
   });
 }
 
+// The customer is told here, so the daily run must not tell them again.
+function noteClosure({ schedules }, { scheduleId, date }) {
+  const schedule = schedules.find(({ id }) => id === scheduleId);
+  if (schedule?.active) schedule.unbooked = [...schedule.unbooked, { date, reason: 'closed' }];
+}
+
 /**
  * `reason` is 'closed_day', which spares what has left the kitchen, or 'kitchen', which takes any
  * unfinished drop. The rest are left alone, and the report lists the ids that were cancelled.
@@ -61,6 +67,7 @@ export const cancelAsOurFault = operation((draft, { now }, { deliveryIds, reason
     ({ id, status }) => deliveryIds.includes(id) && statuses.includes(status),
   );
   cancelled.forEach((delivery) => cancelAndRepay(draft, now, delivery, { reason, note }));
+  if (reason === 'closed_day') cancelled.forEach((delivery) => noteClosure(draft, delivery));
   return { cancelledIds: cancelled.map(({ id }) => id) };
 });
 

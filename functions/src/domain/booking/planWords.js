@@ -32,7 +32,7 @@ const KEPT = {
   'too-late': (kept) =>
     `The new slot is past its cutoff for ${datesInWords(kept)}, so nothing changes then.`,
   'by-hand': (kept) => `Your own changes to ${datesInWords(kept)} are kept.`,
-  'past-cutoff': (kept) => `It is too late to pause ${datesInWords(kept)}, which will still come.`,
+  'past-cutoff': (kept) => `The cutoff has passed for ${datesInWords(kept)}, so that still comes.`,
 };
 
 const sentencesFrom = (wordsByReason) => (dated) =>
@@ -44,11 +44,13 @@ const sentencesFrom = (wordsByReason) => (dated) =>
 /** A sentence for each reason in `[{ date, reason }]`, such as a schedule's `unbooked`. */
 export const unbookedInWords = sentencesFrom(UNBOOKED);
 
+export const keptInWords = sentencesFrom(KEPT);
+
 export const cappedInWords = ({ date, qty }, wanted) =>
   `Not enough credits for ${wanted} bowls, so ${shortDate(date)} gets ${qty}.`;
 
 export const planWarnings = ({ capped, unbooked, kept = [] }, wanted) => [
-  ...sentencesFrom(KEPT)(kept),
+  ...keptInWords(kept),
   ...capped.map((short) => cappedInWords(short, wanted)),
   ...unbookedInWords(unbooked),
 ];

@@ -1,5 +1,5 @@
 import { dateOf, DAY, instantOf, laterOf, weekdayOf } from '../calendar.js';
-import { creditsIn, holdsPlace, isBooked, isPausedOn, scheduledFor } from './book.js';
+import { creditsIn, holdsPlace, isBooked, isCalledOff, isPausedOn, scheduledFor } from './book.js';
 import { firstOpenDate, kitchenProblem, slotOf } from './places.js';
 import { sparePurse } from './purse.js';
 
@@ -39,7 +39,7 @@ export function placesWanted(book, world, schedule) {
 
 /**
  * Shares the credits out over a schedule's dates, in order, and changes nothing. Each step is
- * `{ date, qty }`, with the `delivery` that is already there or the `reason` that none can be.
+ * `{ date, qty }`, with any `delivery` that is already there, and a `reason` when `qty` is 0.
  *
  * - `reorder`: later deliveries give up their credits to earlier dates. Otherwise none shrinks.
  * - `cutoffAfter`: only dates whose cutoff is after this instant get more bowls.
@@ -54,18 +54,23 @@ export function plan(book, world, schedule, { reorder, cutoffAfter = world.now, 
   const following = own.filter(
     (delivery) => isBooked(delivery, now) && !delivery.changedByHand && delivery.slotId === slot.id,
   );
+  const calledOff = book.deliveries
+    .filter((delivery) => delivery.scheduleId === schedule.id && isCalledOff(delivery))
+    .map(({ date }) => date);
   const purse = sparePurse(book, schedule.type, now, reorder ? following : []);
   const firstBookable = firstOpenDate(slot, cutoffAfter);
+
+  const lackOfCredits = () => (creditsIn(purse.pockets) ? 'pass-ends' : 'no-credits');
 
   function refill(delivery) {
     const kept = reorder ? 0 : delivery.qty;
     const wanted = delivery.cutoffAt > cutoffAfter ? schedule.qty - kept : 0;
-    const { date } = delivery;
-    return { date, qty: kept + creditsIn(purse.draw(date, wanted)), delivery };
+    const qty = kept + creditsIn(purse.draw(delivery.date, wanted));
+    return { date: delivery.date, qty, delivery, reason: qty ? null : lackOfCredits() };
   }
 
   function obstacleOn(date) {
-    if (purse.spareOn(date) === 0) return creditsIn(purse.pockets) ? 'pass-ends' : 'no-credits';
+    if (purse.spareOn(date) === 0) return lackOfCredits();
     return kitchenProblem(world, date, slot) ?? (date < firstBookable ? 'too-soon' : null);
   }
 
@@ -77,6 +82,6 @@ export function plan(book, world, schedule, { reorder, cutoffAfter = world.now, 
   return withDatesOf(following, chosenDates(schedule, slot, now, until)).flatMap((date) => {
     const delivery = byDate.get(date);
     if (delivery) return following.includes(delivery) ? [refill(delivery)] : [];
-    return isPausedOn(schedule, date) ? [] : [fill(date)];
+    return isPausedOn(schedule, date) || calledOff.includes(date) ? [] : [fill(date)];
   });
 }

@@ -17,13 +17,19 @@ import { settingsOf } from './inputs.js';
 import { operation } from './operation.js';
 import { kitchenProblem, placeProblem, requireSlot, slotOf } from './places.js';
 import { chosenDates, placesWanted } from './planner.js';
-import { creditsAre, planWarnings } from './planWords.js';
+import { creditsAre, keptInWords, planWarnings } from './planWords.js';
 import { sparePurse } from './purse.js';
 
 const FURTHEST_START_DAYS = 365;
 
 const bookedFor = (draft, type, now) =>
   scheduledFor(draft, type).filter((delivery) => isBooked(delivery, now));
+
+/** The deliveries that are still to come, whatever the customer does now. */
+const pastCutoff = (draft, type, now) =>
+  scheduledFor(draft, type)
+    .filter((one) => isUnfinished(one) && !isOpen(one, now) && one.date >= dateOf(now))
+    .map(({ date }) => ({ date, reason: 'past-cutoff' }));
 
 /** Whether every date that these settings choose is full. A place the schedule holds is not. */
 export function isSlotFull(book, world, settings) {
@@ -136,9 +142,7 @@ function setPause(draft, world, type, pause) {
   bookedBefore
     .filter(({ date }) => isPausedOn(schedule, date))
     .forEach((delivery) => cancel(delivery, world.now, 'paused'));
-  const kept = scheduledFor(draft, type)
-    .filter((one) => isUnfinished(one) && isPausedOn(schedule, one.date))
-    .map(({ date }) => ({ date, reason: 'past-cutoff' }));
+  const kept = pastCutoff(draft, type, world.now).filter(({ date }) => isPausedOn(schedule, date));
   return replan(draft, world, schedule, { bookedBefore, kept });
 }
 
@@ -169,6 +173,6 @@ export const stopSchedule = operation((draft, { now }, { type }) => {
     cancelledDates: cancelled.map(({ date }) => date),
     creditsBack,
     message: `Schedule stopped.${creditsBack ? ` ${creditsAre(creditsBack)} back.` : ''}`,
-    warnings: [],
+    warnings: keptInWords(pastCutoff(draft, type, now)),
   };
 });
