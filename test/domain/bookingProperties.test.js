@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { creditsOf, holdsPlace, isBooked, lastDateOf, sumOf } from '#domain/booking/book';
 import { forecastOf } from '#domain/booking/forecast';
 import { cancelAsOurFault, makeDeliveryGood } from '#domain/booking/ourFault';

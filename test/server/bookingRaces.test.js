@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { describe, test } from 'node:test';
+import { test } from 'node:test';
 import { addCustomer, openWithSchedule } from '../support/booking.js';
 import { openKitchen } from '../support/kitchen.js';
 import { assertBooksBalance } from '../support/ledger.js';
@@ -31,45 +31,42 @@ test('50 customers rush for 10 places: exactly 10 are booked and 40 told Full', 
   await assertBooksBalance(kitchen);
 });
 
-// These spend their time waiting for the emulator to break a deadlock, so they wait together.
-describe('overlapping calls', { concurrency: true }, () => {
-  test('of two schedules after the last place, one is booked and the other keeps its credits', async () => {
-    const { kitchen, queue } = await openWithQueue(2, 1);
-    const outcomes = await outcomesOf(queue.map((customer) => customer.schedule({ days: [1] })));
-    assert.deepEqual(outcomes, { done: 1, full: 1 });
-    const credits = await Promise.all(queue.map((customer) => customer.creditsLeft()));
-    assert.deepEqual(credits.sort(), [3, 5]);
-    await assertBooksBalance(kitchen);
-  });
+test('of two schedules after the last place, one is booked and the other keeps its credits', async () => {
+  const { kitchen, queue } = await openWithQueue(2, 1);
+  const outcomes = await outcomesOf(queue.map((customer) => customer.schedule({ days: [1] })));
+  assert.deepEqual(outcomes, { done: 1, full: 1 });
+  const credits = await Promise.all(queue.map((customer) => customer.creditsLeft()));
+  assert.deepEqual(credits.sort(), [3, 5]);
+  await assertBooksBalance(kitchen);
+});
 
-  test('a save retried while the daily job runs leaves 6 deliveries and 14 credits', async () => {
-    const kitchen = await openKitchen();
-    const asha = await addCustomer(kitchen, ['salad-20']);
-    const saves = [asha.schedule(), asha.schedule()];
-    await Promise.all([...saves, Promise.race(saves).then(() => kitchen.runJobs('bookSchedules'))]);
-    assert.deepEqual([(await asha.deliveries()).length, await asha.creditsLeft()], [6, 14]);
-    await assertBooksBalance(kitchen);
-  });
+test('a save retried while the daily job runs leaves 6 deliveries and 14 credits', async () => {
+  const kitchen = await openKitchen();
+  const asha = await addCustomer(kitchen, ['salad-20']);
+  const saves = [asha.schedule(), asha.schedule()];
+  await Promise.all([...saves, Promise.race(saves).then(() => kitchen.runJobs('bookSchedules'))]);
+  assert.deepEqual([(await asha.deliveries()).length, await asha.creditsLeft()], [6, 14]);
+  await assertBooksBalance(kitchen);
+});
 
-  test('a save and the daily job book a new date once between them', async () => {
-    const { kitchen, asha } = await openWithSchedule();
-    await kitchen.setClock(jan(8), '06:00');
-    await Promise.all([asha.schedule(), kitchen.runJobs('bookSchedules')]);
-    assert.equal((await asha.deliveries({ date: jan(22) })).length, 1);
-    await assertBooksBalance(kitchen);
-  });
+test('a save and the daily job book a new date once between them', async () => {
+  const { kitchen, asha } = await openWithSchedule();
+  await kitchen.setClock(jan(8), '06:00');
+  await Promise.all([asha.schedule(), kitchen.runJobs('bookSchedules')]);
+  assert.equal((await asha.deliveries({ date: jan(22) })).length, 1);
+  await assertBooksBalance(kitchen);
+});
 
-  test('two taps on Skip at once return one credit', async () => {
-    const { kitchen, asha } = await openWithSchedule();
-    await Promise.all([asha.act('skipDelivery', jan(8)), asha.act('skipDelivery', jan(8))]);
-    assert.equal(await asha.creditsLeft(), 15);
-    await assertBooksBalance(kitchen);
-  });
+test('two taps on Skip at once return one credit', async () => {
+  const { kitchen, asha } = await openWithSchedule();
+  await Promise.all([asha.act('skipDelivery', jan(8)), asha.act('skipDelivery', jan(8))]);
+  assert.equal(await asha.creditsLeft(), 15);
+  await assertBooksBalance(kitchen);
+});
 
-  test('two extras at once cannot spend the same credits', async () => {
-    const { kitchen, queue } = await openWithQueue(1, 10);
-    const extras = [11, 12].map((day) => queue[0].extra(jan(day), { qty: 5 }));
-    assert.deepEqual(await outcomesOf(extras), { done: 1, 'no-credits': 1 });
-    await assertBooksBalance(kitchen);
-  });
+test('two extras at once cannot spend the same credits', async () => {
+  const { kitchen, queue } = await openWithQueue(1, 10);
+  const extras = [11, 12].map((day) => queue[0].extra(jan(day), { qty: 5 }));
+  assert.deepEqual(await outcomesOf(extras), { done: 1, 'no-credits': 1 });
+  await assertBooksBalance(kitchen);
 });

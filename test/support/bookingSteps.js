@@ -1,5 +1,5 @@
 // Random things for a customer to do, for the property tests of the pure core and of the server.
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { inDateOrder } from '#domain/booking/book';
 import * as deliveryChanges from '#domain/booking/deliveryChanges';
 import * as scheduleChanges from '#domain/booking/scheduleChanges';

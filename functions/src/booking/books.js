@@ -1,5 +1,6 @@
-// `books/{uid}` lists, by bowl type, the passes and deliveries that still matter. So a book is read
-// by id alone: the reads don't grow with history, and no lock reaches beyond its customer.
+// `books/{uid}` lists, by bowl type, the passes and deliveries that still matter, so a book is read
+// by id alone and the reads don't grow with history. Every change swaps it for the next version:
+// of two that overlap one reruns at once, where locks would leave each waiting for the other.
 import { isDeepStrictEqual } from 'node:util';
 import { creditsIn, heldFrom, isBooked, isCalledOff } from '../domain/booking/book.js';
 import { BOWL_TYPES } from '../domain/bowls.js';
@@ -7,9 +8,10 @@ import { dateOf } from '../domain/calendar.js';
 import { isUnfinished } from '../domain/statuses.js';
 import { queueMessage } from '../platform/outbox.js';
 
-const BLANK_INDEX = Object.fromEntries(
-  BOWL_TYPES.map((type) => [type, { passIds: [], deliveryIds: [] }]),
-);
+const BLANK_INDEX = {
+  version: 0,
+  ...Object.fromEntries(BOWL_TYPES.map((type) => [type, { passIds: [], deliveryIds: [] }])),
+};
 
 /** The records with these ids that exist, each read once. */
 export const getExisting = async (reader, collection, ids) =>
@@ -57,8 +59,15 @@ export async function readBooks(reader, scopes) {
   });
 }
 
+/** Whether any of these books has changed since it was read. */
+export async function anyIsStale(store, loaded) {
+  const userIds = loaded.map(({ book }) => book.userId);
+  const indexes = await store.getMany('books', userIds);
+  return loaded.some(({ index }, i) => index.version !== (indexes[i] ?? BLANK_INDEX).version);
+}
+
 // Only changed fields are written, so a caller may update the same record in the same commit.
-function writeChanges(tx, collection, before, after, stamp) {
+function writeChanges(tx, collection, before, after, { stamp, update = tx.update } = {}) {
   for (const record of after[collection]) {
     const old = before[collection].find(({ id }) => id === record.id);
     if (!old) {
@@ -69,7 +78,7 @@ function writeChanges(tx, collection, before, after, stamp) {
       ([field, value]) => !isDeepStrictEqual(value, old[field]),
     );
     if (changes.length) {
-      tx.update(collection, record.id, { ...Object.fromEntries(changes), ...stamp });
+      update(collection, record.id, { ...Object.fromEntries(changes), ...stamp });
     }
   }
 }
@@ -84,7 +93,7 @@ function indexOf({ passes, deliveries }, type, today) {
   return { passIds: ids(inUse).sort(), deliveryIds: ids(current).sort() };
 }
 
-/** Commits the difference between a book as `readBooks` gave it and an operation's outcome. */
+/** Commits the difference between a book that `tx` peeked and an operation's outcome. */
 export function writeBook(tx, now, { book: before, index, types }, { book, entries, messages }) {
   const { userId } = book;
   const unpaid = book.deliveries.find(
@@ -94,11 +103,12 @@ export function writeBook(tx, now, { book: before, index, types }, { book, entri
 
   writeChanges(tx, 'passes', before, book);
   writeChanges(tx, 'schedules', before, book);
-  writeChanges(tx, 'deliveries', before, book, { updatedAt: now });
+  // The kitchen and riders write deliveries too, without going through the book.
+  writeChanges(tx, 'deliveries', before, book, { stamp: { updatedAt: now }, update: tx.swap });
   entries.forEach((entry) => tx.create('creditEntries', entry.id, entry));
   messages.forEach((message) => queueMessage(tx, now, { ...message, userId }));
 
-  const next = { ...index };
+  const next = { ...index, userId, version: index.version + 1 };
   for (const type of types) next[type] = indexOf(book, type, dateOf(now));
-  if (!isDeepStrictEqual(next, index)) tx.set('books', userId, { ...next, userId });
+  tx.swap('books', userId, next);
 }

@@ -1,24 +1,16 @@
 import { tally, withPlaces } from '../domain/booking/places.js';
-import { readBooks, writeBook } from './books.js';
+import { lostRace } from '../platform/store.js';
+import { anyIsStale, readBooks, writeBook } from './books.js';
 import { readSlots, readWorld, writePlaces } from './world.js';
 
-/**
- * Loads the books in `scopes`, runs a pure `operation` on each in turn, commits the difference with
- * `tx`, and gives the reports. `needs(book, world)` names the places and addresses it may ask about.
- * `slots` may be a promise, which is awaited alongside the books.
- */
-export async function changeBooks(ctx, tx, { scopes, operation, input, slots, needs }) {
-  const { now, store } = ctx;
-  const [loaded, slotList] = await Promise.all([readBooks(tx, scopes), slots]);
-  const base = { now, slots: slotList, newId: store.newId };
-  const wanted = needs
-    ? loaded.map(({ book }) => ({ userId: book.userId, ...needs(book, base) }))
-    : [];
+async function applyTo(loaded, tx, base, { operation, input, needs }) {
+  const books = needs ? loaded.map(({ book }) => book) : [];
+  const wanted = books.map((book) => needs(book, base));
   const checked = wanted.flatMap(({ places }) => places);
   const { addresses, customers, ...shared } = await readWorld(tx, {
     places: checked,
     addressIds: wanted.flatMap(({ addressIds }) => addressIds),
-    userIds: wanted.map(({ userId }) => userId),
+    userIds: books.map(({ userId }) => userId),
   });
 
   let moved = [];
@@ -31,12 +23,30 @@ export async function changeBooks(ctx, tx, { scopes, operation, input, slots, ne
       addresses: addresses.filter((address) => address.userId === userId),
     };
     const outcome = operation(before.book, world, input);
-    writeBook(tx, now, before, outcome);
+    writeBook(tx, base.now, before, outcome);
     moved = tally([...moved, ...outcome.places]);
     return outcome.report;
   });
   writePlaces(tx, moved, { checked, slotLoads: shared.slotLoads });
   return reports;
+}
+
+/**
+ * Loads the books in `scopes`, runs a pure `operation` on each in turn, commits the difference with
+ * `tx`, and gives the reports. `needs(book, world)` names the places and addresses it may ask about.
+ * `slots` may be a promise, which is awaited alongside the books.
+ */
+export async function changeBooks({ now, store }, tx, { scopes, slots, ...change }) {
+  const [loaded, slotList] = await Promise.all([
+    readBooks({ getMany: tx.peekMany }, scopes),
+    slots,
+  ]);
+  try {
+    return await applyTo(loaded, tx, { now, slots: slotList, newId: store.newId }, change);
+  } catch (error) {
+    // A book that changed while it was being read is no ground for a refusal.
+    throw (await anyIsStale(store, loaded)) ? lostRace() : error;
+  }
 }
 
 /** The same for one book. A transaction can't read its own writes, so it may change a book once. */

@@ -15,6 +15,10 @@ const LOST_A_RACE = {
   shouldRetry: ({ error }) => [ALREADY_EXISTS, FAILED_PRECONDITION].includes(error.code),
 };
 
+/** Thrown inside `transact`, it reruns the work. */
+export const lostRace = () =>
+  Object.assign(new Error('What was peeked has changed'), { code: FAILED_PRECONDITION });
+
 const fieldsOf = ({ id, ...fields }) => toStored(fields);
 
 export function createStore(db) {
@@ -67,7 +71,8 @@ export function createStore(db) {
         const target = ref(name, id);
         if (!peekedVersions.has(target.path)) throw new Error(`${target.path} was not peeked`);
         const lastUpdateTime = peekedVersions.get(target.path);
-        writes.push((batch) =>
+        // Ahead of any plain write to the same document, which would count as a change.
+        writes.unshift((batch) =>
           lastUpdateTime
             ? batch.update(target, fieldsOf(data), { lastUpdateTime })
             : batch.create(target, fieldsOf(data)),
