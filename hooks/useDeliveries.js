@@ -18,5 +18,14 @@ export function useCurrentDeliveries() {
   });
 }
 
+export function useDeliveriesBetween(first, last) {
+  const { deliveries } = useApis();
+  const { uid } = useAccount();
+  return useLiveQuery({
+    queryKey: ['deliveries', 'between', first, last],
+    watch: () => deliveries.watchBetween(uid, first, last),
+  });
+}
+
 export const useAddExtra = () => useAction(useApis().deliveries.addExtra);
 export const useChangeDelivery = () => useAction(useApis().deliveries.change);

@@ -1,5 +1,10 @@
 import { ALLERGEN_NAMES } from './bowls.js';
+import { isUnfinished } from './statuses.js';
 import { listed } from './wording.js';
+
+/** "Contains milk and soy" */
+export const containsInWords = (allergens) =>
+  `Contains ${listed(allergens.flatMap((allergen) => ALLERGEN_NAMES[allergen].split(' and ')))}`;
 
 /** Why `dish` doesn't suit this person ("Contains milk"), or null when it does. */
 export function clashOf(dish, { avoid, jainOnly }) {
@@ -7,6 +12,18 @@ export function clashOf(dish, { avoid, jainOnly }) {
   const held = dish.allergens.filter((allergen) => avoid.includes(allergen));
   const notJain = jainOnly && !dish.jain;
   if (!held.length) return notJain ? 'Not Jain' : null;
-  const contains = `Contains ${listed(held.map((allergen) => ALLERGEN_NAMES[allergen]))}`;
-  return notJain ? `${contains}, and is not Jain` : contains;
+  return `${containsInWords(held)}${notJain ? ', and is not Jain' : ''}`;
 }
+
+/** The deliveries still to come whose dish doesn't suit this person, each with its `clash`. */
+export const bookedClashes = (deliveries, person) =>
+  deliveries
+    .filter(isUnfinished)
+    .map((delivery) => ({ ...delivery, clash: clashOf(delivery.dish, person) }))
+    .filter(({ clash }) => clash);
+
+/** "Jain food only · No milk, soy", or null for someone who eats everything. */
+export const avoidedInWords = ({ avoid, jainOnly }) =>
+  [jainOnly && 'Jain food only', avoid.length > 0 && `No ${avoid.join(', ')}`]
+    .filter(Boolean)
+    .join(' · ') || null;

@@ -1,8 +1,10 @@
-import { addDays, mondayOf } from './calendar.js';
+import { addDays, daysBetween, mondayOf } from './calendar.js';
+import { dayAndMonth } from './wording.js';
 
 /** What an average active adult needs in a day. */
 export const DAILY_CALORIES = 2000;
 
+const NEAR_WEEKS = { 0: 'This week', 7: 'Last week' };
 const CALORIES_PER_GRAM = { proteinG: 4, carbsG: 4, fatG: 9 };
 
 const sumOf = (dishes, field) => Math.round(dishes.reduce((sum, dish) => sum + dish[field], 0));
@@ -13,6 +15,9 @@ export const grams = (amount) => `${Math.round(amount)} g`;
 export const kcal = (calories) => `${Math.round(calories).toLocaleString('en-IN')} kcal`;
 /** "386 kcal · 17 g protein" */
 export const nutritionLine = (dish) => `${kcal(dish.calories)} · ${grams(dish.proteinG)} protein`;
+/** "Last week", or "Week of 21 Dec" */
+export const weekInWords = (monday, today) =>
+  NEAR_WEEKS[daysBetween(monday, mondayOf(today))] ?? `Week of ${dayAndMonth(monday)}`;
 
 /** The part of a dish's energy that each of protein, carbs and fat gives, leaving out any at 0. */
 export function energySharesOf(dish) {

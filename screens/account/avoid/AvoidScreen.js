@@ -1,5 +1,67 @@
+import { ALLERGENS } from '#domain/bowls';
+import { bookedClashes } from '#domain/clashes';
+import ListCard from '../../../components/ListCard';
+import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
+import Section from '../../../components/Section';
+import SwitchRow from '../../../components/SwitchRow';
+import Text from '../../../components/Text';
+import { useCurrentDeliveries } from '../../../hooks/useDeliveries';
+import { useOnline } from '../../../hooks/useOnline';
+import { useProfile, useSetPreferences } from '../../../hooks/useProfile';
+import BookedClashes from './BookedClashes';
+
+const ALLERGEN_ROWS = {
+  gluten: { title: 'Gluten', detail: 'Wheat, barley and oats' },
+  milk: { title: 'Milk', detail: 'Curd, paneer and cheese' },
+  nuts: { title: 'Nuts', detail: 'Groundnut and tree nuts' },
+  soy: { title: 'Soy', detail: 'Tofu and soy sauce' },
+  sulphites: { title: 'Sulphites', detail: 'Some dried fruit and vinegars' },
+  sesame: { title: 'Sesame', detail: 'Til and tahini' },
+  mustard: { title: 'Mustard', detail: 'Rai and mustard dressings' },
+};
 
 export default function AvoidScreen() {
-  return <Screen title="What I avoid" />;
+  const { avoid, jainOnly } = useProfile();
+  const clashes = bookedClashes(useCurrentDeliveries().data ?? [], { avoid, jainOnly });
+  const preferences = useSetPreferences();
+  const offline = !useOnline();
+
+  const setAvoided = (allergen, avoided) =>
+    preferences.run({
+      avoid: ALLERGENS.filter((each) => (each === allergen ? avoided : avoid.includes(each))),
+    });
+
+  return (
+    <Screen title="What I avoid" footer={clashes.length > 0 && <BookedClashes clashes={clashes} />}>
+      <Text color="soft">
+        {"We'll flag any dish that doesn't suit you: on the menu, on your orders and in reminders."}
+      </Text>
+      <ListCard>
+        <SwitchRow
+          icon="leaf-outline"
+          tone="salad"
+          title="Jain food only"
+          detail="No onion, garlic or root vegetables"
+          value={jainOnly}
+          disabled={offline}
+          onChange={(wanted) => preferences.run({ jainOnly: wanted })}
+        />
+      </ListCard>
+      <Section title="Allergens">
+        <ListCard>
+          {ALLERGENS.map((allergen) => (
+            <SwitchRow
+              key={allergen}
+              {...ALLERGEN_ROWS[allergen]}
+              value={avoid.includes(allergen)}
+              disabled={offline}
+              onChange={(avoided) => setAvoided(allergen, avoided)}
+            />
+          ))}
+        </ListCard>
+      </Section>
+      <Notice message="Every bowl is made in one kitchen, so any of them may carry traces of these." />
+    </Screen>
+  );
 }

@@ -1,5 +1,67 @@
+import { useRef, useState } from 'react';
+import { addDays, weekOf } from '#domain/calendar';
+import { menuOn } from '#domain/menu';
+import ChipGroup from '../../../components/ChipGroup';
+import Loaded from '../../../components/Loaded';
+import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
+import Text from '../../../components/Text';
+import { useCurrentDeliveries } from '../../../hooks/useDeliveries';
+import { useMenuDays, useMenuItems } from '../../../hooks/useMenu';
+import { useToday } from '../../../hooks/useNow';
+import { useClosedDays } from '../../../hooks/useSlots';
+import FilterBar from './FilterBar';
+import MenuSkeleton from './MenuSkeleton';
+import MenuWeek from './MenuWeek';
+
+const WEEKS = [
+  { value: 0, label: 'This week' },
+  { value: 1, label: 'Next week' },
+];
 
 export default function MenuScreen() {
-  return <Screen title="Menu" />;
+  const today = useToday();
+  const queries = [useMenuDays(), useMenuItems(), useClosedDays()];
+  const deliveries = useCurrentDeliveries().data ?? [];
+  const [{ weeksAhead, filters }, setView] = useState({ weeksAhead: 0, filters: [] });
+  const dates = weekOf(addDays(today, 7 * weeksAhead));
+  const scroller = useRef(null);
+  const scrollTo = (y) => scroller.current?.scrollTo({ y, animated: false });
+
+  function show(change) {
+    scrollTo(0);
+    setView((view) => ({ ...view, ...change }));
+  }
+
+  return (
+    <Screen
+      scrollRef={scroller}
+      header={
+        <Row justify="space-between" gap={6} wrap>
+          <Text type="display" role="heading" aria-level={1} maxFontSizeMultiplier={1.4}>
+            Menu
+          </Text>
+          <ChipGroup
+            label="Week"
+            options={WEEKS}
+            value={weeksAhead}
+            onChange={(week) => week !== weeksAhead && show({ weeksAhead: week })}
+          />
+        </Row>
+      }
+      pinned={<FilterBar chosen={filters} onChange={(chosen) => show({ filters: chosen })} />}
+    >
+      <Loaded queries={queries} skeleton={<MenuSkeleton />}>
+        {(menuDays, items, closedDays) => (
+          <MenuWeek
+            key={`${dates[0]} ${filters.length > 0}`}
+            days={dates.map((date) => menuOn(date, { menuDays, items, closedDays, deliveries }))}
+            filters={filters}
+            onClearFilters={() => show({ filters: [] })}
+            onTodayAt={scrollTo}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
 }

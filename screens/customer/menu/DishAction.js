@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { bookingMarks, dateToBook, hasUsablePass } from '#domain/menu';
+import { shortDate } from '#domain/wording';
+import Button from '../../../components/Button';
+import Text from '../../../components/Text';
+import { useBookWithPlaces } from '../../../hooks/useBook';
+import { useOnline } from '../../../hooks/useOnline';
+
+/** The way to get a dish of `type` that is served on `dates`, on the `wanted` one if possible. */
+export default function DishAction({ type, dates, wanted }) {
+  const navigation = useNavigation();
+  const online = useOnline();
+  const { data, isError, refetch } = useBookWithPlaces();
+
+  function offer({ book, world }) {
+    const date = dateToBook(dates, world, wanted);
+    if (!date) {
+      return {
+        note: dates.length
+          ? 'Bookings for this dish have closed.'
+          : "It isn't on a coming day yet.",
+        label: 'See other dishes',
+        kind: 'soft',
+        onPress: () => navigation.popTo('Tabs', { screen: 'Menu' }),
+      };
+    }
+    if (!hasUsablePass(book, { type, date }, world.now)) {
+      return {
+        note: `You need a ${type} credit to get it on ${shortDate(date)}.`,
+        label: `Buy a ${type} pass`,
+        onPress: () => navigation.navigate('BuyPass', { type }),
+      };
+    }
+    const [already] = bookingMarks(
+      book.deliveries.filter((one) => one.date === date && one.type === type),
+    );
+    const missed = wanted !== date && dates.includes(wanted);
+    return {
+      note: already
+        ? `You already have ${already.label} that day.`
+        : missed && `Bookings for ${shortDate(wanted)} have closed.`,
+      label: `Add on ${shortDate(date)} · 1 credit`,
+      needsConnection: true,
+      onPress: () => navigation.navigate('AddExtra', { type, date }),
+    };
+  }
+
+  const waiting = isError
+    ? { note: "Your passes didn't load.", label: 'Try again', kind: 'soft', onPress: refetch }
+    : { label: 'Add this bowl', busy: online, needsConnection: true };
+  const { note, ...button } = data ? offer(data) : waiting;
+
+  return (
+    <>
+      {note && (
+        <Text type="small" color="soft" align="center">
+          {note}
+        </Text>
+      )}
+      <Button {...button} />
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import BowlPicture from '../../../components/BowlPicture';
+import { useTheme } from '../../../context/ThemeContext';
+import { RADIUS } from '../../../utils/theme';
+
+const isOblong = ({ width, height }) => Math.abs(width / height - 1) > 0.05;
+
+/** A square picture sits round on its type's tint, placed by `plateStyle`. Any other fills the frame. */
+export default function DishPicture({ item: { type, photoUrl }, full, style, plateStyle }) {
+  const { ground } = useTheme().tones[type];
+  const [oblong, setOblong] = useState(false);
+  return (
+    <View style={[styles.frame, { backgroundColor: ground }, style]}>
+      <BowlPicture
+        type={type}
+        photoUrl={photoUrl}
+        full={full}
+        onLoad={({ source }) => setOblong(isOblong(source))}
+        style={oblong ? StyleSheet.absoluteFill : [styles.plate, plateStyle]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', overflow: 'hidden' },
+  plate: { position: 'absolute', aspectRatio: 1, borderRadius: RADIUS.pill },
+});
