@@ -1,5 +1,9 @@
 import { orderBy, where } from 'firebase/firestore';
+import { STATUS_NAMES } from '#domain/statuses';
 import { ownedBy } from './client';
+
+// Every pause and edit leaves cancelled deliveries behind, which launch should not pay to read.
+const NOT_CANCELLED = Object.keys(STATUS_NAMES).filter((status) => status !== 'cancelled');
 
 export const deliveriesApi = ({ call, watchAll }) => ({
   watchBetween: (uid, first, last) =>
@@ -11,7 +15,13 @@ export const deliveriesApi = ({ call, watchAll }) => ({
       orderBy('date'),
     ),
   watchFrom: (uid, date) =>
-    watchAll('deliveries', ownedBy(uid), where('date', '>=', date), orderBy('date')),
+    watchAll(
+      'deliveries',
+      ownedBy(uid),
+      where('status', 'in', NOT_CANCELLED),
+      where('date', '>=', date),
+      orderBy('date'),
+    ),
   addExtra: (extra) => call('addExtraDelivery', extra),
   change: (changes) => call('changeDelivery', changes),
   skip: ({ deliveryId }) => call('skipDelivery', { deliveryId }),

@@ -5,6 +5,7 @@ import { deliveriesApi } from './deliveries';
 import { invoicesApi } from './invoices';
 import { ledgerApi } from './ledger';
 import { menuApi } from './menu';
+import { ordersApi } from './orders';
 import { passesApi } from './passes';
 import { paymentsApi } from './payments';
 import { photosApi } from './photos';
@@ -21,6 +22,7 @@ const RESOURCES = {
   invoices: invoicesApi,
   ledger: ledgerApi,
   menu: menuApi,
+  orders: ordersApi,
   passes: passesApi,
   payments: paymentsApi,
   photos: photosApi,

@@ -1,5 +1,44 @@
+import { namedDate, timeRange } from '#domain/wording';
+import EmptyState from '../../../components/EmptyState';
+import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
+import SkeletonCards from '../../../components/SkeletonCards';
+import { useToday } from '../../../hooks/useNow';
+import { useOrder } from '../../../hooks/useOrders';
+import CreditFate from './CreditFate';
+import OrderDetails from './OrderDetails';
+import OrderDish from './OrderDish';
+import Timeline from './Timeline';
 
-export default function OrderScreen() {
-  return <Screen title="Track order" />;
+export default function OrderScreen({ navigation, route }) {
+  const order = useOrder(route.params.deliveryId);
+  const today = useToday();
+  const when = order.data && `${namedDate(order.data.date, today)} · ${timeRange(order.data.slot)}`;
+
+  return (
+    <Screen title="Track order" subtitle={when}>
+      <Loaded queries={[order]} skeleton={<SkeletonCards heights={[240, 260, 180]} />}>
+        {(delivery) =>
+          delivery ? (
+            <>
+              <OrderDish delivery={delivery} />
+              <CreditFate delivery={delivery} />
+              <Timeline delivery={delivery} />
+              <OrderDetails delivery={delivery} />
+            </>
+          ) : (
+            <EmptyState
+              icon="search-outline"
+              title="We can't find that order"
+              message="The link may be old, or meant for another account."
+              action={{
+                label: 'See your orders',
+                onPress: () => navigation.popTo('Tabs', { screen: 'Orders' }),
+              }}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
 }

@@ -1,0 +1,87 @@
+// What a customer should know or do about their passes and schedules.
+import { isLive, lastDateOf, mealsToGo, pauseOf, scheduleOf } from './booking/book.js';
+import { forecastOf } from './booking/forecast.js';
+import { bowlsInWords } from './booking/planWords.js';
+import { forecastInWords } from './booking/words.js';
+import { BOWL_NAMES, BOWL_TYPES } from './bowls.js';
+import { dateOf } from './calendar.js';
+import { counted, shortDate } from './wording.js';
+
+const FEW_MEALS = 3;
+const MOST_PRESSING_FIRST = ['unscheduled', 'paused', 'lapsing', 'low', 'ended'];
+
+const lastBought = ({ passes }, type) =>
+  passes
+    .filter((pass) => pass.type === type && !pass.isMakeGood)
+    .sort((a, b) => b.purchasedAt - a.purchasedAt)[0] ?? null;
+
+const renewalInWords = (schedule) =>
+  schedule?.active ? 'Renew, and your schedule carries on.' : 'Renew, and pick your days.';
+
+function pausePrompt(schedule, today) {
+  const pause = schedule && pauseOf(schedule, today);
+  if (!pause) return null;
+  const { many } = BOWL_NAMES[schedule.type];
+  const [from, to] = [shortDate(pause.from), shortDate(pause.to)];
+  const hasBegun = pause.from <= today;
+  const days = hasBegun ? `until after ${to}` : from === to ? `on ${to}` : `from ${from} to ${to}`;
+  return {
+    kind: 'paused',
+    title: `Your ${many} ${hasBegun ? 'are paused' : 'will pause'}`,
+    message: `None will come ${days}. They start again by themselves.`,
+  };
+}
+
+function endedPrompt(book, type, now) {
+  const schedule = scheduleOf(book, type);
+  const hasNothing = BOWL_TYPES.every((each) => mealsToGo(book, each, now) === 0);
+  const isMissed = schedule?.active || (hasNothing && book.passes.some((one) => one.type === type));
+  if (!isMissed) return null;
+
+  const pass = lastBought(book, type);
+  const isUsedUp = pass && isLive(pass, now);
+  const lapsed = pass ? pass.creditsLapsed + pass.creditsLeft : 0;
+  const loss = lapsed
+    ? `${counted(lapsed, 'meal')} lapsed on ${shortDate(lastDateOf(pass))}. `
+    : '';
+  return {
+    kind: 'ended',
+    title: `Your ${type} pass ${isUsedUp ? 'is used up' : 'has ended'}`,
+    message: loss + renewalInWords(schedule),
+    pass,
+  };
+}
+
+function creditsPrompt(book, world, type) {
+  const meals = mealsToGo(book, type, world.now);
+  if (meals === 0) return endedPrompt(book, type, world.now);
+
+  const schedule = scheduleOf(book, type);
+  const forecast = forecastOf(book, world, type);
+  if (forecast.lapsing && !schedule?.active) {
+    return {
+      kind: 'unscheduled',
+      title: `${bowlsInWords(forecast.lapsing, type)} to book`,
+      message: `Pick your days before your pass ends on ${shortDate(forecast.lapsesOn)}.`,
+    };
+  }
+  if (forecast.lapsing) {
+    const title = `Don't lose your ${BOWL_NAMES[type].many}`;
+    return { kind: 'lapsing', title, message: forecastInWords(forecast) };
+  }
+  if (meals > Math.max(FEW_MEALS, schedule?.qty ?? 0)) return null;
+  return {
+    kind: 'low',
+    title: `Only ${bowlsInWords(meals, type)} to go`,
+    message: renewalInWords(schedule),
+    pass: lastBought(book, type),
+  };
+}
+
+/** Each is `{ kind, type, title, message }`. 'low' and 'ended' add the `pass` to buy again, or null. */
+export const promptsOf = (book, world) =>
+  BOWL_TYPES.flatMap((type) =>
+    [pausePrompt(scheduleOf(book, type), dateOf(world.now)), creditsPrompt(book, world, type)]
+      .filter(Boolean)
+      .map((prompt) => ({ ...prompt, type })),
+  ).sort((a, b) => MOST_PRESSING_FIRST.indexOf(a.kind) - MOST_PRESSING_FIRST.indexOf(b.kind));

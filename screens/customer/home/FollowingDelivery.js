@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import { isOpen } from '#domain/statuses';
+import { deadline, shortDate } from '#domain/wording';
+import Button from '../../../components/Button';
+import { useDeliveryActions } from '../../../hooks/useDeliveryActions';
+import { useNow } from '../../../hooks/useNow';
+import DeliveryLine from './DeliveryLine';
+
+/** A delivery after the next one, skippable in a tap while it is open. */
+export default function FollowingDelivery({ delivery }) {
+  const navigation = useNavigation();
+  const now = useNow();
+  const { skip } = useDeliveryActions(delivery);
+  const open = isOpen(delivery, now);
+  return (
+    <DeliveryLine
+      delivery={delivery}
+      note={open && `Skip by ${deadline(delivery.cutoffAt, now)}`}
+      onPress={() => navigation.navigate('Order', { deliveryId: delivery.id })}
+      action={
+        open && (
+          <Button
+            compact
+            needsConnection
+            kind="soft"
+            label="Skip"
+            aria-label={`Skip ${shortDate(delivery.date)}`}
+            {...skip}
+          />
+        )
+      }
+    />
+  );
+}

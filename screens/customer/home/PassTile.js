@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { lastDateOf } from '#domain/booking/book';
+import { dayAndMonth } from '#domain/wording';
+import Card from '../../../components/Card';
+import CreditsBar from '../../../components/CreditsBar';
+import Row from '../../../components/Row';
+import Text from '../../../components/Text';
+
+export default function PassTile({ pass, credits: { left, booked } }) {
+  const navigation = useNavigation();
+  return (
+    <Card
+      gap={6}
+      testID="pass-tile"
+      style={styles.tile}
+      onPress={() => navigation.navigate('Pass', { passId: pass.id })}
+    >
+      <Text type="heading" color={pass.type} numberOfLines={2} style={styles.name}>
+        {pass.name}
+      </Text>
+      <Row gap={0} align="baseline" wrap>
+        <Text type="display">{left}</Text>
+        <Text type="small" color="soft">
+          {left === 1 ? ' credit left' : ' credits left'}
+        </Text>
+      </Row>
+      <CreditsBar type={pass.type} left={left} booked={booked} total={pass.creditsTotal} />
+      <Row gap={0} justify="space-between" wrap style={styles.foot}>
+        <Text type="small" color="soft">
+          {booked} booked
+        </Text>
+        <Text type="small" color="soft">
+          till {dayAndMonth(lastDateOf(pass))}
+        </Text>
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexBasis: '40%', paddingVertical: 12, paddingHorizontal: 14 },
+  name: { flexGrow: 1, marginBottom: -4 },
+  foot: { columnGap: 8 },
+});

@@ -1,0 +1,36 @@
+import { dateOf, daysBetween, mondayOf } from '#domain/calendar';
+import { inArrivalOrder, isPast } from '#domain/orders';
+import { dayAndMonth, monthAndYear } from '#domain/wording';
+
+const NEAR_WEEKS = { 0: 'This week', 7: 'Next week' };
+
+function weekInWords(date, now) {
+  const monday = mondayOf(date);
+  return NEAR_WEEKS[daysBetween(mondayOf(dateOf(now)), monday)] ?? `Week of ${dayAndMonth(monday)}`;
+}
+
+function underHeadings(orders, headingOf) {
+  const headings = orders.map(({ date }) => headingOf(date));
+  return orders.flatMap((order, i) =>
+    headings[i] === headings[i - 1] ? [order] : [{ id: headings[i], heading: headings[i] }, order],
+  );
+}
+
+/** Week by week, and then what was cancelled, so that a pause doesn't bury the bowls that come. */
+export function upcomingRows(current, latest, now) {
+  const ahead = (orders) => inArrivalOrder(orders.filter((order) => !isPast(order, now)));
+  // The two lists hear of a cancellation a moment apart.
+  const cancelled = latest.filter(
+    ({ id, status }) => status === 'cancelled' && !current.some((order) => order.id === id),
+  );
+  return [
+    ...underHeadings(ahead(current), (date) => weekInWords(date, now)),
+    ...underHeadings(ahead(cancelled), () => 'No longer coming'),
+  ];
+}
+
+export const pastRows = (orders, now) =>
+  underHeadings(
+    inArrivalOrder(orders.filter((order) => isPast(order, now))).reverse(),
+    monthAndYear,
+  );
