@@ -3,7 +3,7 @@ import { CITY_CENTRE } from '#domain/city';
 /** On a map, a degree of latitude is this many times as long as a degree of longitude. */
 export const LAT_STRETCH = 1 / Math.cos((CITY_CENTRE.lat * Math.PI) / 180);
 
-const CITY_WIDTH = 0.16;
+const CITY_WIDTH = 0.12;
 const STREET_SCALE = 0.00002;
 const PIN_ROOM = 48;
 

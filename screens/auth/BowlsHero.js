@@ -5,8 +5,8 @@ import BowlPicture from '../../components/BowlPicture';
 import { themedStyles } from '../../context/ThemeContext';
 import { RADIUS } from '../../utils/theme';
 
-const ASPECT = 1.25;
-const SMALLEST_WITH_BADGES = 240;
+const ASPECT = 1.08;
+const SMALLEST_WITH_BADGES = 260;
 
 /** The two house bowls, as large as the room that the form leaves them. */
 export default function BowlsHero() {
@@ -19,10 +19,10 @@ export default function BowlsHero() {
     <View aria-hidden onLayout={fit} style={styles.room}>
       <View style={[styles.stage, { width }]}>
         <View style={[styles.mat, styles.saladMat]}>
-          <BowlPicture type="salad" size={width * 0.68} />
+          <BowlPicture type="salad" size={width * 0.76} />
         </View>
         <View style={[styles.mat, styles.fruitMat]}>
-          <BowlPicture type="fruit" size={width * 0.44} />
+          <BowlPicture type="fruit" size={width * 0.48} />
         </View>
         {width >= SMALLEST_WITH_BADGES && (
           <>
@@ -47,9 +47,9 @@ const useStyles = themedStyles(({ colors, shadows }) => {
       alignItems: 'center',
       justifyContent: 'center',
     },
-    saladMat: { left: 0, top: 0, width: '72%', backgroundColor: colors.saladTint },
-    fruitMat: { right: 0, bottom: 0, width: '47%', backgroundColor: colors.fruitTint },
-    upper: { ...floating, right: 0, top: '16%' },
-    lower: { ...floating, left: '4%', bottom: '4%' },
+    saladMat: { left: 0, top: 0, width: '79%', backgroundColor: colors.saladTint },
+    fruitMat: { right: 0, bottom: 0, width: '50%', backgroundColor: colors.fruitTint },
+    upper: { ...floating, right: 0, top: '7%' },
+    lower: { ...floating, left: 0, bottom: '10%' },
   };
 });

@@ -1,8 +1,7 @@
 import { phoneInWords } from '#domain/phone';
 import Button from '../../components/Button';
-import ListCard from '../../components/ListCard';
-import ListRow from '../../components/ListRow';
 import Loaded from '../../components/Loaded';
+import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import SkeletonCards from '../../components/SkeletonCards';
 import Text from '../../components/Text';
@@ -23,11 +22,12 @@ export default function ProfileSetupScreen() {
         {({ phone, google }) => (
           <>
             <ProfileSetupForm known={google} />
-            <ListCard>
-              <ListRow title="Signed in" detail={google?.email ?? phoneInWords(phone)}>
-                <Button compact kind="quiet" label="Sign out" onPress={signOut.run} />
-              </ListRow>
-            </ListCard>
+            <Row gap={0}>
+              <Text type="small" color="soft" grow>
+                Signed in as {google?.email ?? phoneInWords(phone)}
+              </Text>
+              <Button compact kind="quiet" label="Sign out" onPress={signOut.run} />
+            </Row>
           </>
         )}
       </Loaded>

@@ -31,6 +31,7 @@ test('acceptance 1: a new number and its code lead to Profile setup, then to Add
 
   await askForCode(page, '098250-12345');
   const code = await codeSentTo(kitchen, PHONE);
+  await expect(page.getByTestId('text-message')).toContainText(code);
   await page.keyboard.type(otherThan(code));
   await expect(shown(page, "That code isn't right. 4 tries left.")).toBeVisible();
   await expect(button(page, 'Sign in')).toBeEnabled();

@@ -22,6 +22,7 @@ const DARK = {
 };
 
 const RIVER_WIDTH = 0.0034;
+const ROAD_NAMES_SCALE = 0.00025;
 const GRID_TILT = 14;
 const BLOCK_WIDTH = 0.02;
 const LANES =
@@ -37,7 +38,7 @@ function curveThrough([first, ...rest]) {
 }
 
 /** `project([lat, lng])` gives `[x, y]`, and `scale` is degrees per point. */
-export default function CityDrawing({ project, scale, theme }) {
+export default function CityDrawing({ project, scale, size, theme }) {
   const id = useId();
   const paint = theme.isDark ? DARK : LIGHT;
   const curves = (lines) => lines.map((line) => curveThrough(line.map(project))).join('');
@@ -59,6 +60,12 @@ export default function CityDrawing({ project, scale, theme }) {
         />
       );
     });
+  const namedHighways = scale < ROAD_NAMES_SCALE ? Object.keys(HIGHWAYS).entries() : [];
+  // A name that the edge would cut in two is left out.
+  const areasInView = Object.entries(AREAS).filter(([, place]) => {
+    const [x, y] = project(place);
+    return x > 38 && x < size.width - 38 && y > 16 && y < size.height - 8;
+  });
 
   return (
     <g fill="none" strokeLinecap="round" strokeLinejoin="round" fontFamily={TYPE.tag.fontFamily}>
@@ -94,14 +101,14 @@ export default function CityDrawing({ project, scale, theme }) {
         paintOrder="stroke"
         textAnchor="middle"
       >
-        {[...Object.keys(HIGHWAYS).entries(), ['river', 'Sabarmati']].map(([line, name]) => (
+        {[...namedHighways, ['river', 'Sabarmati']].map(([line, name]) => (
           <text key={name} fontSize={9} dy={-7} stroke="none">
             <textPath href={`#${id}${line}`} startOffset={line === 'river' ? '46%' : '52%'}>
               {name}
             </textPath>
           </text>
         ))}
-        {Object.entries(AREAS).map(([name, place]) => (
+        {areasInView.map(([name, place]) => (
           <text key={name} transform={`translate(${project(place)})`} fontSize={10.5}>
             {name}
           </text>

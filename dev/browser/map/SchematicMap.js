@@ -69,7 +69,7 @@ export default function SchematicMap({ pins, camera, size, theme, onPlace }) {
         onPointerUp={release}
         style={{ cursor: onPlace ? 'crosshair' : 'grab', touchAction: 'none', userSelect: 'none' }}
       >
-        <CityDrawing project={project} scale={view.scale} theme={theme} />
+        <CityDrawing project={project} scale={view.scale} size={size} theme={theme} />
       </svg>
       {pins.map(({ kind, lat, lng, title }, i) => {
         const [left, top] = project([lat, lng]);

@@ -4,6 +4,7 @@ import { Keyboard } from 'react-native';
 import { pinOf, servedAreaOf } from '#domain/address';
 import Button from '../../../components/Button';
 import FieldError from '../../../components/FieldError';
+import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
@@ -16,7 +17,7 @@ export default function PinField({ form, serviceArea }) {
   const { control } = form;
   const hasMap = Boolean(useServices().MapView);
   const [lat, lng, pincode] = useWatch({ control, name: ['lat', 'lng', 'pincode'] });
-  const { errors } = useFormState({ control });
+  const { errors, dirtyFields } = useFormState({ control });
   const [placing, setPlacing] = useState(false);
   const pin = pinOf({ lat, lng });
   const centre = pin ?? pinOf(servedAreaOf(serviceArea, pincode) ?? {});
@@ -42,6 +43,12 @@ export default function PinField({ form, serviceArea }) {
       </Row>
       {hasMap && <PinPreview pin={pin} frame={frame} onPress={openMap} />}
       <FieldError message={errors.lat?.message} />
+      {pin && dirtyFields.pincode && !dirtyFields.lat && (
+        <Notice
+          tone="warning"
+          message="The pincode changed. Is the pin still in the right place?"
+        />
+      )}
       <MyLocationButton onFound={setPin}>
         {pin && <Button compact kind="outline" label="Remove pin" onPress={() => setPin(null)} />}
       </MyLocationButton>
