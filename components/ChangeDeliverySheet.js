@@ -4,17 +4,19 @@ import { changeDelivery } from '#domain/booking/deliveryChanges';
 import { changeInput } from '#domain/booking/inputs';
 import { placeProblem } from '#domain/booking/places';
 import { shortDate } from '#domain/wording';
+import { useConfirm } from '../context/OverlayContext';
 import { useBookWithPlaces } from '../hooks/useBook';
 import { useChangeDelivery } from '../hooks/useDeliveries';
 import { useDeliveryPreview } from '../hooks/useDeliveryPreview';
+import { DISCARD_QUESTION } from '../hooks/useLeaveGuard';
 import { useReportToast } from '../hooks/useReportToast';
 import AddressOptions from './AddressOptions';
 import BowlsRow from './BowlsRow';
 import Button from './Button';
-import FormField from './FormField';
 import ListCard from './ListCard';
 import Loaded from './Loaded';
 import PreviewWarnings from './PreviewWarnings';
+import RiderNoteField from './RiderNoteField';
 import Section from './Section';
 import Sheet from './Sheet';
 import SkeletonCards from './SkeletonCards';
@@ -26,16 +28,22 @@ export default function ChangeDeliverySheet({ delivery, onClose }) {
   const query = useBookWithPlaces();
   const change = useChangeDelivery();
   const showReport = useReportToast();
+  const confirm = useConfirm();
   const form = useForm({
     resolver: valibotResolver(changeInput),
     defaultValues: { deliveryId, slotId, qty, addressId, riderNote: riderNote ?? '' },
   });
+  const { isDirty, dirtyFields } = form.formState;
   const values = useWatch({ control: form.control });
   const outcome = useDeliveryPreview(changeDelivery, query.data, values);
   const bind = (name) => ({
     value: values[name],
     onChange: (value) => form.setValue(name, value, { shouldDirty: true }),
   });
+
+  async function leave() {
+    if (!dirtyFields.riderNote || (await confirm(DISCARD_QUESTION))) onClose();
+  }
 
   function onDone(report) {
     onClose();
@@ -49,13 +57,13 @@ export default function ChangeDeliverySheet({ delivery, onClose }) {
     <Sheet
       title={`Change ${shortDate(date)}`}
       subtitle="Only this delivery changes"
-      onClose={onClose}
+      onClose={leave}
       footer={
         <Button
           needsConnection
           label="Save changes"
           busy={change.pending}
-          disabled={!form.formState.isDirty || !outcome?.report}
+          disabled={!isDirty || !outcome?.report}
           onPress={submit}
         />
       }
@@ -75,13 +83,7 @@ export default function ChangeDeliverySheet({ delivery, onClose }) {
             <Section title="Deliver to">
               <AddressOptions addresses={world.addresses} {...bind('addressId')} />
             </Section>
-            <FormField
-              optional
-              form={{ ...form, submit }}
-              name="riderNote"
-              label="Note for the rider"
-              placeholder="Leave it at reception"
-            />
+            <RiderNoteField form={{ ...form, submit }} />
           </>
         )}
       </Loaded>

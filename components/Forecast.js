@@ -6,10 +6,8 @@ import { counted } from '#domain/wording';
 import { useReportToast } from '../hooks/useReportToast';
 import { useSaveSchedule } from '../hooks/useSchedules';
 import Button from './Button';
-import Icon from './Icon';
+import IconLine from './IconLine';
 import Notice from './Notice';
-import Row from './Row';
-import Text from './Text';
 
 const promiseOf = ({ lapsing }) =>
   lapsing ? `This saves all but ${counted(lapsing, 'meal')}:` : 'One change saves every meal:';
@@ -28,16 +26,7 @@ export default function Forecast({ book, world, type, passId, onFix, fallback })
   const words = forecastInWords(forecast);
 
   if (!words) return null;
-  if (!forecast.lapsing) {
-    return (
-      <Row gap={8} align="flex-start">
-        <Icon name="checkmark-circle" size={18} color="salad" />
-        <Text type="small" grow>
-          {words}
-        </Text>
-      </Row>
-    );
-  }
+  if (!forecast.lapsing) return <IconLine icon="checkmark-circle" color="salad" text={words} />;
   const apply = onFix ?? ((settings) => save.run(settings, { onDone: showReport }));
   return (
     <Notice tone="warning" icon="hourglass" title={words} message={fix && promiseOf(fix)}>

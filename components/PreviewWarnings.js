@@ -1,4 +1,3 @@
-import ListCard from './ListCard';
 import Notice from './Notice';
 import SwitchRow from './SwitchRow';
 
@@ -10,14 +9,12 @@ export default function PreviewWarnings({ outcome }) {
     <>
       {Boolean(warning) && <Notice tone="warning" message={warning} />}
       {offer && (
-        <ListCard>
-          <SwitchRow
-            title={offer.question}
-            detail={offer.effect}
-            value={whenShort === 'take'}
-            onChange={answerOffer}
-          />
-        </ListCard>
+        <SwitchRow
+          title={offer.question}
+          detail={offer.effect}
+          value={whenShort === 'take'}
+          onChange={answerOffer}
+        />
       )}
     </>
   );

@@ -1,5 +1,18 @@
+import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
+import SkeletonCards from '../../../components/SkeletonCards';
+import { useBookWithPlaces } from '../../../hooks/useBook';
+import ExtraForm from './ExtraForm';
 
-export default function AddExtraScreen() {
-  return <Screen title="Add extra delivery" />;
+const TITLE = 'Add extra delivery';
+
+export default function AddExtraScreen({ route }) {
+  const query = useBookWithPlaces();
+  return query.data ? (
+    <ExtraForm title={TITLE} asked={route.params ?? {}} {...query.data} />
+  ) : (
+    <Screen title={TITLE}>
+      <Loaded queries={[query]} skeleton={<SkeletonCards heights={[108, 104, 104, 76, 170]} />} />
+    </Screen>
+  );
 }

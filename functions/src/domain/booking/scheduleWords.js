@@ -11,6 +11,9 @@ export function rhythmInWords(schedule, today) {
   return days.length > 3 ? `${days.length} days a week` : days.map(weekdayShort).join(', ');
 }
 
+/** "Mon 11 Jan to Fri 15 Jan" */
+export const spanInWords = ({ from, to }) => [...new Set([from, to])].map(shortDate).join(' to ');
+
 /** What the `cancelledDates` of a previewed report would give back to `book`. */
 export function returnInWords(book, type, { cancelledDates }) {
   const lost = scheduledFor(book, type).filter(({ date }) => cancelledDates.includes(date));

@@ -1,0 +1,70 @@
+import { StyleSheet, View } from 'react-native';
+import { creditsOf, lastDateOf, livePasses, scheduleOf, sumOf } from '#domain/booking/book';
+import { rhythmInWords } from '#domain/booking/scheduleWords';
+import { BOWL_NAMES, BOWL_TYPES } from '#domain/bowls';
+import { dateOf } from '#domain/calendar';
+import { counted, dayAndMonth } from '#domain/wording';
+import BowlPicture from './BowlPicture';
+import Card from './Card';
+import CreditsBar from './CreditsBar';
+import Row from './Row';
+import Text from './Text';
+
+function balanceOf(book, type, now) {
+  const passes = livePasses(book, type, now);
+  const count = (part) => sumOf(passes, (pass) => creditsOf(pass, book.deliveries, now)[part]);
+  const total = sumOf(passes, (pass) => pass.creditsTotal);
+  return { left: count('left'), booked: count('booked'), total };
+}
+
+/** Salad and fruit side by side, each with its credits. The bars show the `previewed` book. */
+export default function PassChoice({ book, previewed = book, now, value, onChange }) {
+  function renderType(type) {
+    const passes = livePasses(book, type, now);
+    const name =
+      passes.length === 1 && !passes[0].isMakeGood ? passes[0].name : BOWL_NAMES[type].title;
+    const rhythm = rhythmInWords(scheduleOf(book, type), dateOf(now));
+    const credits = passes.length
+      ? `${counted(balanceOf(book, type, now).left, 'credit')} · till ${dayAndMonth(lastDateOf(passes.at(-1)))}`
+      : 'No pass';
+    return (
+      <Card
+        key={type}
+        haptic
+        role="radio"
+        aria-checked={type === value}
+        aria-label={`${name}, ${credits}, ${rhythm}`}
+        chosen={type === value}
+        gap={7}
+        onPress={() => onChange(type)}
+        style={styles.card}
+      >
+        <Row gap={8} wrap style={styles.head}>
+          <BowlPicture type={type} size={44} />
+          <View style={styles.words}>
+            <Text type="heading">{name}</Text>
+            <Text type="smallStrong" color={type}>
+              {rhythm}
+            </Text>
+          </View>
+        </Row>
+        <CreditsBar type={type} {...balanceOf(previewed, type, now)} />
+        <Text type="small" color="soft">
+          {credits}
+        </Text>
+      </Card>
+    );
+  }
+
+  return (
+    <Row role="radiogroup" aria-label="Kind of bowl" align="stretch">
+      {BOWL_TYPES.map(renderType)}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flex: 1, padding: 11 },
+  head: { alignContent: 'flex-start' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 60 },
+});

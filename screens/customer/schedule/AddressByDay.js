@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import { listed, weekdayName, weekdayShort } from '#domain/wording';
+import ChipGroup from '../../../components/ChipGroup';
+import Notice from '../../../components/Notice';
+import Row from '../../../components/Row';
+import Section from '../../../components/Section';
+import Text from '../../../components/Text';
+
+/** "Office, but Home on Wed and Sat", or null when every day has the same address. */
+export function addressesInWords(addresses, { days, addressId, addressByDay }) {
+  const others = addresses.flatMap(({ id, label }) => {
+    const own = days.filter((day) => addressByDay[day] === id);
+    return own.length ? [`${label} on ${listed(own.map(weekdayShort))}`] : [];
+  });
+  const usual = addresses.find(({ id }) => id === addressId);
+  return others.length ? `${usual.label}, but ${others.join(', ')}` : null;
+}
+
+export default function AddressByDay({ addresses, settings, onEdit }) {
+  const { days, addressId, addressByDay } = settings;
+  if (addresses.length < 2) {
+    return (
+      <Notice
+        icon="home"
+        message="Work from home on some days? Add that address, and pick its days here."
+      />
+    );
+  }
+  const options = addresses.map(({ id, label }) => ({ value: id, label }));
+  return (
+    <Section title="Somewhere else on some days?">
+      {days.map((day) => (
+        <Row key={day}>
+          <Text type="label" color="soft" style={styles.day}>
+            {weekdayShort(day)}
+          </Text>
+          <View style={styles.choice}>
+            <ChipGroup
+              fill
+              label={weekdayName(day)}
+              options={options}
+              value={addressByDay[day] ?? addressId}
+              onChange={(id) => onEdit({ addressByDay: { ...addressByDay, [day]: id } })}
+            />
+          </View>
+        </Row>
+      ))}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  day: { minWidth: 36 },
+  choice: { flex: 1 },
+});

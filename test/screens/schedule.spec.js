@@ -1,0 +1,55 @@
+import { LOGINS } from '../../dev/logins.js';
+import { addCustomer } from '../support/booking.js';
+import { button, expect, openAs, shown, test } from '../support/browser.js';
+import { capture } from '../support/capture.js';
+import { choice, dayToggle, fillSlot, plan } from '../support/schedule.js';
+
+test('a first schedule', async ({ page, kitchen }) => {
+  const asha = await addCustomer(kitchen, ['salad-20']);
+  await fillSlot(kitchen, 'evening', '2027-01-08', 14);
+  await openAs(page, asha, '/schedule');
+  await expect(plan(page)).toContainText('6 deliveries now');
+  await capture(page, 'customer-schedule');
+
+  await fillSlot(kitchen, 'lunch', '2027-01-11');
+  await dayToggle(page, 'Friday').click();
+  await expect(plan(page)).toContainText('Full on Mon 11 Jan');
+  await capture(page, 'customer-schedule-lapsing');
+
+  await choice(page, /^Fruit/).click();
+  await capture(page, 'customer-schedule-no-pass');
+});
+
+test('a running schedule, and an extra', async ({ page, demo }) => {
+  await demo.store.update('users', LOGINS.customer.uid, { avoid: ['milk', 'nuts'] });
+  await openAs(page, LOGINS.customer, '/schedule');
+  await page.getByRole('heading', { name: 'Upcoming' }).evaluate((node) => node.scrollIntoView());
+  await capture(page, 'customer-schedule-upcoming');
+
+  await button(page, 'Change Sat 9 Jan').click();
+  await button(page.getByRole('dialog'), 'More bowls').click();
+  await capture(page, 'customer-change-delivery');
+  await button(page, 'Close').click();
+
+  await button(page, 'Pause').click();
+  await choice(page, 'Mon 11 Jan').click();
+  await choice(page, 'Tue 19 Jan').click();
+  await capture(page, 'customer-schedule-pause');
+  await button(page, /^Pause Mon/).click();
+  await expect(button(page, 'Resume now')).toBeVisible();
+  await choice(page, /^Fruit/).scrollIntoViewIfNeeded();
+  await capture(page, 'customer-schedule-paused');
+
+  await button(page, /^Deliver to/).click();
+  await capture(page, 'customer-schedule-addresses');
+
+  await page.goto('/extra');
+  await expect(shown(page, /kcal/)).toBeVisible();
+  await capture(page, 'customer-extra');
+
+  await choice(page, /^Fruit/).click();
+  await choice(page, 'Fri 8 Jan').click();
+  await button(page, 'More bowls').click({ clickCount: 3 });
+  await expect(page.getByRole('switch')).toBeVisible();
+  await capture(page, 'customer-extra-short');
+});

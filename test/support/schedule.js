@@ -1,0 +1,16 @@
+import { datesFrom } from '#domain/calendar';
+
+export const plan = (page) => page.getByTestId('plan');
+export const toast = (page) => page.getByRole('status');
+export const choice = (scope, name) => scope.getByRole('radio', { name });
+export const dayToggle = (page, name) => page.getByRole('checkbox', { name });
+
+/** Takes every place in a slot for `length` days from `first`. */
+export async function fillSlot({ store }, slotId, first, length = 1) {
+  const { capacity: count } = await store.get('timeSlots', slotId);
+  await store.batch((batch) =>
+    datesFrom(first, length).forEach((date) =>
+      batch.set('slotLoads', `${date}_${slotId}`, { date, slotId, count }),
+    ),
+  );
+}
