@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 // India's vegetarian mark is green on white, whatever the theme.
 const GREEN = '#0f8a3c';
 
-export default function VegMark() {
+export default function VegMark({ style }) {
   return (
-    <View accessible role="img" aria-label="Vegetarian" style={styles.square}>
+    <View accessible role="img" aria-label="Vegetarian" style={[styles.square, style]}>
       <View style={styles.dot} />
     </View>
   );

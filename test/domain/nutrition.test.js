@@ -44,6 +44,6 @@ test('the ring weighs fat at 9 kcal a gram, and has no parts for a dish with no 
   assert.deepEqual(energySharesOf({ proteinG: 0, carbsG: 0, fatG: 0 }), []);
 });
 
-test('a dish reads in whole numbers', () => {
-  assert.equal(nutritionLine(dish), '400 kcal · 18 g protein');
+test('a dish reads in whole numbers, each kept with its unit', () => {
+  assert.equal(nutritionLine(dish).replaceAll('\u00a0', '_'), '400_kcal_· 18_g_protein');
 });

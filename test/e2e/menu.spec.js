@@ -1,4 +1,5 @@
 import { weekOf } from '#domain/calendar';
+import { PORTS } from '../../dev/emulators.js';
 import { button, expect, openAs, shown, test } from '../support/browser.js';
 import { addDiner, dishCard, serve } from '../support/menu.js';
 
@@ -43,6 +44,26 @@ test('the menu opens on today, marks booked and closed days, and chips pick out 
   await expect(shown(page, 'Closed on Thu 14 Jan: Uttarayan')).toBeVisible();
 });
 
+test('the saved menu opens on the new week when the database is out of reach', async ({
+  page,
+  kitchen,
+}) => {
+  await openAs(page, await addDiner(kitchen, []), '/menu');
+  await expect(dishCard(page, 'Tofu Tikka')).toBeVisible();
+  for (const key of ['"menu","days"', '"menu","items"', '"closedDays"', '"deliveries","current"']) {
+    await page.waitForFunction((part) => Object.values(localStorage).join().includes(part), key);
+  }
+
+  await page.route(
+    ({ port }) => Number(port) === PORTS.firestore,
+    (route) => route.abort(),
+  );
+  await kitchen.setClock('2027-01-11', '09:00');
+  await page.reload();
+  await expect(heading(page, 'Today · Mon 11 Jan')).toBeInViewport();
+  await expect(dishCard(page, 'Fada Tabbouleh')).toBeInViewport();
+});
+
 test('a dish shows its facts, and leads to an extra or to a pass', async ({ page, kitchen }) => {
   await openAs(page, await addDiner(kitchen), '/menu');
 
@@ -55,7 +76,7 @@ test('a dish shows its facts, and leads to an extra or to a pass', async ({ page
   await page.goto('/menu/gone');
   await button(page, 'See the menu').click();
   await dishCard(page, 'Tofu Tikka').click();
-  await expect(shown(page, 'Bookings for this dish have closed.')).toBeVisible();
+  await expect(shown(page, 'Thu 7 Jan can no longer be booked.')).toBeVisible();
   await button(page, 'See other dishes').click();
 
   await dishCard(page, 'Chana Crunch').click();

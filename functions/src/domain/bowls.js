@@ -6,13 +6,13 @@ export const BOWL_NAMES = {
 };
 
 export const ALLERGEN_NAMES = {
-  gluten: 'gluten',
-  milk: 'milk',
-  nuts: 'groundnut and tree nuts',
-  soy: 'soy',
-  sulphites: 'sulphites',
-  sesame: 'sesame',
-  mustard: 'mustard',
+  gluten: { title: 'Gluten', detail: 'Wheat, barley and oats' },
+  milk: { title: 'Milk', detail: 'Curd, paneer and cheese' },
+  nuts: { title: 'Nuts', detail: 'Groundnut and tree nuts' },
+  soy: { title: 'Soy', detail: 'Tofu and soy sauce' },
+  sulphites: { title: 'Sulphites', detail: 'Some dried fruit and vinegars' },
+  sesame: { title: 'Sesame', detail: 'Til and tahini' },
+  mustard: { title: 'Mustard', detail: 'Rai and mustard dressings' },
 };
 export const ALLERGENS = Object.keys(ALLERGEN_NAMES);
 

@@ -1,10 +1,8 @@
-import { ALLERGEN_NAMES } from './bowls.js';
 import { isUnfinished } from './statuses.js';
 import { listed } from './wording.js';
 
 /** "Contains milk and soy" */
-export const containsInWords = (allergens) =>
-  `Contains ${listed(allergens.flatMap((allergen) => ALLERGEN_NAMES[allergen].split(' and ')))}`;
+export const containsInWords = (allergens) => `Contains ${listed(allergens)}`;
 
 /** Why `dish` doesn't suit this person ("Contains milk"), or null when it does. */
 export function clashOf(dish, { avoid, jainOnly }) {

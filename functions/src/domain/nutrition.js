@@ -13,8 +13,11 @@ const sumOf = (dishes, field) => Math.round(dishes.reduce((sum, dish) => sum + d
 export const grams = (amount) => `${Math.round(amount)} g`;
 /** "1,240 kcal" */
 export const kcal = (calories) => `${Math.round(calories).toLocaleString('en-IN')} kcal`;
-/** "386 kcal · 17 g protein" */
-export const nutritionLine = (dish) => `${kcal(dish.calories)} · ${grams(dish.proteinG)} protein`;
+/** "386 kcal · 17 g protein", which wraps only before the protein. */
+export const nutritionLine = (dish) =>
+  [`${kcal(dish.calories)} ·`, `${grams(dish.proteinG)} protein`]
+    .map((part) => part.replaceAll(' ', '\u00a0'))
+    .join(' ');
 /** "Last week", or "Week of 21 Dec" */
 export const weekInWords = (monday, today) =>
   NEAR_WEEKS[daysBetween(monday, mondayOf(today))] ?? `Week of ${dayAndMonth(monday)}`;

@@ -1,4 +1,4 @@
-import { ALLERGENS } from '#domain/bowls';
+import { ALLERGEN_NAMES, ALLERGENS } from '#domain/bowls';
 import { bookedClashes } from '#domain/clashes';
 import ListCard from '../../../components/ListCard';
 import Notice from '../../../components/Notice';
@@ -10,16 +10,6 @@ import { useCurrentDeliveries } from '../../../hooks/useDeliveries';
 import { useOnline } from '../../../hooks/useOnline';
 import { useProfile, useSetPreferences } from '../../../hooks/useProfile';
 import BookedClashes from './BookedClashes';
-
-const ALLERGEN_ROWS = {
-  gluten: { title: 'Gluten', detail: 'Wheat, barley and oats' },
-  milk: { title: 'Milk', detail: 'Curd, paneer and cheese' },
-  nuts: { title: 'Nuts', detail: 'Groundnut and tree nuts' },
-  soy: { title: 'Soy', detail: 'Tofu and soy sauce' },
-  sulphites: { title: 'Sulphites', detail: 'Some dried fruit and vinegars' },
-  sesame: { title: 'Sesame', detail: 'Til and tahini' },
-  mustard: { title: 'Mustard', detail: 'Rai and mustard dressings' },
-};
 
 export default function AvoidScreen() {
   const { avoid, jainOnly } = useProfile();
@@ -53,7 +43,7 @@ export default function AvoidScreen() {
           {ALLERGENS.map((allergen) => (
             <SwitchRow
               key={allergen}
-              {...ALLERGEN_ROWS[allergen]}
+              {...ALLERGEN_NAMES[allergen]}
               value={avoid.includes(allergen)}
               disabled={offline}
               onChange={(avoided) => setAvoided(allergen, avoided)}

@@ -14,11 +14,17 @@ export default function DishAction({ type, dates, wanted }) {
 
   function offer({ book, world }) {
     const date = dateToBook(dates, world, wanted);
+    const bookedOn = (day) =>
+      bookingMarks(book.deliveries.filter((one) => one.date === day && one.type === type))[0]
+        ?.label;
+    const shutNote = (day) =>
+      bookedOn(day)
+        ? `You have ${bookedOn(day)} on ${shortDate(day)}.`
+        : `${shortDate(day)} can no longer be booked.`;
+
     if (!date) {
       return {
-        note: dates.length
-          ? 'Bookings for this dish have closed.'
-          : "It isn't on a coming day yet.",
+        note: dates.length ? shutNote(dates[0]) : "It isn't on the menu for the coming days.",
         label: 'See other dishes',
         kind: 'soft',
         onPress: () => navigation.popTo('Tabs', { screen: 'Menu' }),
@@ -31,14 +37,11 @@ export default function DishAction({ type, dates, wanted }) {
         onPress: () => navigation.navigate('BuyPass', { type }),
       };
     }
-    const [already] = bookingMarks(
-      book.deliveries.filter((one) => one.date === date && one.type === type),
-    );
     const missed = wanted !== date && dates.includes(wanted);
     return {
-      note: already
-        ? `You already have ${already.label} that day.`
-        : missed && `Bookings for ${shortDate(wanted)} have closed.`,
+      note: bookedOn(date)
+        ? `You already have ${bookedOn(date)} that day.`
+        : missed && shutNote(wanted),
       label: `Add on ${shortDate(date)} · 1 credit`,
       needsConnection: true,
       onPress: () => navigation.navigate('AddExtra', { type, date }),

@@ -20,11 +20,11 @@ export default function DishCard({ item, clash, mismatch, onPress }) {
         plateStyle={styles.plate}
       />
       <Stack gap={2} style={styles.words}>
-        <Row gap={4}>
+        <Row gap={4} align="flex-start">
           <Text type="heading" color={mismatch ? 'soft' : 'ink'} grow>
             {item.name}
           </Text>
-          {item.isVeg && <VegMark />}
+          {item.isVeg && <VegMark style={styles.mark} />}
         </Row>
         <Text type="small" color="soft">
           {nutritionLine(item)}
@@ -39,17 +39,23 @@ export default function DishCard({ item, clash, mismatch, onPress }) {
         )}
       </Stack>
       {badge && (
-        <Badge raised label={badge} tone={mismatch ? 'neutral' : item.type} style={styles.badge} />
+        <Badge
+          raised={!mismatch}
+          label={badge}
+          tone={mismatch ? 'neutral' : item.type}
+          style={styles.badge}
+        />
       )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1 },
+  card: { flexGrow: 1 },
   picture: { width: '100%', aspectRatio: 1.28 },
   faded: { opacity: 0.25 },
   plate: { top: 10, width: '92%' },
   badge: { position: 'absolute', top: 8, left: 8 },
+  mark: { marginTop: 3 },
   words: { paddingHorizontal: 11, paddingTop: 9, paddingBottom: 11 },
 });

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
-  interpolate,
   useAnimatedScrollHandler,
   useAnimatedStyle,
   useSharedValue,
+  withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Footer from '../../../components/Footer';
@@ -19,17 +19,19 @@ import DishPicture from './DishPicture';
 const PICTURE = 316;
 const PLATE = 280;
 const BAR = { above: 14, below: 8 };
-const FADE = [PICTURE - 150, PICTURE - 70];
+const PICTURE_GONE = PICTURE - BAR.above - TOUCH - BAR.below;
 
 /** A page that opens on a tall picture, with a title bar that fades in as the picture leaves. */
 export default function DishFrame({ item, footer, children }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { top } = useSafeAreaInsets();
-  const scrolled = useSharedValue(0);
-  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrolled.set(contentOffset.y));
+  const titled = useSharedValue(false);
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) =>
+    titled.set(contentOffset.y > PICTURE_GONE),
+  );
   const fading = useAnimatedStyle(() => ({
-    opacity: interpolate(scrolled.get(), FADE, [0, 1], 'clamp'),
+    opacity: withTiming(titled.get() ? 1 : 0, { duration: 160 }),
   }));
 
   return (

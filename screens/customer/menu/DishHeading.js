@@ -25,11 +25,11 @@ export default function DishHeading({ item, dates }) {
 
   return (
     <Stack gap={2}>
-      <Row>
+      <Row align="flex-start">
         <Text type="display" role="heading" aria-level={1} grow>
           {item.name}
         </Text>
-        {item.isVeg && <VegMark />}
+        {item.isVeg && <VegMark style={{ marginTop: 9 }} />}
       </Row>
       <Text type="small" color="soft">
         {facts.join(' · ')}

@@ -21,8 +21,7 @@ const WEEKS = [
 
 export default function MenuScreen() {
   const today = useToday();
-  const queries = [useMenuDays(), useMenuItems(), useClosedDays()];
-  const deliveries = useCurrentDeliveries().data ?? [];
+  const queries = [useMenuDays(), useMenuItems(), useClosedDays(), useCurrentDeliveries()];
   const [{ weeksAhead, filters }, setView] = useState({ weeksAhead: 0, filters: [] });
   const dates = weekOf(addDays(today, 7 * weeksAhead));
   const scroller = useRef(null);
@@ -52,7 +51,7 @@ export default function MenuScreen() {
       pinned={<FilterBar chosen={filters} onChange={(chosen) => show({ filters: chosen })} />}
     >
       <Loaded queries={queries} skeleton={<MenuSkeleton />}>
-        {(menuDays, items, closedDays) => (
+        {(menuDays, items, closedDays, deliveries) => (
           <MenuWeek
             key={`${dates[0]} ${filters.length > 0}`}
             days={dates.map((date) => menuOn(date, { menuDays, items, closedDays, deliveries }))}

@@ -46,7 +46,12 @@ export default function MenuWeek({ days, filters, onClearFilters, onTodayAt }) {
           icon="restaurant-outline"
           tone="salad"
           title="Menu coming soon"
-          message="You can book these days already. Your bowls get their dishes once the kitchen decides."
+          message="You can book already. Your bowls will follow the menu once it's out."
+          action={{
+            label: 'Open schedule',
+            kind: 'soft',
+            onPress: () => navigation.navigate('Schedule'),
+          }}
         />
       </>
     );

@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { BOWL_NAMES } from '#domain/bowls';
+import Card from '../../../components/Card';
+import IconDisc from '../../../components/IconDisc';
+import Text from '../../../components/Text';
+
+/** Stands in the place of a day's bowl that the kitchen hasn't named. */
+export default function ChefsPickCard({ type }) {
+  return (
+    <Card gap={4} style={styles.card}>
+      <IconDisc name="restaurant-outline" tone={type} />
+      <Text type="heading" align="center">
+        {"Chef's pick"}
+      </Text>
+      <Text type="small" color="soft" align="center">
+        {BOWL_NAMES[type].title} of the day
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+});
