@@ -13,10 +13,6 @@ const BLANK_INDEX = {
   ...Object.fromEntries(BOWL_TYPES.map((type) => [type, { passIds: [], deliveryIds: [] }])),
 };
 
-/** The records with these ids that exist, each read once. */
-export const getExisting = async (reader, collection, ids) =>
-  (await reader.getMany(collection, [...new Set(ids)])).filter(Boolean);
-
 function contentsOf({ userId, type, passIds = [], deliveryIds = [] }, index) {
   const listsAll = (one) => deliveryIds.every((id) => index[one].deliveryIds.includes(id));
   const onlyType = type ?? (deliveryIds.length > 0 && BOWL_TYPES.find(listsAll));
@@ -40,14 +36,16 @@ export async function readBooks(reader, scopes) {
   const indexes = await reader.getMany('books', userIds);
   const contents = scopes.map((scope, i) => contentsOf(scope, indexes[i] ?? BLANK_INDEX));
   const listedIn = (collection) => contents.flatMap((listed) => listed[collection]);
-  const [passes, schedules, deliveries] = await Promise.all(
-    ['passes', 'schedules', 'deliveries'].map((name) => getExisting(reader, name, listedIn(name))),
-  );
+  const { passes, schedules, deliveries } = await reader.getEach({
+    passes: listedIn('passes'),
+    schedules: listedIn('schedules'),
+    deliveries: listedIn('deliveries'),
+  });
   const loaded = new Set(listedIn('passes'));
   const endedPassIds = deliveries
     .flatMap(({ draws }) => draws.map(({ passId }) => passId))
     .filter((passId) => !loaded.has(passId));
-  passes.push(...(await getExisting(reader, 'passes', endedPassIds)));
+  passes.push(...(await reader.getEach({ passes: endedPassIds })).passes);
 
   return contents.map(({ userId, index, types }) => {
     const own = (records) => records.filter((record) => record.userId === userId);

@@ -7,7 +7,7 @@ async function applyTo(loaded, tx, base, { operation, input, needs }) {
   const books = needs ? loaded.map(({ book }) => book) : [];
   const wanted = books.map((book) => needs(book, base));
   const checked = wanted.flatMap(({ places }) => places);
-  const { addresses, customers, ...shared } = await readWorld(tx, {
+  const { addresses, users, ...shared } = await readWorld(tx, {
     places: checked,
     addressIds: wanted.flatMap(({ addressIds }) => addressIds),
     userIds: books.map(({ userId }) => userId),
@@ -19,7 +19,7 @@ async function applyTo(loaded, tx, base, { operation, input, needs }) {
     const world = {
       ...base,
       ...withPlaces(shared, moved),
-      customer: customers.find(({ id }) => id === userId),
+      customer: users.find(({ id }) => id === userId),
       addresses: addresses.filter((address) => address.userId === userId),
     };
     const outcome = operation(before.book, world, input);
@@ -38,7 +38,7 @@ async function applyTo(loaded, tx, base, { operation, input, needs }) {
  */
 export async function changeBooks({ now, store }, tx, { scopes, slots, ...change }) {
   const [loaded, slotList] = await Promise.all([
-    readBooks({ getMany: tx.peekMany }, scopes),
+    readBooks({ getMany: tx.peekMany, getEach: tx.peekEach }, scopes),
     slots,
   ]);
   try {

@@ -3,7 +3,6 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { addressIdsOf } from '../domain/booking/book.js';
 import { placeId } from '../domain/booking/places.js';
 import { placesWanted } from '../domain/booking/planner.js';
-import { getExisting } from './books.js';
 
 export const readSlots = (store) => store.find(store.query('timeSlots'));
 
@@ -17,12 +16,10 @@ export const planningNeeds = (
   addressIds: schedules.flatMap(addressIdsOf),
 });
 
-async function readMenu(tx, dates) {
-  const days = await getExisting(tx, 'menuDays', dates);
-  const itemIds = days.flatMap((day) => day.itemIds);
-  const items = await getExisting(tx, 'menuItems', itemIds);
+async function menuOf(tx, days) {
+  const { menuItems } = await tx.getEach({ menuItems: days.flatMap((day) => day.itemIds) });
   return Object.fromEntries(
-    days.map((day) => [day.date, items.filter(({ id }) => day.itemIds.includes(id))]),
+    days.map((day) => [day.date, menuItems.filter(({ id }) => day.itemIds.includes(id))]),
   );
 }
 
@@ -32,14 +29,11 @@ async function readMenu(tx, dates) {
  */
 export async function readWorld(tx, { places, addressIds, userIds }) {
   const dates = places.map(({ date }) => date);
-  const [loads, closedDays, menu, addresses, customers] = await Promise.all([
-    tx.peekMany('slotLoads', [...new Set(places.map(placeId))]),
-    getExisting(tx, 'closedDays', dates),
-    readMenu(tx, dates),
-    getExisting(tx, 'addresses', addressIds),
-    getExisting(tx, 'users', userIds),
+  const [{ slotLoads }, { menuDays, ...records }] = await Promise.all([
+    tx.peekEach({ slotLoads: places.map(placeId) }),
+    tx.getEach({ closedDays: dates, menuDays: dates, addresses: addressIds, users: userIds }),
   ]);
-  return { slotLoads: loads.filter(Boolean), closedDays, menu, addresses, customers };
+  return { ...records, slotLoads, menu: await menuOf(tx, menuDays) };
 }
 
 /**

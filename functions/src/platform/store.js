@@ -23,15 +23,27 @@ const fieldsOf = ({ id, ...fields }) => toStored(fields);
 
 export function createStore(db) {
   const ref = (name, id) => db.collection(name).doc(id);
-  const snapshotsFrom = async (source, name, ids) =>
-    ids.length ? source.getAll(...ids.map((id) => ref(name, id))) : [];
+  const refsIn = (name, ids) => ids.map((id) => ref(name, id));
+  const snapshotsFrom = async (source, refs) => (refs.length ? source.getAll(...refs) : []);
+
+  async function readEach(read, idsByCollection) {
+    const lists = Object.entries(idsByCollection);
+    const snapshots = await read(lists.flatMap(([name, ids]) => refsIn(name, [...new Set(ids)])));
+    const found = Object.fromEntries(lists.map(([name]) => [name, []]));
+    for (const snapshot of snapshots.filter(({ exists }) => exists)) {
+      found[snapshot.ref.parent.id].push(toRecord(snapshot));
+    }
+    return found;
+  }
 
   const readsFrom = (source, runQuery) => ({
     /** A Firestore query to refine and hand to `find`. Compare instants with `new Date(ms)`. */
     query: (name) => db.collection(name),
     newId: () => db.collection('ids').doc().id,
-    get: async (name, id) => toRecord((await snapshotsFrom(source, name, [id]))[0]),
-    getMany: async (name, ids) => (await snapshotsFrom(source, name, ids)).map(toRecord),
+    get: async (name, id) => toRecord((await snapshotsFrom(source, [ref(name, id)]))[0]),
+    getMany: async (name, ids) => (await snapshotsFrom(source, refsIn(name, ids))).map(toRecord),
+    /** Turns `{ collection: ids }` into `{ collection: the records that exist }`, in one round trip. */
+    getEach: (ids) => readEach((refs) => snapshotsFrom(source, refs), ids),
     find: async (query) => (await runQuery(query)).docs.map(toRecord),
   });
 
@@ -49,22 +61,24 @@ export function createStore(db) {
     const writes = [];
     const peekedVersions = new Map();
 
-    async function peekMany(name, ids) {
-      const snapshots = await snapshotsFrom(db, name, ids);
+    async function peekAt(refs) {
+      const snapshots = await snapshotsFrom(db, refs);
       for (const {
         ref: { path },
         updateTime,
       } of snapshots) {
         if (!peekedVersions.has(path)) peekedVersions.set(path, updateTime);
       }
-      return snapshots.map(toRecord);
+      return snapshots;
     }
+    const peekMany = async (name, ids) => (await peekAt(refsIn(name, ids))).map(toRecord);
 
     const result = await work({
       ...readsFrom(transaction, (query) => transaction.get(query)),
       ...writesTo((write) => void writes.push(write)),
       /** Reads shared counters without locking them, since locks on a hot document stall everyone. */
       peekMany,
+      peekEach: (ids) => readEach(peekAt, ids),
       peek: async (name, id) => (await peekMany(name, [id]))[0],
       /** Writes a peeked document, once. If anyone else changed it, the whole transaction reruns. */
       swap(name, id, data) {
