@@ -3,7 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { changeDelivery } from '#domain/booking/deliveryChanges';
 import { changeInput } from '#domain/booking/inputs';
 import { placeProblem } from '#domain/booking/places';
-import { shortDate } from '#domain/wording';
+import { counted, shortDate } from '#domain/wording';
 import { useConfirm } from '../context/OverlayContext';
 import { useBookWithPlaces } from '../hooks/useBook';
 import { useChangeDelivery } from '../hooks/useDeliveries';
@@ -21,6 +21,11 @@ import Section from './Section';
 import Sheet from './Sheet';
 import SkeletonCards from './SkeletonCards';
 import SlotChips from './SlotChips';
+
+function costInWords(more) {
+  if (more > 0) return counted(more, 'more credit');
+  return more < 0 ? `${counted(-more, 'credit')} back` : null;
+}
 
 /** Changes one open delivery's slot, bowls, address or note, and leaves its schedule alone. */
 export default function ChangeDeliverySheet({ delivery, onClose }) {
@@ -76,10 +81,10 @@ export default function ChangeDeliverySheet({ delivery, onClose }) {
               problemWith={(slot) => slot.id !== slotId && placeProblem(world, date, slot)}
               {...bind('slotId')}
             />
-            <ListCard>
-              <BowlsRow {...bind('qty')} />
-            </ListCard>
             <PreviewWarnings outcome={outcome} />
+            <ListCard>
+              <BowlsRow detail={costInWords((outcome.report?.qty ?? qty) - qty)} {...bind('qty')} />
+            </ListCard>
             <Section title="Deliver to">
               <AddressOptions addresses={world.addresses} {...bind('addressId')} />
             </Section>

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { clashOf } from '#domain/clashes';
 import { useProfile } from '../hooks/useProfile';
 import Badge from './Badge';
@@ -5,5 +6,9 @@ import Badge from './Badge';
 /** Warns when `dish` holds something that the customer avoids. */
 export default function ClashBadge({ dish }) {
   const clash = clashOf(dish, useProfile());
-  return clash && <Badge tone="warning" icon="alert-circle" label={clash} />;
+  return clash && <Badge tone="warning" icon="alert-circle" label={clash} style={styles.badge} />;
 }
+
+const styles = StyleSheet.create({
+  badge: { marginTop: 2, borderRadius: 11 },
+});

@@ -24,23 +24,26 @@ export default function PassChoice({ book, previewed = book, now, value, onChang
     const name =
       passes.length === 1 && !passes[0].isMakeGood ? passes[0].name : BOWL_NAMES[type].title;
     const rhythm = rhythmInWords(scheduleOf(book, type), dateOf(now));
-    const credits = passes.length
-      ? `${counted(balanceOf(book, type, now).left, 'credit')} · till ${dayAndMonth(lastDateOf(passes.at(-1)))}`
-      : 'No pass';
+    const facts = passes.length
+      ? [
+          counted(balanceOf(book, type, now).left, 'credit'),
+          `till ${dayAndMonth(lastDateOf(passes.at(-1)))}`,
+        ]
+      : ['No pass'];
     return (
       <Card
         key={type}
         haptic
         role="radio"
         aria-checked={type === value}
-        aria-label={`${name}, ${credits}, ${rhythm}`}
+        aria-label={[name, ...facts, rhythm].join(', ')}
         chosen={type === value}
         gap={7}
         onPress={() => onChange(type)}
         style={styles.card}
       >
-        <Row gap={8} wrap style={styles.head}>
-          <BowlPicture type={type} size={44} />
+        <Row gap={6} wrap>
+          <BowlPicture type={type} size={40} />
           <View style={styles.words}>
             <Text type="heading">{name}</Text>
             <Text type="smallStrong" color={type}>
@@ -49,9 +52,12 @@ export default function PassChoice({ book, previewed = book, now, value, onChang
           </View>
         </Row>
         <CreditsBar type={type} {...balanceOf(previewed, type, now)} />
-        <Text type="small" color="soft">
-          {credits}
-        </Text>
+        <Row gap={0} justify="space-between" wrap style={styles.facts}>
+          <Text type="smallStrong">{facts[0]}</Text>
+          <Text type="small" color="soft">
+            {facts[1]}
+          </Text>
+        </Row>
       </Card>
     );
   }
@@ -65,6 +71,6 @@ export default function PassChoice({ book, previewed = book, now, value, onChang
 
 const styles = StyleSheet.create({
   card: { flex: 1, padding: 11 },
-  head: { alignContent: 'flex-start' },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 60 },
+  facts: { columnGap: 6 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
 });

@@ -5,9 +5,9 @@ import SwitchRow from './SwitchRow';
 export default function PreviewWarnings({ outcome }) {
   const { refusal, report, offer, whenShort, answerOffer } = outcome;
   const warning = refusal ? refusal.message : report.warnings.join(' ');
+  if (!warning) return null;
   return (
-    <>
-      {Boolean(warning) && <Notice tone="warning" message={warning} />}
+    <Notice tone="warning" message={warning}>
       {offer && (
         <SwitchRow
           title={offer.question}
@@ -16,6 +16,6 @@ export default function PreviewWarnings({ outcome }) {
           onChange={answerOffer}
         />
       )}
-    </>
+    </Notice>
   );
 }

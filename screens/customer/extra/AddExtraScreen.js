@@ -9,7 +9,7 @@ const TITLE = 'Add extra delivery';
 export default function AddExtraScreen({ route }) {
   const query = useBookWithPlaces();
   return query.data ? (
-    <ExtraForm title={TITLE} asked={route.params ?? {}} {...query.data} />
+    <ExtraForm title={TITLE} asked={route.params ?? {}} known={query.data} />
   ) : (
     <Screen title={TITLE}>
       <Loaded queries={[query]} skeleton={<SkeletonCards heights={[108, 104, 104, 76, 170]} />} />

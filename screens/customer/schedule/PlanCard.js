@@ -1,3 +1,4 @@
+import { forecastOf } from '#domain/booking/forecast';
 import { unbookedInWords } from '#domain/booking/planWords';
 import { standingOf } from '#domain/booking/scheduleChanges';
 import { returnInWords } from '#domain/booking/scheduleWords';
@@ -27,10 +28,11 @@ export default function PlanCard({ book, world, settings, outcome, isSaved, buyP
   const shown = isSaved ? { book, world } : outcome;
   const { upcoming, creditsLeft, message } = standingOf(shown.book, world.now, type);
   const warnings = isSaved ? unbookedInWords(report.unbooked) : report.warnings;
+  const { lapsing } = forecastOf(shown.book, shown.world, type);
   const waiting = isSaved ? report.bookedDates : [];
 
   return (
-    <Card tone={type} testID="plan">
+    <Card tone={lapsing ? null : type} testID="plan">
       <Text type="heading" aria-live="polite">
         {message}
       </Text>

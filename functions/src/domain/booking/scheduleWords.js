@@ -19,7 +19,7 @@ export function returnInWords(book, type, { cancelledDates }) {
   const lost = scheduledFor(book, type).filter(({ date }) => cancelledDates.includes(date));
   if (!lost.length) return 'No booked delivery is cancelled';
   const credits = sumOf(lost, ({ qty }) => qty);
-  return `${counted(lost.length, 'delivery is', 'deliveries are')} cancelled, and ${counted(credits, 'credit comes', 'credits come')} back`;
+  return `Cancels ${counted(lost.length, 'delivery', 'deliveries')} and returns ${counted(credits, 'credit')}`;
 }
 
 /** What else a previewed pause would do: the days it can't reach, and those it books instead. */

@@ -1,0 +1,179 @@
+import { instantOf, SECOND } from '#domain/calendar';
+import { addCustomer } from '../support/booking.js';
+import { button, expect, field, openAs, shown, test } from '../support/browser.js';
+import { applyCoupon, payWith } from '../support/checkout.js';
+import { assertBooksBalance } from '../support/ledger.js';
+import { cardOn, choice, dayToggle, fillSlot, plan, toast } from '../support/schedule.js';
+import { codeSentTo } from '../support/signIn.js';
+
+const briefly = (deliveries) => deliveries.map(({ date, qty }) => `${date.slice(8)} x${qty}`);
+const booked = async (customer) => briefly(await customer.deliveries({ status: 'scheduled' }));
+
+test('a newcomer signs in, buys a pass, schedules it and skips a day', async ({
+  page,
+  kitchen,
+}) => {
+  await page.goto('/');
+  await field(page, 'Mobile number').fill('98250 12345');
+  await button(page, 'Send code').click();
+  await page.getByTestId('text-message').click();
+  await field(page, '6-digit code').fill(await codeSentTo(kitchen, '+919825012345'));
+  await field(page, 'Your name').fill('Asha Mehta');
+  await button(page, 'Continue').click();
+  await field(page, 'Building').fill('Sakar VII');
+  await field(page, 'Pincode').fill('380009');
+  await field(page, 'Area').fill('Navrangpura');
+  await button(page, 'Save address').click();
+
+  await button(page, 'Buy pass').first().click();
+  await choice(page, /Salad 20/).click();
+  await button(page, 'Continue · ₹3,380').click();
+  await applyCoupon(page, 'WELCOME10');
+  await payWith(page, 'Pay ₹3,042', 'Pay by UPI');
+  await button(page, 'Set up my schedule').click();
+
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveText(['Mon', 'Wed', 'Fri']);
+  await button(page, 'Save schedule').click();
+  await expect(button(page, /^Skip /)).toHaveCount(6);
+  await expect(plan(page)).toContainText('6 deliveries now, 14 credits left');
+
+  await button(page, 'Skip Mon 11 Jan').click();
+  await expect(plan(page)).toContainText('5 deliveries now, 15 credits left');
+  expect(await kitchen.all('passes')).toMatchObject([{ creditsTotal: 20, creditsLeft: 15 }]);
+  await button(page, 'Done').click();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('acceptance 6: Monday, Wednesday and Friday book six deliveries and leave 14 credits', async ({
+  page,
+  kitchen,
+}) => {
+  const asha = await addCustomer(kitchen, ['salad-20']);
+  await openAs(page, asha, '/schedule');
+  await dayToggle(page, 'Friday').click();
+  await expect(plan(page)).toContainText('4 deliveries now, 16 credits left');
+  await expect(plan(page)).toContainText('3 meals would lapse');
+  await button(page, 'Add Tuesday').click();
+  await expect(plan(page)).toContainText('your last bowl comes on');
+  await dayToggle(page, 'Tuesday').click();
+  await dayToggle(page, 'Friday').click();
+  await choice(page, '9 – 10 am').click();
+  await button(page, /^Rider note/).click();
+  await field(page, 'Note for the rider').fill(' Ask for  <b>Asha</b> ');
+  await button(page, 'Close').click();
+
+  await button(page, /^Deliver to/).click();
+  await button(page, 'Add an address').click();
+  await field(page, 'Building').fill('Sahjanand Apartments');
+  await field(page, 'Pincode').fill('380007');
+  await field(page, 'Area').fill('Paldi');
+  await button(page, 'Save address').click();
+  await choice(page.getByRole('radiogroup', { name: 'Wednesday' }), 'Home').click();
+  await button(page, 'Done').click();
+
+  await button(page, 'Save schedule').click();
+  await expect(toast(page)).toContainText('Schedule saved: 6 deliveries now, 14 credits left.');
+  expect(await booked(asha)).toEqual(['08 x1', '11 x1', '13 x1', '15 x1', '18 x1', '20 x1']);
+  expect(await asha.creditsLeft()).toBe(14);
+  expect((await asha.deliveries()).slice(1, 3)).toMatchObject([
+    { slotId: 'morning', address: { label: 'Office' }, riderNote: 'Ask for <b>Asha</b>' },
+    { slotId: 'morning', address: { label: 'Home' } },
+  ]);
+});
+
+test('acceptance 7: a skip before the cutoff returns a credit for each bowl, and can be undone', async ({
+  page,
+  kitchen,
+}) => {
+  const asha = await addCustomer(kitchen, ['salad-20']);
+  await asha.schedule({ qty: 3 });
+  await openAs(page, asha, '/schedule');
+  await expect(plan(page)).toContainText('6 deliveries now, 2 credits left');
+
+  await button(page, 'Skip Fri 8 Jan').click();
+  await expect(cardOn(page, 'Fri 8 Jan')).toContainText('Skipped');
+  await expect(plan(page)).toContainText('5 deliveries now, 5 credits left');
+  await button(page, 'Undo').click();
+  await expect(plan(page)).toContainText('6 deliveries now, 2 credits left');
+
+  await button(page, 'Skip Mon 11 Jan').click();
+  await expect(toast(page)).toContainText('Skipped Mon 11 Jan. 3 credits are back.');
+  expect(await asha.on('2027-01-11')).toMatchObject({ status: 'skipped' });
+  expect(await asha.creditsLeft()).toBe(5);
+
+  await asha.extra('2027-01-09', { qty: 5 });
+  await button(page, 'Unskip Mon 11 Jan').click();
+  await expect(shown(page, 'Take 3 credits from Wed 20 Jan?')).toBeVisible();
+  await button(page, 'Move 3 credits').click();
+  await expect(cardOn(page, 'Wed 20 Jan')).toBeHidden();
+  expect(await booked(asha)).toEqual(['08 x3', '09 x5', '11 x3', '13 x3', '15 x3', '18 x3']);
+});
+
+test('acceptance 8: Skip turns off by itself when the cutoff passes', async ({ page, kitchen }) => {
+  const asha = await addCustomer(kitchen, ['salad-20']);
+  await asha.schedule();
+  await openAs(page, asha, '/schedule');
+  await expect(cardOn(page, 'Fri 8 Jan')).toContainText('12:30 am tonight');
+  await expect(button(page, 'Skip Fri 8 Jan')).toBeEnabled();
+
+  await kitchen.providers.clock.set(instantOf('2027-01-08', '00:30') - 3 * SECOND);
+  await expect(cardOn(page, 'Fri 8 Jan')).toContainText('Too late to skip');
+  await expect(button(page, 'Skip Fri 8 Jan')).toBeDisabled();
+  await expect(button(page, 'Change Fri 8 Jan')).toBeHidden();
+  await expect(button(page, 'Skip Mon 11 Jan')).toBeEnabled();
+});
+
+test('a full slot is greyed out, and a full date is named and not charged', async ({
+  page,
+  kitchen,
+}) => {
+  const asha = await addCustomer(kitchen, ['fruit-5']);
+  await fillSlot(kitchen, 'evening', '2027-01-08', 14);
+  await openAs(page, asha, '/schedule');
+  await expect(choice(page, '4 – 5 pm · Full')).toBeDisabled();
+  await expect(choice(page, '12:30 – 1:30 pm')).toBeChecked();
+
+  await fillSlot(kitchen, 'lunch', '2027-01-11');
+  await expect(plan(page)).toContainText('Full on Mon 11 Jan, so no credit is taken.');
+  await button(page, 'More bowls').click();
+  await expect(plan(page)).toContainText('Not enough credits for 2 bowls, so Fri 15 Jan gets 1.');
+  await button(page, 'Save schedule').click();
+  await expect(toast(page)).toContainText('3 deliveries now, 0 credits left');
+  expect(await booked(asha)).toEqual(['08 x2', '13 x2', '15 x1']);
+
+  await button(page, 'Skip Fri 8 Jan').click();
+  await button(page, 'Book Mon 18 Jan now').click();
+  await expect.poll(() => booked(asha)).toEqual(['13 x2', '15 x2', '18 x1']);
+});
+
+test('a skip, a pause and a stop each say what would lapse', async ({ page, kitchen }) => {
+  const asha = await addCustomer(kitchen);
+  await asha.grant('salad-5', { meals: 7 });
+  await asha.schedule();
+  await openAs(page, asha, '/schedule');
+
+  await button(page, 'Pause').click();
+  await choice(page, 'Thu 14 Jan').click();
+  await choice(page, 'Mon 11 Jan').click();
+  await expect(shown(page, 'Cancels 2 deliveries and returns 2 credits')).toBeVisible();
+  await expect(shown(page, '2 meals would lapse by Fri 22 Jan')).toBeVisible();
+  await button(page, 'Pause Mon 11 Jan to Thu 14 Jan').click();
+  await expect(plan(page)).toContainText('4 deliveries now, 3 credits left');
+  await button(page, 'Resume now').click();
+  await expect(toast(page)).toContainText('Resumed: 6 deliveries now, 1 credit left');
+
+  await button(page, 'Skip Fri 8 Jan').click();
+  await expect(toast(page)).toContainText('1 meal would lapse by Fri 22 Jan');
+  await button(page, 'Add Tuesday').click();
+  await expect(dayToggle(page, 'Tuesday')).toBeChecked();
+  await expect(plan(page)).toContainText('7 deliveries now, 0 credits left');
+
+  await button(page, 'Stop').click();
+  await expect(
+    shown(page, 'returns 7 credits. With nothing booked, 7 meals would lapse'),
+  ).toBeVisible();
+  await button(page, 'Stop schedule').click();
+  await expect(shown(page, 'This schedule is stopped')).toBeVisible();
+  expect(await asha.creditsLeft()).toBe(7);
+  await assertBooksBalance(kitchen);
+});
