@@ -21,5 +21,5 @@ export default function FileButtons({ getFile, kind, ...both }) {
 }
 
 const styles = StyleSheet.create({
-  half: { flexGrow: 1, minWidth: '40%' },
+  half: { flexGrow: 1, minWidth: '48%', paddingHorizontal: 12 },
 });

@@ -49,6 +49,7 @@
       async function showPdf(base64) {
         const options = { data: atob(base64), isEvalSupported: false, disableFontFace: true };
         const pdf = await pdfjsLib.getDocument(options).promise;
+        const canvases = [];
         for (let number = 1; number <= pdf.numPages; number += 1) {
           const page = await pdf.getPage(number);
           const viewport = page.getViewport({ scale: SCALE });
@@ -59,8 +60,9 @@
           canvas.setAttribute('role', 'img');
           canvas.setAttribute('aria-label', `Page ${number} of ${pdf.numPages}`);
           await page.render({ canvas, viewport }).promise;
-          document.body.append(canvas);
+          canvases.push(canvas);
         }
+        document.body.replaceChildren(...canvases);
       }
     </script>
   </body>

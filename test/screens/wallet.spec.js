@@ -19,6 +19,7 @@ test("a regular's wallet", async ({ page, demo }) => {
   await capture(page, 'customer-invoice');
 
   await demo.store.update('invoices', page.url().split('/').at(-1), { pdfAt: null });
+  await page.reload();
   await expect(shown(page, "We're making your PDF")).toBeVisible();
   await capture(page, 'customer-invoice-being-made');
 

@@ -14,7 +14,7 @@ export default function InvoiceSummary({ invoice }) {
         title={item.name}
         detail={`${fullDate(dateOf(issuedAt))}${mailed ? ' · E-mailed' : ''}`}
         amount={rupees(totalPaise)}
-        caption={`with ${rupees(gstPaise)} GST`}
+        caption={`incl. ${rupees(gstPaise)} GST`}
       />
     </ListCard>
   );

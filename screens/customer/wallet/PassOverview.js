@@ -51,6 +51,6 @@ export default function PassOverview({ pass, deliveries }) {
 }
 
 const styles = StyleSheet.create({
-  link: { flexGrow: 1, minWidth: '40%' },
+  link: { flexGrow: 1, minWidth: '48%' },
   heading: { marginVertical: 6 },
 });

@@ -1,5 +1,6 @@
 import ListCard from '../../../components/ListCard';
-import Section from '../../../components/Section';
+import Stack from '../../../components/Stack';
+import Text from '../../../components/Text';
 import MoreToCome from './MoreToCome';
 
 function runsOf(records, titleOf) {
@@ -16,13 +17,16 @@ function runsOf(records, titleOf) {
 export const groupedList = ({ data = [], hasMore, loadMore }, titleOf, Line) => ({
   data: runsOf(data, titleOf),
   renderItem: ({ item }) => (
-    <Section title={item.title}>
+    <Stack gap={6}>
+      <Text type="label" color="soft" role="heading" aria-level={3} style={{ marginLeft: 4 }}>
+        {item.title}
+      </Text>
       <ListCard>
         {item.records.map((record) => (
           <Line key={record.id} record={record} />
         ))}
       </ListCard>
-    </Section>
+    </Stack>
   ),
   onEndReached: loadMore,
   ListFooterComponent: hasMore ? MoreToCome : null,

@@ -20,6 +20,5 @@ export function countdownOf(pass, now) {
   return isAtRisk ? { label, tone: 'warning', icon: 'hourglass' } : { label, tone: pass.type };
 }
 
-export function originInWords({ isMakeGood, purchasedAt }) {
-  return `${isMakeGood ? 'Given' : 'Bought'} on ${fullDate(dateOf(purchasedAt))}`;
-}
+export const originInWords = ({ isMakeGood, purchasedAt }) =>
+  isMakeGood ? 'Free credits, for bowls we owe you' : `Bought on ${fullDate(dateOf(purchasedAt))}`;
