@@ -70,7 +70,7 @@ const useStyles = themedStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.pageBottom },
   back: { position: 'absolute', left: GUTTER, zIndex: 1 },
   picture: { borderBottomLeftRadius: RADIUS.sheet, borderBottomRightRadius: RADIUS.sheet },
-  plate: { bottom: 14, width: PLATE, maxWidth: '82%' },
+  plate: { bottom: 14, width: PLATE },
   content: { ...COLUMN, padding: GUTTER, paddingBottom: 24 },
   bar: {
     position: 'absolute',
