@@ -19,15 +19,11 @@ function setbackOf({ status, problem, outcome }) {
  */
 export function usePurchase(productId, { couponCode, amountPaise }) {
   const { paymentGateway } = useServices();
-  const { data: payments } = usePayments();
+  const { data: payments = [] } = usePayments();
   const [requestId, renewRequestId] = useRequestId();
   const [answers, setAnswers] = useState([]);
 
-  const tries = answers.map((answer) => {
-    const live = payments?.find(({ id }) => id === answer.orderId);
-    return live && live.status !== 'created' && !isPaid(answer) ? { ...answer, ...live } : answer;
-  });
-  const [last] = tries;
+  const [last] = answers;
   const record = (answer) =>
     setAnswers((earlier) => [answer, ...earlier.filter((old) => old.orderId !== answer.orderId)]);
 
@@ -39,8 +35,10 @@ export function usePurchase(productId, { couponCode, amountPaise }) {
 
   const payment = useAction(async (company) => {
     const details = { ...company, requestId, shownPaise: amountPaise, retryOf: last?.orderId };
+    // A free order is the purchase itself, so only its retry must be the same request. Any other
+    // replaces the one before, with the coupon and company now on screen.
+    if (amountPaise > 0) renewRequestId();
     const order = await paymentGateway.createOrder(productId, couponCode, details);
-    renewRequestId();
     if (order.status !== 'created') return record(order);
 
     const attempt = { ...order, outcome: await paymentGateway.openSheet(order) };
@@ -49,7 +47,8 @@ export function usePurchase(productId, { couponCode, amountPaise }) {
     await confirmation.run(attempt, { onProblem: () => true });
   });
 
-  const paidOrderId = tries.find(isPaid)?.orderId;
+  const paidIds = payments.filter(isPaid).map(({ id }) => id);
+  const paidOrderId = answers.find((one) => isPaid(one) || paidIds.includes(one.orderId))?.orderId;
   return {
     payment,
     checking: confirmation.pending,

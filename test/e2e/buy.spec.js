@@ -1,6 +1,6 @@
 import { addCustomer } from '../support/booking.js';
 import { button, expect, openAs, shown, test } from '../support/browser.js';
-import { applyCoupon, heading, payWith } from '../support/checkout.js';
+import { applyCoupon, heading, openSheet, payWith } from '../support/checkout.js';
 
 const READY = 'Your pass is ready';
 const statusesIn = async (kitchen) =>
@@ -16,6 +16,10 @@ test('acceptance 4: a 10% coupon lowers the total, and paying gives a pass and a
 
   await applyCoupon(page, 'diwali15');
   await expect(shown(page, 'This coupon expired on 8 Nov 2026')).toBeVisible();
+  await page.getByLabel('Coupon code').clear();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await applyCoupon(page, 'TEAM200');
+  await button(page, 'Remove coupon').click();
   await applyCoupon(page, ' welcome10 ');
   await expect(shown(page, '−₹338')).toBeVisible();
 
@@ -52,16 +56,27 @@ test('acceptance 5: cancelling at the payment sheet fails the payment and makes 
   expect(await kitchen.all('passes')).toEqual([]);
 });
 
-test('a failed payment can be tried again with its coupon', async ({ page, kitchen }) => {
+test('a lost order and a failed payment can be tried again, at the price shown', async ({
+  page,
+  kitchen,
+}) => {
   await openAs(page, await kitchen.addPerson(), '/checkout/salad-20');
+  const loseAnswer = (route) => route.fetch().then(() => route.abort('timedout'));
+  await page.route('**/createOrder', loseAnswer, { times: 1 });
+  await button(page, 'Pay ₹3,380').click();
+  await expect(shown(page, "We couldn't reach Katori")).toBeVisible();
+
   await applyCoupon(page, 'WELCOME10');
   await payWith(page, 'Pay ₹3,042', 'Fail payment');
   await expect(shown(page, 'Payment failed')).toBeVisible();
   expect(await kitchen.all('passes')).toEqual([]);
 
-  await payWith(page, 'Try again · ₹3,042', 'Pay by UPI');
+  const sheet = await openSheet(page, 'Try again · ₹3,042');
+  await kitchen.store.update('passProducts', 'salad-20', { active: false });
+  await button(sheet, 'Pay by UPI').click();
   await expect(heading(page, READY)).toBeVisible();
-  expect(await statusesIn(kitchen)).toEqual(['failed', 'paid']);
+  expect(await statusesIn(kitchen)).toEqual(['failed', 'failed', 'paid']);
+  expect(await kitchen.all('invoices')).toMatchObject([{ totalPaise: 304200 }]);
   expect(await kitchen.all('passes')).toHaveLength(1);
 });
 

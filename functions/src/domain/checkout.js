@@ -27,7 +27,7 @@ const withCompany = (entries) =>
     ),
   );
 
-export const couponForm = form({ couponCode });
+export const couponForm = form({ couponCode: optional(couponCode) });
 export const companyForm = withCompany({});
 
 export const quoteInput = form({ productId, couponCode });

@@ -12,7 +12,7 @@ function bookingNotices(book, world, product) {
   if (!outcome || outcome.refusal) {
     return [{ icon: 'calendar', message: "You'll pick your days and time after paying." }];
   }
-  const { bookedDates, toppedUpDates, forecast } = outcome;
+  const { bookedDates, toppedUpDates, warnings, forecast } = outcome;
   const sentences = (...parts) => parts.filter(Boolean).join(' ');
   const pace = forecastInWords(forecast);
   const booking = {
@@ -22,13 +22,21 @@ function bookingNotices(book, world, product) {
       ? `Paying books ${counted(bookedDates.length, 'delivery', 'deliveries')}`
       : 'Your schedule carries on',
     message: sentences(
-      bookedDates.length ? `${days(bookedDates)}.` : 'Paying books no new day yet.',
+      bookedDates.length ? `${days(bookedDates)}.` : 'Nothing new is booked today.',
       toppedUpDates.length && `It tops up the bowls on ${days(toppedUpDates)}.`,
       !forecast.lapsing && pace,
     ),
   };
-  const warning = sentences(...outcome.warnings, forecast.lapsing && pace);
-  return warning ? [booking, { tone: 'warning', message: warning }] : [booking];
+  return [
+    booking,
+    warnings.length && { tone: 'warning', message: sentences(...warnings) },
+    forecast.lapsing && {
+      tone: 'warning',
+      icon: 'hourglass',
+      title: pace,
+      message: 'You can add days or bowls after paying, or choose another pass.',
+    },
+  ].filter(Boolean);
 }
 
 /** What paying for `product` will book, and anything that should give the customer pause. */

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { canInvoice } from '#domain/invoiceRecord';
 import EmptyState from '../../../components/EmptyState';
 import Loaded from '../../../components/Loaded';
@@ -12,7 +13,11 @@ export default function CheckoutScreen({ navigation, route }) {
   const products = useProducts();
   const business = useSettings('business');
   const booking = useBookWithPlaces();
-  const product = products.data?.find(({ id }) => id === route.params.productId);
+  // A pass that is withdrawn while it is being paid for must not take its checkout with it.
+  const onSale = products.data?.find(({ id }) => id === route.params.productId);
+  const [product, setProduct] = useState(onSale);
+  if (onSale && onSale !== product) setProduct(onSale);
+
   if (product && booking.data && canInvoice(business.data)) {
     return (
       <CheckoutForm

@@ -37,7 +37,7 @@ export default function PassTicket({ type, photoUrl, children, ...card }) {
 const styles = StyleSheet.create({
   ticket: { flexDirection: 'row' },
   face: { paddingLeft: GUTTER, paddingRight: 10, paddingVertical: 13, justifyContent: 'center' },
-  stub: { width: '34%', maxWidth: BOWL + 28, justifyContent: 'center' },
+  stub: { width: '32%', maxWidth: BOWL + 28, justifyContent: 'center' },
   bowl: { position: 'absolute', left: 14 },
   perforation: { position: 'absolute', top: 0, left: 0 },
 });
