@@ -1,6 +1,7 @@
 import { Refusal } from '../domain/refusal.js';
 import { rupees } from '../domain/wording.js';
 import { queueMessage } from '../platform/outbox.js';
+import { inTurn } from './inTurn.js';
 import { answerFor, failing, isOpenOrder, isPaid, savePayments } from './payments.js';
 import { askProvider } from './provider.js';
 import { completeSale } from './sale.js';
@@ -22,7 +23,9 @@ export const markFailed = (ctx, payment) =>
 
 function markPaid(ctx, payment) {
   const isUnpaid = (order) => !isPaid(order);
-  return changeWhile(ctx, payment, isUnpaid, (tx, order) => completeSale(ctx, tx, order));
+  return inTurn(payment.id, () =>
+    changeWhile(ctx, payment, isUnpaid, (tx, order) => completeSale(ctx, tx, order)),
+  );
 }
 
 function markWrongAmount(ctx, payment, receivedPaise) {
