@@ -1,12 +1,48 @@
+import AnnouncementsScreen from '../screens/kitchen/announcements/AnnouncementsScreen';
+import BusinessScreen from '../screens/kitchen/business/BusinessScreen';
+import ClosedDaysScreen from '../screens/kitchen/closedDays/ClosedDaysScreen';
+import CouponsScreen from '../screens/kitchen/coupons/CouponsScreen';
+import CustomerScreen from '../screens/kitchen/customers/CustomerScreen';
+import CustomersScreen from '../screens/kitchen/customers/CustomersScreen';
+import ManageScreen from '../screens/kitchen/manage/ManageScreen';
+import DishFormScreen from '../screens/kitchen/menu/DishFormScreen';
+import MenuEditorScreen from '../screens/kitchen/menu/MenuEditorScreen';
+import PrepListScreen from '../screens/kitchen/prep/PrepListScreen';
+import ProductsScreen from '../screens/kitchen/products/ProductsScreen';
+import ReportsScreen from '../screens/kitchen/reports/ReportsScreen';
+import PaymentReviewsScreen from '../screens/kitchen/sales/PaymentReviewsScreen';
+import SalesScreen from '../screens/kitchen/sales/SalesScreen';
+import ServiceAreaScreen from '../screens/kitchen/serviceArea/ServiceAreaScreen';
+import SlotsScreen from '../screens/kitchen/slots/SlotsScreen';
+import StaffActivityScreen from '../screens/kitchen/staff/StaffActivityScreen';
+import StaffScreen from '../screens/kitchen/staff/StaffScreen';
 import StaffHomeScreen from '../screens/kitchen/today/StaffHomeScreen';
 import { accountRoutes } from './accountRoutes';
 
 export const kitchenRoutes = {
   tabs: {
     StaffHome: { path: '', label: 'Today', icon: 'home', screen: () => StaffHomeScreen },
+    PrepList: { path: 'prep', label: 'Prep', icon: 'clipboard', screen: () => PrepListScreen },
+    MenuEditor: { path: 'menu', label: 'Menu', icon: 'leaf', screen: () => MenuEditorScreen },
+    Manage: { path: 'manage', icon: 'storefront', screen: () => ManageScreen },
     ...accountRoutes.tabs,
   },
   screens: {
+    DishForm: { path: 'dish/:itemId?', screen: () => DishFormScreen },
+    Products: { path: 'products', screen: () => ProductsScreen },
+    Slots: { path: 'slots', screen: () => SlotsScreen },
+    Coupons: { path: 'coupons', screen: () => CouponsScreen },
+    ClosedDays: { path: 'closed-days', screen: () => ClosedDaysScreen },
+    ServiceArea: { path: 'service-area', screen: () => ServiceAreaScreen },
+    Business: { path: 'business', screen: () => BusinessScreen },
+    Staff: { path: 'staff', screen: () => StaffScreen },
+    StaffActivity: { path: 'activity', screen: () => StaffActivityScreen },
+    Customers: { path: 'customers', screen: () => CustomersScreen },
+    Customer: { path: 'customers/:customerId', screen: () => CustomerScreen },
+    Reports: { path: 'reports', screen: () => ReportsScreen },
+    PaymentReviews: { path: 'payment-reviews', screen: () => PaymentReviewsScreen },
+    Sales: { path: 'sales', screen: () => SalesScreen },
+    Announcements: { path: 'announcements', screen: () => AnnouncementsScreen },
     ...accountRoutes.screens,
   },
 };
