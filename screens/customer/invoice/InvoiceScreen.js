@@ -15,7 +15,7 @@ const renderBeingMade = () => (
   <EmptyState
     icon="hourglass-outline"
     title="We're making your PDF"
-    message="It will appear here by itself, usually within a minute. Your pass is ready to use."
+    message="It will appear here by itself, usually within a minute."
   />
 );
 

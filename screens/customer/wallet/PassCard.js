@@ -15,6 +15,7 @@ import CreditFigures from './CreditFigures';
 import { countdownOf, validityInWords } from './passWords';
 
 const BOWL = 168;
+const GIFT = 80;
 
 export default function PassCard({ pass, deliveries, onPress }) {
   const { type, name, isMakeGood, creditsTotal } = pass;
@@ -25,9 +26,9 @@ export default function PassCard({ pass, deliveries, onPress }) {
 
   return (
     <Card flush testID="pass-card" onPress={onPress}>
-      <View style={[styles.face, { backgroundColor: ground }]}>
+      <View style={[styles.face, isMakeGood && styles.besideGift, { backgroundColor: ground }]}>
         {isMakeGood ? (
-          <Icon name="gift" size={112} color={type} style={styles.gift} />
+          <Icon name="gift" size={GIFT} color={type} style={styles.gift} />
         ) : (
           <BowlPicture type={type} size={BOWL} style={[styles.bowl, !live && styles.faded]} />
         )}
@@ -55,8 +56,15 @@ export default function PassCard({ pass, deliveries, onPress }) {
 
 const styles = StyleSheet.create({
   face: { padding: GUTTER, paddingRight: BOWL - 36, overflow: 'hidden' },
+  besideGift: { paddingRight: GIFT + 12 },
   bowl: { position: 'absolute', top: 4, right: -30 },
-  gift: { position: 'absolute', top: 12, right: 8, opacity: 0.3, transform: [{ rotate: '12deg' }] },
+  gift: {
+    position: 'absolute',
+    top: 14,
+    right: 12,
+    opacity: 0.45,
+    transform: [{ rotate: '12deg' }],
+  },
   faded: { opacity: 0.45 },
   badges: { alignSelf: 'stretch', marginBottom: 6 },
   credits: { padding: GUTTER, paddingTop: 10 },
