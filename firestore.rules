@@ -80,9 +80,17 @@ service cloud.firestore {
     match /passes/{id} { allow read: if isOwner(); }
     match /creditEntries/{id} { allow read: if isOwner(); }
     match /schedules/{id} { allow read: if isOwner(); }
-    match /payments/{id} { allow read: if isOwner(); }
     match /invoices/{id} { allow read: if isOwner(); }
     match /invoiceFiles/{id} { allow read: if isOwner(); }
+    match /creditNotes/{id} { allow read: if isOwner(); }
+
+    match /payments/{id} {
+      allow read: if isOwner() || (hasRole('kitchen') && resource.data.needsReview == true);
+    }
+
+    match /reports/{id} {
+      allow read: if isOwner() || hasRole('kitchen');
+    }
 
     match /deliveries/{id} {
       allow read: if isOwner() || hasRole('kitchen');
@@ -90,5 +98,6 @@ service cloud.firestore {
 
     // The kitchen's own.
     match /coupons/{id} { allow read: if hasRole('kitchen'); }
+    match /dishRatings/{id} { allow read: if hasRole('kitchen'); }
   }
 }

@@ -1,6 +1,8 @@
 import { addressesApi } from './addresses';
 import { createClient } from './client';
 import { createServerClock } from './clock';
+import { creditNotesApi } from './creditNotes';
+import { customersApi } from './customers';
 import { deliveriesApi } from './deliveries';
 import { invoicesApi } from './invoices';
 import { ledgerApi } from './ledger';
@@ -11,6 +13,9 @@ import { paymentsApi } from './payments';
 import { photosApi } from './photos';
 import { productsApi } from './products';
 import { profileApi } from './profile';
+import { ratingsApi } from './ratings';
+import { reportsApi } from './reports';
+import { salesApi } from './sales';
 import { schedulesApi } from './schedules';
 import { sessionApi } from './session';
 import { settingsApi } from './settings';
@@ -18,6 +23,8 @@ import { slotsApi } from './slots';
 
 const RESOURCES = {
   addresses: addressesApi,
+  creditNotes: creditNotesApi,
+  customers: customersApi,
   deliveries: deliveriesApi,
   invoices: invoicesApi,
   ledger: ledgerApi,
@@ -28,6 +35,9 @@ const RESOURCES = {
   photos: photosApi,
   products: productsApi,
   profile: profileApi,
+  ratings: ratingsApi,
+  reports: reportsApi,
+  sales: salesApi,
   schedules: schedulesApi,
   session: sessionApi,
   settings: settingsApi,
