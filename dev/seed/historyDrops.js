@@ -1,25 +1,20 @@
 import { instantOf, MINUTE } from '../../functions/src/domain/calendar.js';
-import { firstNameOf } from '../../functions/src/domain/wording.js';
+import { moveFields, PATH, riderFields } from '../../functions/src/domain/statusPath.js';
 import { LOGINS } from '../logins.js';
 
 // When each step is taken on an ordinary day, in minutes from the start of the slot.
-const STEPS = [
-  { status: 'preparing', field: 'preparingAt', minutes: -150 },
-  { status: 'packed', field: 'packedAt', minutes: -75 },
-  { status: 'out_for_delivery', field: 'outAt', minutes: -12 },
-  { status: 'delivered', field: 'deliveredAt', minutes: 14 },
-];
+const MINUTES = { preparing: -150, packed: -75, out_for_delivery: -12, delivered: 14 };
 
-/** The fields of a delivery that the kitchen and its rider have taken as far as `status`. */
+const DEMO_RIDER = riderFields({ ...LOGINS.rider, id: LOGINS.rider.uid });
+
+/**
+ * The fields that the kitchen's own moves leave on a delivery taken as far as `status`. It queues
+ * none of their messages, which would fill the demo's inbox with weeks of old news.
+ */
 export function progressTo(status, { date, slot, statusTimes }) {
-  const times = STEPS.slice(0, STEPS.findIndex((step) => step.status === status) + 1).map(
-    ({ field, minutes }) => [field, instantOf(date, slot.start) + minutes * MINUTE],
+  const timeOf = (to) => instantOf(date, slot.start) + MINUTES[to] * MINUTE;
+  return PATH.slice(1, PATH.indexOf(status) + 1).reduce(
+    (fields, to) => ({ ...fields, ...moveFields(fields, { to }, timeOf(to)) }),
+    { statusTimes, ...(status !== 'preparing' && DEMO_RIDER) },
   );
-  const rider = { riderId: LOGINS.rider.uid, riderName: firstNameOf(LOGINS.rider.name) };
-  return {
-    status,
-    statusTimes: { ...statusTimes, ...Object.fromEntries(times) },
-    updatedAt: times.at(-1)[1],
-    ...(status !== 'preparing' && rider),
-  };
 }

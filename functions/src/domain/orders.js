@@ -1,8 +1,7 @@
 // A customer's deliveries as they follow them: what comes next, what is over, and how each went.
 import { dateOf, instantOf } from './calendar.js';
 import { isOpen, isUnfinished } from './statuses.js';
-
-const PATH = ['scheduled', 'preparing', 'packed', 'out_for_delivery', 'delivered'];
+import { PATH, timeFieldOf } from './statusPath.js';
 
 const startOf = ({ date, slot }) => instantOf(date, slot.start);
 
@@ -33,7 +32,7 @@ export function isPast(delivery, now) {
  * that left the path keeps the steps it took, and ends with how it left.
  */
 export function timelineOf({ status, statusTimes }) {
-  const timeOf = (step) => statusTimes[step === 'out_for_delivery' ? 'outAt' : `${step}At`];
+  const timeOf = (step) => statusTimes[timeFieldOf(step)];
   const steps = PATH.includes(status) ? PATH : [...PATH.filter(timeOf), status];
   const reached = steps.indexOf(status);
   return steps.map((step, i) => ({

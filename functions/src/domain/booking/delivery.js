@@ -68,6 +68,7 @@ export function addDelivery(draft, world, details) {
     riderNote: riderNote ?? null,
     riderId: null,
     riderName: null,
+    deliveredTo: null,
     failReason: null,
     cancelReason: null,
     cancelNote: null,
