@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { creditsOf } from '#domain/booking/book';
 import AmountRow from '../../../components/AmountRow';
 import { useNow } from '../../../hooks/useNow';
-import { validityInWords } from './passWords';
+import { validityInWords } from '../../../utils/passWords';
 
 export default function EndedPassLine({ record: pass }) {
   const navigation = useNavigation();

@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import { isLive } from '#domain/booking/book';
 import { counted } from '#domain/wording';
 import Button from '../../../components/Button';
+import PassCard from '../../../components/PassCard';
 import Row from '../../../components/Row';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import { useNow } from '../../../hooks/useNow';
-import PassCard from './PassCard';
 import PassForecast from './PassForecast';
 
 /** All that stands above a pass's statement. */

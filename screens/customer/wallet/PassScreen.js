@@ -1,21 +1,21 @@
 import { dateOf } from '#domain/calendar';
 import { namedDate } from '#domain/wording';
+import { groupedList } from '../../../components/groupedList';
 import ListScreen from '../../../components/ListScreen';
 import NotInWallet, { isDenied } from '../../../components/NotInWallet';
 import SkeletonCards from '../../../components/SkeletonCards';
+import StatementLine from '../../../components/StatementLine';
 import { useCurrentDeliveries } from '../../../hooks/useDeliveries';
 import { useStatement } from '../../../hooks/useLedger';
 import { useToday } from '../../../hooks/useNow';
 import { usePass } from '../../../hooks/usePasses';
-import { groupedList } from './groupedList';
+import { originInWords } from '../../../utils/passWords';
 import PassOverview from './PassOverview';
-import { originInWords } from './passWords';
 import RenewButton from './RenewButton';
-import StatementLine from './StatementLine';
 
 const TITLE = 'Your pass';
 
-export default function PassScreen({ route }) {
+export default function PassScreen({ navigation, route }) {
   const record = usePass(route.params.passId);
   const statement = useStatement(route.params.passId);
   const deliveries = useCurrentDeliveries();
@@ -24,6 +24,7 @@ export default function PassScreen({ route }) {
 
   const pass = deliveries.data && record.data;
   const dayOf = ({ at }) => namedDate(dateOf(at), today, ' · ');
+  const onOpenDelivery = (deliveryId) => navigation.navigate('Order', { deliveryId });
   return (
     <ListScreen
       title={TITLE}
@@ -32,7 +33,7 @@ export default function PassScreen({ route }) {
       queries={[record, deliveries, statement]}
       skeleton={<SkeletonCards heights={pass ? [70, 190] : [204, 120, 70, 190]} />}
       list={{
-        ...groupedList(pass ? statement : {}, dayOf, StatementLine),
+        ...groupedList(pass ? statement : {}, dayOf, StatementLine, { onOpenDelivery }),
         ListHeaderComponent: pass && <PassOverview pass={pass} deliveries={deliveries.data} />,
       }}
     />

@@ -1,7 +1,7 @@
 import { dateOf } from '#domain/calendar';
 import { monthAndYear } from '#domain/wording';
+import { groupedList } from '../../../components/groupedList';
 import { useInvoices } from '../../../hooks/useInvoices';
-import { groupedList } from './groupedList';
 import InvoiceLine from './InvoiceLine';
 
 export function useInvoiceShelf() {

@@ -4,14 +4,14 @@ import { isLive, livePasses } from '#domain/booking/book';
 import { BOWL_TYPES } from '#domain/bowls';
 import { dateOf } from '#domain/calendar';
 import Button from '../../../components/Button';
+import { groupedList } from '../../../components/groupedList';
 import Notice from '../../../components/Notice';
+import PassCard from '../../../components/PassCard';
 import Stack from '../../../components/Stack';
 import { useCurrentDeliveries } from '../../../hooks/useDeliveries';
 import { useNow } from '../../../hooks/useNow';
 import { useAllPasses, useCurrentPasses } from '../../../hooks/usePasses';
 import EndedPassLine from './EndedPassLine';
-import { groupedList } from './groupedList';
-import PassCard from './PassCard';
 
 const yearOf = ({ expiresAt }) => dateOf(expiresAt).slice(0, 4);
 

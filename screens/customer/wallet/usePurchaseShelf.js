@@ -1,7 +1,7 @@
 import { dateOf } from '#domain/calendar';
 import { monthAndYear } from '#domain/wording';
+import { groupedList } from '../../../components/groupedList';
 import { usePayments } from '../../../hooks/usePayments';
-import { groupedList } from './groupedList';
 import PurchaseLine from './PurchaseLine';
 
 export function usePurchaseShelf() {

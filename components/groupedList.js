@@ -1,7 +1,7 @@
-import ListCard from '../../../components/ListCard';
-import Stack from '../../../components/Stack';
-import Text from '../../../components/Text';
+import ListCard from './ListCard';
 import MoreToCome from './MoreToCome';
+import Stack from './Stack';
+import Text from './Text';
 
 function runsOf(records, titleOf) {
   const runs = [];
@@ -14,7 +14,7 @@ function runsOf(records, titleOf) {
 }
 
 /** List props that show a query's records as cards of `Line`s, one card under each title. */
-export const groupedList = ({ data = [], hasMore, loadMore }, titleOf, Line) => ({
+export const groupedList = ({ data = [], hasMore, loadMore }, titleOf, Line, lineProps) => ({
   data: runsOf(data, titleOf),
   renderItem: ({ item }) => (
     <Stack gap={6}>
@@ -23,7 +23,7 @@ export const groupedList = ({ data = [], hasMore, loadMore }, titleOf, Line) => 
       </Text>
       <ListCard>
         {item.records.map((record) => (
-          <Line key={record.id} record={record} />
+          <Line key={record.id} record={record} {...lineProps} />
         ))}
       </ListCard>
     </Stack>

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import Row from '../../../components/Row';
-import Text from '../../../components/Text';
+import Row from './Row';
+import Text from './Text';
 
 const ALWAYS = ['left', 'booked', 'used'];
 

@@ -1,8 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { entryInWords } from '#domain/booking/words';
 import { timeOf } from '#domain/calendar';
 import { clockTime } from '#domain/wording';
-import AmountRow from '../../../components/AmountRow';
+import AmountRow from './AmountRow';
 
 const ICONS = {
   bought: 'ticket-outline',
@@ -21,9 +20,8 @@ function toneOf({ delta, reason }) {
   return reason === 'expired' ? 'warning' : 'info';
 }
 
-export default function StatementLine({ record: entry }) {
+export default function StatementLine({ record: entry, onOpenDelivery }) {
   const { reason, delta, balance, deliveryId, at } = entry;
-  const navigation = useNavigation();
   const { title, detail } = entryInWords(entry);
   return (
     <AmountRow
@@ -35,7 +33,7 @@ export default function StatementLine({ record: entry }) {
       amount={delta > 0 ? `+${delta}` : `−${-delta}`}
       amountColor={delta > 0 ? 'salad' : 'ink'}
       caption={`${balance} left`}
-      onPress={deliveryId ? () => navigation.navigate('Order', { deliveryId }) : undefined}
+      onPress={deliveryId && onOpenDelivery ? () => onOpenDelivery(deliveryId) : undefined}
     />
   );
 }

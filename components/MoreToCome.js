@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
-import Skeleton from '../../../components/Skeleton';
-import Text from '../../../components/Text';
-import { useOnline } from '../../../hooks/useOnline';
-import { GAP } from '../../../utils/theme';
+import { useOnline } from '../hooks/useOnline';
+import { GAP } from '../utils/theme';
+import Skeleton from './Skeleton';
+import Text from './Text';
 
 /** The foot of a list that has another page. */
 export default function MoreToCome() {
