@@ -17,6 +17,10 @@ function balanceOf(book, type, now) {
   return { left: count('left'), booked: count('booked'), total };
 }
 
+// Several passes end on different days, so no one date is true of all their credits.
+const validityOf = (passes) =>
+  passes.length > 1 ? `${passes.length} passes` : `till ${dayAndMonth(lastDateOf(passes[0]))}`;
+
 /** Salad and fruit side by side, each with its credits. The bars show the `previewed` book. */
 export default function PassChoice({ book, previewed = book, now, value, onChange }) {
   function renderType(type) {
@@ -25,10 +29,7 @@ export default function PassChoice({ book, previewed = book, now, value, onChang
       passes.length === 1 && !passes[0].isMakeGood ? passes[0].name : BOWL_NAMES[type].title;
     const rhythm = rhythmInWords(scheduleOf(book, type), dateOf(now));
     const facts = passes.length
-      ? [
-          counted(balanceOf(book, type, now).left, 'credit'),
-          `till ${dayAndMonth(lastDateOf(passes.at(-1)))}`,
-        ]
+      ? [counted(balanceOf(book, type, now).left, 'credit'), validityOf(passes)]
       : ['No pass'];
     return (
       <Card
@@ -52,8 +53,10 @@ export default function PassChoice({ book, previewed = book, now, value, onChang
           </View>
         </Row>
         <CreditsBar type={type} {...balanceOf(previewed, type, now)} />
-        <Row gap={0} justify="space-between" wrap style={styles.facts}>
-          <Text type="smallStrong">{facts[0]}</Text>
+        <Row gap={0} justify="space-between" wrap>
+          <Text type="smallStrong" style={styles.credits}>
+            {facts[0]}
+          </Text>
           <Text type="small" color="soft">
             {facts[1]}
           </Text>
@@ -71,6 +74,6 @@ export default function PassChoice({ book, previewed = book, now, value, onChang
 
 const styles = StyleSheet.create({
   card: { flex: 1, padding: 11 },
-  facts: { columnGap: 6 },
+  credits: { marginRight: 8 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
 });

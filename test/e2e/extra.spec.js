@@ -1,5 +1,6 @@
 import { addCustomer } from '../support/booking.js';
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
+import { payWith } from '../support/checkout.js';
 import { assertBooksBalance } from '../support/ledger.js';
 import { cardOn, choice, plan } from '../support/schedule.js';
 
@@ -31,16 +32,22 @@ test('an extra takes its credit from the schedule, once, though its first answer
   await assertBooksBalance(kitchen);
 });
 
-test('an extra opened before its cutoff cannot be confirmed after it', async ({
+test('an extra keeps its choices while a pass is bought, and ends at its cutoff', async ({
   page,
   kitchen,
 }) => {
-  const asha = await addCustomer(kitchen, ['salad-5']);
-  await openAs(page, asha, '/extra?type=soup&date=2027-02-30');
-  await expect(button(page, 'Add on Fri 8 Jan · 1 credit')).toBeEnabled();
+  await openAs(page, await addCustomer(kitchen), '/extra?type=soup&date=2027-02-30');
+  await button(page, 'More bowls').click();
+  await button(page, 'Buy a salad pass').click();
+  await button(page, /^Continue/).click();
+  await payWith(page, /^Pay ₹/, 'Pay by UPI');
+  await button(page, 'Finish my extra delivery').click();
+  const add = button(page, 'Add on Fri 8 Jan · 2 credits');
+  await expect(add).toBeEnabled();
+
   await kitchen.setClock('2027-01-08', '00:31');
   await expect(shown(page, 'Too late to book 12:30 – 1:30 pm on Fri 8 Jan')).toBeVisible();
-  await expect(button(page, 'Add on Fri 8 Jan · 1 credit')).toBeDisabled();
+  await expect(add).toBeDisabled();
 });
 
 test('one delivery changes, and its schedule stays as it was', async ({ page, kitchen }) => {
