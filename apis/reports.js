@@ -14,5 +14,5 @@ export const reportsApi = ({ call, watchAll }) => ({
   watchOn: (uid, deliveryId) =>
     watchAll('reports', ownedBy(uid), where('deliveryId', '==', deliveryId)),
   send: (report) => call('reportProblem', report),
-  reply: (answer) => call('replyToReport', answer),
+  answer: (answer) => call('answerReport', answer),
 });

@@ -5,11 +5,12 @@ import * as catalog from './catalog/index.js';
 import * as fulfilment from './fulfilment/index.js';
 import * as messaging from './messaging/index.js';
 import * as privacy from './privacy/index.js';
+import * as support from './support/index.js';
 
 // Every answer carries the server's time, so this call needs no body of its own.
 const clock = { calls: { getServerTime: { access: 'anyone', run: () => ({}) } } };
 
-const areas = [clock, accounts, billing, booking, catalog, fulfilment, privacy, messaging];
+const areas = [clock, accounts, billing, booking, catalog, fulfilment, privacy, support, messaging];
 const gather = (kind) => Object.assign({}, ...areas.map((area) => area[kind]));
 
 /** All that the server does, by kind and then by its deployed name. */

@@ -1,17 +1,33 @@
 import { confirmationInput, orderInput, quoteInput } from '../domain/checkout.js';
+import { creditNoteInput, settlementInput, voidInput } from '../domain/refunds.js';
+import { monthInput } from '../domain/sales.js';
 import { PDF_FUNCTION } from '../platform/pdf/document.js';
 import { confirmPayment } from './confirmation.js';
 import { retryInvoices, sendInvoice } from './invoicePdf/send.js';
 import { createOrder } from './orders.js';
 import { quoteOrder } from './quotes.js';
 import { recheckFailedOrders, settleOpenOrders } from './rechecks.js';
+import { getCreditNotePdf, voidAndRefund } from './refunds.js';
+import { getSales, getSalesRegister } from './register.js';
+import { settlePaymentReview } from './reviews.js';
 
-const access = ['customer'];
+const customer = ['customer'];
+const kitchen = ['kitchen'];
 
 export const calls = {
-  quoteOrder: { access, input: quoteInput, run: quoteOrder },
-  createOrder: { access, input: orderInput, run: createOrder },
-  confirmPayment: { access, input: confirmationInput, run: confirmPayment },
+  quoteOrder: { access: customer, input: quoteInput, run: quoteOrder },
+  createOrder: { access: customer, input: orderInput, run: createOrder },
+  confirmPayment: { access: customer, input: confirmationInput, run: confirmPayment },
+  voidPass: { access: kitchen, input: voidInput, run: voidAndRefund },
+  settlePaymentReview: { access: kitchen, input: settlementInput, run: settlePaymentReview },
+  getSales: { access: kitchen, input: monthInput, run: getSales },
+  getSalesRegister: { access: kitchen, input: monthInput, run: getSalesRegister },
+  getCreditNotePdf: {
+    access: [...customer, ...kitchen],
+    input: creditNoteInput,
+    options: PDF_FUNCTION,
+    run: getCreditNotePdf,
+  },
 };
 
 export const jobs = {

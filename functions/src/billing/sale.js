@@ -1,16 +1,9 @@
 import { grantPass } from '../booking/passes.js';
-import { dateOf } from '../domain/calendar.js';
-import { financialYearOf, invoiceNumber, invoiceRecord } from '../domain/invoiceRecord.js';
+import { invoiceRecord } from '../domain/invoiceRecord.js';
 import { counted, rupees } from '../domain/wording.js';
 import { queueMessage } from '../platform/outbox.js';
+import { takeInvoiceNumber } from './numbers.js';
 import { isPaid, lockPayments, paymentsOf } from './payments.js';
-
-async function takeInvoiceNumber(tx, now) {
-  const year = financialYearOf(dateOf(now));
-  const last = ((await tx.peek('invoiceCounters', year))?.last ?? 0) + 1;
-  tx.swap('invoiceCounters', year, { last });
-  return invoiceNumber(year, last);
-}
 
 function tellCustomer(tx, now, { id, userId, product, amountPaise, passId, problem }) {
   const message = { userId, kind: 'account', link: `passes/${passId}` };

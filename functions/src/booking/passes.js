@@ -18,7 +18,7 @@ const onPass =
   (ctx, tx, { userId, ...input }) =>
     changeBook(ctx, tx, { scope: { userId, passIds: [input.passId] }, operation, input });
 
-/** Takes `{ userId, passId, lastDate }`, tells the customer, and gives `{ pass, creditsBack }`. */
+/** Takes `{ userId, passId, lastDate }`, tells the customer, and gives `{ pass, creditsBack, extended }`. */
 export const extendPass = onPass(changes.extendPass);
 
 /** Takes `{ userId, passId }` and gives `{ pass, cancelledDates }`. The money is the caller's job. */

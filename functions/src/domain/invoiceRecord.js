@@ -8,8 +8,11 @@ export function financialYearOf(date) {
   return [first, first + 1].map((year) => String(year).slice(2)).join('-');
 }
 
-export const invoiceNumber = (financialYear, serial) =>
-  `KT/${financialYear}/${String(serial).padStart(6, '0')}`;
+const numberIn = (series) => (financialYear, serial) =>
+  `${series}/${financialYear}/${String(serial).padStart(6, '0')}`;
+
+export const invoiceNumber = numberIn('KT');
+export const creditNoteNumber = numberIn('CN');
 
 /** Whether the business settings, which may be null, hold all that an invoice must state. */
 export const canInvoice = (business) =>

@@ -1,4 +1,4 @@
-// What an invoice says, from its frozen record alone. `layout.js` sets it on the page.
+// What an invoice or a credit note says, from its frozen record alone. `layout.js` sets it on the page.
 import { amountInWords } from '../../domain/amountInWords.js';
 import { BOWL_NAMES } from '../../domain/bowls.js';
 import { dateOf } from '../../domain/calendar.js';
@@ -37,27 +37,51 @@ function rowsOf({ item, sac, pricePaise, discountPaise, couponCode }) {
   return present(pass, discountPaise > 0 && discount);
 }
 
-export const invoiceContent = (invoice) => ({
-  title: 'Tax invoice',
-  number: invoice.number,
-  issuedAt: invoice.issuedAt,
+const dayOf = ({ issuedAt }) => fullDate(dateOf(issuedAt));
+
+const contentOf = (document, kind) => ({
+  number: document.number,
+  issuedAt: document.issuedAt,
   facts: [
-    ['Invoice number', invoice.number],
-    ['Invoice date', fullDate(dateOf(invoice.issuedAt))],
-    ['Place of supply', `${invoice.placeOfSupply.state} (${invoice.placeOfSupply.code})`],
-    ['Reverse charge', invoice.reverseCharge ? 'Yes' : 'No'],
+    [`${kind} number`, document.number],
+    [`${kind} date`, dayOf(document)],
+    ['Place of supply', `${document.placeOfSupply.state} (${document.placeOfSupply.code})`],
+    ['Reverse charge', document.reverseCharge ? 'Yes' : 'No'],
   ],
-  seller: sellerOf(invoice.seller),
-  buyer: buyerOf(invoice.buyer),
-  rows: rowsOf(invoice),
+  seller: sellerOf(document.seller),
+  buyer: buyerOf(document.buyer),
   sums: [
-    ['Taxable value', toThePaisa(invoice.taxablePaise)],
-    [`CGST at ${invoice.gstPercent / 2}%`, toThePaisa(invoice.cgstPaise)],
-    [`SGST at ${invoice.gstPercent / 2}%`, toThePaisa(invoice.sgstPaise)],
+    ['Taxable value', toThePaisa(document.taxablePaise)],
+    [`CGST at ${document.gstPercent / 2}%`, toThePaisa(document.cgstPaise)],
+    [`SGST at ${document.gstPercent / 2}%`, toThePaisa(document.sgstPaise)],
   ],
+});
+
+export const invoiceContent = (invoice) => ({
+  ...contentOf(invoice, 'Invoice'),
+  title: 'Tax invoice',
+  rows: rowsOf(invoice),
   total: ['Total paid', toThePaisa(invoice.totalPaise)],
   notes: [
     ['Amount in words', amountInWords(invoice.totalPaise)],
     ['Payment reference', invoice.paymentId],
   ],
 });
+
+export function creditNoteContent(note) {
+  const { invoice, item, sac, reason, reference, totalPaise } = note;
+  return {
+    ...contentOf(note, 'Credit note'),
+    title: 'Credit note',
+    rows: [
+      { name: `Refund of ${item.name}`, detail: reason, figures: [sac, 1, toThePaisa(totalPaise)] },
+    ],
+    total: ['Total returned', toThePaisa(totalPaise)],
+    notes: present(
+      ['Against invoice', `${invoice.number} of ${dayOf(invoice)}`],
+      ['Paid on that invoice', toThePaisa(invoice.totalPaise)],
+      ['Amount returned, in words', amountInWords(totalPaise)],
+      reference && ['Refund reference', reference],
+    ),
+  };
+}

@@ -26,6 +26,15 @@ export const creditsIn = (draws) => sumOf(draws, (draw) => draw.credits);
 export const heldFrom = (passId, deliveries) =>
   sumOf(deliveries, ({ draws }) => creditsIn(draws.filter((draw) => draw.passId === passId)));
 
+/** Its credits can no longer come back by a skip. */
+export const hasSpentCredits = (delivery, now) => holdsPlace(delivery) && !isBooked(delivery, now);
+
+/** How many of a pass's credits went on deliveries that are past skipping. */
+export function spentFrom({ id, creditsTotal, creditsLeft, creditsLapsed }, deliveries, now) {
+  const booked = deliveries.filter((delivery) => isBooked(delivery, now));
+  return creditsTotal - creditsLeft - creditsLapsed - heldFrom(id, booked);
+}
+
 /** The last date that a pass is good on. */
 export const lastDateOf = (pass) => dateOf(pass.expiresAt);
 

@@ -4,7 +4,7 @@ import { addDays, dateOf, endOfDate, laterOf } from '../calendar.js';
 import { Refusal } from '../refusal.js';
 import { IN_KITCHEN, UNFINISHED } from '../statuses.js';
 import { shortDate } from '../wording.js';
-import { holdsPlace, isBooked, lastDateOf } from './book.js';
+import { hasSpentCredits, lastDateOf } from './book.js';
 import { cancel, requireDelivery } from './delivery.js';
 import { operation } from './operation.js';
 import { addPass, issueCredits, requirePass } from './pass.js';
@@ -75,7 +75,7 @@ export const cancelAsOurFault = operation((draft, { now }, { deliveryIds, reason
 export const makeDeliveryGood = operation((draft, { now }, { deliveryId, reason }) => {
   const delivery = requireDelivery(draft, deliveryId);
   if (delivery.madeGoodAt) return { credits: 0, pass: null };
-  if (!holdsPlace(delivery) || isBooked(delivery, now)) {
+  if (!hasSpentCredits(delivery, now)) {
     throw new Refusal('not-spent', 'No credit has been spent on this delivery.');
   }
   const pass = repay(draft, now, delivery, reason);

@@ -1,7 +1,15 @@
 import { addDays, dateOf, endOfDate } from '../calendar.js';
 import { Refusal } from '../refusal.js';
 import { counted, shortDate } from '../wording.js';
-import { creditsIn, heldFrom, inDateOrder, isBooked, lastDateOf, scheduleOf } from './book.js';
+import {
+  creditsIn,
+  heldFrom,
+  inDateOrder,
+  isBooked,
+  lastDateOf,
+  scheduleOf,
+  spentFrom,
+} from './book.js';
 import { bookPlan, bookPlanUnwatched } from './bookPlan.js';
 import { resize } from './delivery.js';
 import { post } from './ledger.js';
@@ -59,7 +67,7 @@ export const expirePasses = operation((draft, { now }) => {
 export const extendPass = operation((draft, { now }, { passId, lastDate }) => {
   const pass = requirePass(draft, passId);
   if (pass.voidedAt) throw new Refusal('voided', "A refunded pass can't be extended.");
-  if (lastDate === lastDateOf(pass)) return { pass, creditsBack: 0 };
+  if (lastDate === lastDateOf(pass)) return { pass, creditsBack: 0, extended: false };
   if (lastDate < lastDateOf(pass) || lastDate < dateOf(now)) {
     const message = `Pick a coming day after ${shortDate(lastDateOf(pass))}`;
     throw new Refusal('bad-input', message, { field: 'lastDate' });
@@ -74,7 +82,7 @@ export const extendPass = operation((draft, { now }, { passId, lastDate }) => {
     body: `It is now good through ${shortDate(lastDate)}.`,
     link: `passes/${passId}`,
   });
-  return { pass, creditsBack };
+  return { pass, creditsBack, extended: true };
 });
 
 /** Ends a pass with no credit spent. Its open deliveries move to other passes or are cancelled. */
@@ -85,8 +93,7 @@ export const voidPass = operation((draft, { now }, { passId }) => {
   const booked = inDateOrder(
     draft.deliveries.filter((delivery) => delivery.type === pass.type && isBooked(delivery, now)),
   );
-  const spent =
-    pass.creditsTotal - pass.creditsLeft - pass.creditsLapsed - heldFrom(passId, booked);
+  const spent = spentFrom(pass, booked, now);
   if (spent > 0) {
     const message = `Only an unused pass can be voided. This one has spent ${counted(spent, 'credit')}.`;
     throw new Refusal('pass-used', message);
