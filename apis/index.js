@@ -11,6 +11,7 @@ import { ordersApi } from './orders';
 import { passesApi } from './passes';
 import { paymentsApi } from './payments';
 import { photosApi } from './photos';
+import { prepApi } from './prep';
 import { productsApi } from './products';
 import { profileApi } from './profile';
 import { ratingsApi } from './ratings';
@@ -33,6 +34,7 @@ const RESOURCES = {
   passes: passesApi,
   payments: paymentsApi,
   photos: photosApi,
+  prep: prepApi,
   products: productsApi,
   profile: profileApi,
   ratings: ratingsApi,

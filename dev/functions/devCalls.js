@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import * as fields from '../../functions/src/domain/fields.js';
 import { LOGINS } from '../logins.js';
+import { deliverWhatIsDue, goToNextDelivery } from './demoDay.js';
 import { runJobs } from './runJobs.js';
 
 const open = (entries, run) => ({ access: 'anyone', input: fields.form(entries), run });
@@ -10,6 +11,10 @@ export const devCalls = {
   devSetClock: open({ iso: instant }, async ({ providers }, { iso }) => {
     await providers.clock.set(iso);
   }),
+
+  devGoToNextDelivery: open({}, goToNextDelivery),
+
+  devDeliverDue: open({}, deliverWhatIsDue),
 
   devRunJobs: open({}, async (ctx) => void (await runJobs(ctx))),
 

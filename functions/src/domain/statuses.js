@@ -11,6 +11,8 @@ export const STATUS_NAMES = {
 
 export const IN_KITCHEN = ['scheduled', 'preparing', 'packed'];
 export const UNFINISHED = [...IN_KITCHEN, 'out_for_delivery'];
+/** The statuses whose bowls the kitchen makes: all but skipped and cancelled. */
+export const COUNTED = [...UNFINISHED, 'delivered', 'failed'];
 
 export const isUnfinished = (delivery) => UNFINISHED.includes(delivery.status);
 

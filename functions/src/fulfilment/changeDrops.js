@@ -1,4 +1,5 @@
 import pMap from 'p-map';
+import { joinOutcomes } from '../domain/dispatch.js';
 import { recordStaffAction } from '../platform/audit.js';
 
 const DROPS_PER_COMMIT = 500;
@@ -46,6 +47,5 @@ export async function changeDrops(ctx, { deliveryIds, perCommit = DROPS_PER_COMM
     (batch) => ctx.store.transact((tx) => commit(ctx, tx, batch, change)),
     { concurrency: COMMITS_AT_ONCE },
   );
-  const all = (key) => outcomes.flatMap((outcome) => outcome[key]);
-  return { moved: all('moved'), already: all('already'), stuck: all('stuck') };
+  return joinOutcomes(outcomes);
 }

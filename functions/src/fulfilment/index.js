@@ -1,1 +1,3 @@
-export const calls = {};
+import { kitchenCalls } from './kitchenCalls.js';
+
+export const calls = { ...kitchenCalls };

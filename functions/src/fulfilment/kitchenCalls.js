@@ -1,0 +1,80 @@
+import { AggregateField } from 'firebase-admin/firestore';
+import pMap from 'p-map';
+import { cancelAsOurFault } from '../booking/ourFault.js';
+import { BOWL_TYPES } from '../domain/bowls.js';
+import { dateOf, datesFrom, isSunday } from '../domain/calendar.js';
+import { assignInput, cancelInput, moveInput } from '../domain/dispatch.js';
+import { Refusal } from '../domain/refusal.js';
+import { COUNTED, isUnfinished } from '../domain/statuses.js';
+import { alreadyMoved, riderFields } from '../domain/statusPath.js';
+import { lostRace } from '../platform/store.js';
+import { changeDrops } from './changeDrops.js';
+import { moveDeliveries, ordersInWords } from './moveDeliveries.js';
+import { printPrepSheet } from './prepPdf/print.js';
+
+const DAYS_AHEAD = 14;
+
+const hasEnded = (delivery) => (isUnfinished(delivery) ? null : alreadyMoved(delivery));
+
+async function assignRider(ctx, { deliveryIds, riderId }) {
+  const rider = await ctx.store.get('users', riderId);
+  if (rider?.role !== 'rider' || rider.deletionRequestedAt) {
+    throw new Refusal('not-found', 'That person is no longer a rider.', { field: 'riderId' });
+  }
+  const fields = { ...riderFields(rider), updatedAt: ctx.now };
+  return changeDrops(ctx, {
+    deliveryIds,
+    isDone: (delivery) => delivery.riderId === riderId && isUnfinished(delivery),
+    problemOf: hasEnded,
+    write: (tx, { id }) => tx.swap('deliveries', id, fields),
+    deed: (drops) => ({
+      action: 'assignRider',
+      summary: `Gave ${ordersInWords(drops)} to a rider`,
+    }),
+  });
+}
+
+const cancelOrders = (ctx, { deliveryIds, note }) =>
+  changeDrops(ctx, {
+    deliveryIds,
+    perCommit: 1,
+    isDone: ({ status }) => status === 'cancelled',
+    problemOf: hasEnded,
+    async write(tx, { id, userId }) {
+      const cancellation = { userId, deliveryIds: [id], reason: 'kitchen', note };
+      const { cancelledIds } = await cancelAsOurFault(ctx, tx, cancellation);
+      if (!cancelledIds.length) throw lostRace();
+    },
+    deed: (drops) => ({ action: 'cancelOrders', summary: `Cancelled ${ordersInWords(drops)}` }),
+  });
+
+// Firestore sums these from the index, at the price of one read for each thousand deliveries.
+async function countBowlsAhead({ store, now }) {
+  async function bowlsOn(date, type) {
+    const sum = await store
+      .query('deliveries')
+      .where('date', '==', date)
+      .where('status', 'in', COUNTED)
+      .where('type', '==', type)
+      .aggregate({ bowls: AggregateField.sum('qty') })
+      .get();
+    return [type, sum.data().bowls];
+  }
+  const dates = datesFrom(dateOf(now), DAYS_AHEAD).filter((date) => !isSunday(date));
+  return {
+    days: await pMap(dates, async (date) => ({
+      date,
+      ...Object.fromEntries(await pMap(BOWL_TYPES, (type) => bowlsOn(date, type))),
+    })),
+  };
+}
+
+const access = ['kitchen'];
+
+export const kitchenCalls = {
+  moveOrders: { access, input: moveInput, run: moveDeliveries },
+  assignRider: { access, input: assignInput, run: assignRider },
+  cancelOrders: { access, input: cancelInput, run: cancelOrders },
+  countBowlsAhead: { access, run: countBowlsAhead },
+  printPrepSheet,
+};
