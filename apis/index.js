@@ -1,6 +1,7 @@
 import { addressesApi } from './addresses';
 import { createClient } from './client';
 import { createServerClock } from './clock';
+import { couponsApi } from './coupons';
 import { creditNotesApi } from './creditNotes';
 import { customersApi } from './customers';
 import { deliveriesApi } from './deliveries';
@@ -21,9 +22,11 @@ import { schedulesApi } from './schedules';
 import { sessionApi } from './session';
 import { settingsApi } from './settings';
 import { slotsApi } from './slots';
+import { staffApi } from './staff';
 
 const RESOURCES = {
   addresses: addressesApi,
+  coupons: couponsApi,
   creditNotes: creditNotesApi,
   customers: customersApi,
   deliveries: deliveriesApi,
@@ -44,6 +47,7 @@ const RESOURCES = {
   session: sessionApi,
   settings: settingsApi,
   slots: slotsApi,
+  staff: staffApi,
 };
 
 export function createApis(firebase, storage) {

@@ -1,3 +1,4 @@
-export const productsApi = ({ watchAll }) => ({
+export const productsApi = ({ call, watchAll }) => ({
   watch: () => watchAll('passProducts'),
+  save: (product) => call('saveProduct', product),
 });

@@ -1,4 +1,5 @@
 import { useApis } from '../context/PlatformContext';
+import { useAction } from './useAction';
 import { useLiveQuery } from './useLiveQuery';
 
 /** `name` is 'business' or 'serviceArea'. Its data is null until the kitchen fills it in. */
@@ -10,3 +11,7 @@ export function useSettings(name) {
     saved: true,
   });
 }
+
+export const useSaveBusiness = () => useAction(useApis().settings.saveBusiness);
+export const useAddPincodes = () => useAction(useApis().settings.addPincodes);
+export const useRemovePincodes = () => useAction(useApis().settings.removePincodes);

@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { mondayOf } from '#domain/calendar';
 import { useApis } from '../context/PlatformContext';
+import { useAction } from './useAction';
 import { useLiveQuery } from './useLiveQuery';
 import { useToday } from './useNow';
 
@@ -27,4 +29,15 @@ export function useClosedDays() {
     watch: () => slots.watchClosedDaysFrom(monday),
     saved: true,
   });
+}
+
+export const useSaveSlot = () => useAction(useApis().slots.save);
+export const useRestoreSlot = () => useAction(useApis().slots.restore);
+
+/** An action that also says how many customers it has `moved` so far. */
+export function useRetireSlot() {
+  const { slots } = useApis();
+  const [moved, setMoved] = useState(0);
+  const countMoved = (more) => setMoved((soFar) => soFar + more);
+  return { ...useAction((input) => slots.retire(input, countMoved)), moved };
 }

@@ -1,5 +1,5 @@
 import { addDays, dateOf } from '../../functions/src/domain/calendar.js';
-import { readTable } from '../data/readTable.js';
+import { areaOf, CITY_PINCODES } from '../../functions/src/domain/pincodeDirectory.js';
 
 const product = (type, name, meals, validityDays, price) => ({
   type,
@@ -64,19 +64,11 @@ function couponsFrom(today) {
   ];
 }
 
-const serviceAreas = () =>
-  readTable('ahmedabad-pincodes.csv').map(({ pincode, area, lat, lng }) => ({
-    pincode,
-    names: area.split(' / '),
-    lat: Number(lat),
-    lng: Number(lng),
-  }));
-
 /** All that a kitchen sets up before its first sale, bar the menu. */
 export const seedCatalogue = (store, now) =>
   store.batch((batch) => {
     batch.set('settings', 'business', BUSINESS);
-    batch.set('settings', 'serviceArea', { areas: serviceAreas() });
+    batch.set('settings', 'serviceArea', { areas: CITY_PINCODES.map(areaOf) });
     Object.entries(PRODUCTS).forEach(([id, data]) => batch.set('passProducts', id, data));
     Object.entries(SLOTS).forEach(([id, data]) => batch.set('timeSlots', id, data));
     couponsFrom(dateOf(now)).forEach((coupon) => batch.set('coupons', coupon.code, coupon));

@@ -30,9 +30,10 @@ describe('a profile', () => {
     assert.equal((await auth.getUser(asha.uid)).email, undefined);
   });
 
-  test("takes its role from Auth's record, whatever the token says, and keeps it", async () => {
+  test('takes its role from an invitation, whatever the token says, and keeps it', async () => {
     const invited = await newcomer('+919825022222');
-    await auth.setCustomUserClaims(invited.uid, { role: 'rider' });
+    const operator = await kitchen.addPerson({ role: 'kitchen' });
+    await operator.call('grantRole', { phone: '+919825022222', role: 'rider' });
     await invited.call('saveProfile', { name: 'Imran' });
     await invited.call('saveProfile', { name: 'Imran Shaikh' });
     assert.equal((await profileOf(invited)).role, 'rider');

@@ -5,12 +5,14 @@ import { isOpen, isUnfinished, UNFINISHED } from '../domain/statuses.js';
 import { firstNameOf } from '../domain/wording.js';
 import { refuseIfLeaving } from '../platform/caller.js';
 
-// Auth's own record is asked, since a token can outlive its role and even its account.
+// The token is not believed, since it can outlive its role and even its account.
 async function createProfile({ auth, caller: { uid }, now }, tx, details) {
   const [account] = (await auth.getUsers([{ uid }])).users;
   if (!account) throw new Refusal('signed-out', 'Please sign in again.');
-  const { phoneNumber: phone, customClaims } = account;
-  tx.create('users', uid, newUser({ ...details, phone, role: customClaims?.role }, now));
+  const invite = await tx.get('staffInvites', uid);
+  if (invite) tx.remove('staffInvites', uid);
+  const phone = account.phoneNumber;
+  tx.create('users', uid, newUser({ ...details, phone, role: invite?.role }, now));
 }
 
 // An open skip counts too, since it can still be put back.

@@ -5,7 +5,7 @@ import { redeemCode, sendCode } from './codes.js';
 const holderOf = async (auth, phoneNumber) => (await auth.getUsers([{ phoneNumber }])).users[0];
 
 /** The Auth user with this number, made if there is none. */
-const authUserFor = async (auth, phoneNumber) =>
+export const authUserFor = async (auth, phoneNumber) =>
   (await holderOf(auth, phoneNumber)) ?? auth.createUser({ phoneNumber });
 
 export const requestOtp = {
