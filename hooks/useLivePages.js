@@ -5,7 +5,7 @@ import { useLiveQuery } from './useLiveQuery';
 const PAGE = 25;
 
 /**
- * A live list that `loadMore` lengthens while it `hasMore`. `watch(count)` follows its first `count`
+ * A live list that `loadMore` doubles while it `hasMore`. `watch(count)` follows its first `count`
  * records, so a new one can't open a gap between pages. `saved` keeps the first page for offline.
  */
 export function useLivePages({ queryKey, watch, saved }) {
@@ -17,6 +17,6 @@ export function useLivePages({ queryKey, watch, saved }) {
     placeholderData: keepPreviousData,
   });
   const isFull = data?.length === count;
-  const loadMore = () => isFull && setCount(count + PAGE);
+  const loadMore = () => isFull && setCount(count * 2);
   return { data, isError, error, refetch, hasMore: isFull || isPlaceholderData, loadMore };
 }
