@@ -6,8 +6,8 @@ import Text from '../../../components/Text';
 import { themedStyles } from '../../../context/ThemeContext';
 import { RADIUS } from '../../../utils/theme';
 
-const SIZE = 42;
-const PAIR_SIZE = 30;
+const SIZE = 40;
+const PAIR_SIZE = 29;
 
 function markOf(deliveries) {
   if (deliveries.some(({ status }) => status === 'failed')) {

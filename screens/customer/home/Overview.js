@@ -19,7 +19,7 @@ export default function Overview({ book, world }) {
     <>
       {next ? (
         <TapGuard showing={coming.map(({ id }) => id).join()}>
-          <NextDelivery key={next.id} delivery={next} />
+          <NextDelivery delivery={next} />
           {following.length > 0 && (
             <ListCard testID="following-deliveries">
               {following.map((delivery) => (

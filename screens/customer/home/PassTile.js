@@ -1,13 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { lastDateOf } from '#domain/booking/book';
+import { isLive, lastDateOf } from '#domain/booking/book';
 import { dayAndMonth } from '#domain/wording';
 import Card from '../../../components/Card';
 import CreditsBar from '../../../components/CreditsBar';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
 
-export default function PassTile({ pass, credits: { left, booked } }) {
+function endInWords(pass, now) {
+  if (pass.voidedAt) return 'refunded';
+  return `${isLive(pass, now) ? 'till' : 'ended'} ${dayAndMonth(lastDateOf(pass))}`;
+}
+
+export default function PassTile({ pass, credits: { left, booked, used }, now }) {
   const navigation = useNavigation();
   return (
     <Card
@@ -28,10 +33,10 @@ export default function PassTile({ pass, credits: { left, booked } }) {
       <CreditsBar type={pass.type} left={left} booked={booked} total={pass.creditsTotal} />
       <Row gap={0} justify="space-between" wrap style={styles.foot}>
         <Text type="small" color="soft">
-          {booked} booked
+          {left + booked > 0 ? `${booked} booked` : `${used} used`}
         </Text>
         <Text type="small" color="soft">
-          till {dayAndMonth(lastDateOf(pass))}
+          {endInWords(pass, now)}
         </Text>
       </Row>
     </Card>
@@ -40,6 +45,6 @@ export default function PassTile({ pass, credits: { left, booked } }) {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%', paddingVertical: 12, paddingHorizontal: 14 },
-  name: { flexGrow: 1, marginBottom: -4 },
+  name: { marginBottom: -4 },
   foot: { columnGap: 8 },
 });

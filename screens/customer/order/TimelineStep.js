@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { STATUS_NAMES } from '#domain/statuses';
+import { STATUS_NAMES, UNFINISHED } from '#domain/statuses';
 import { moment } from '#domain/wording';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
@@ -13,7 +13,7 @@ const DOT = 30;
 export default function TimelineStep({ step: { status, at, state }, news, isLast, now }) {
   const styles = useStyles();
   const { icon, tone } = STATUS_LOOKS[status];
-  const { ink, ground } = useTheme().tones[tone];
+  const { ink, ground } = useTheme().tones[UNFINISHED.includes(status) ? 'good' : tone];
   const { style, ...mark } = {
     done: { name: 'checkmark', color: 'salad', style: styles.done },
     current: {

@@ -5,14 +5,15 @@ import SkeletonCards from '../../../components/SkeletonCards';
 import Text from '../../../components/Text';
 import { GAP } from '../../../utils/theme';
 
-/** The foot of the past orders: the next `page` arriving, the way to ask for it, or the end. */
-export default function EarlierOrders({ page, onMore }) {
+/** The foot of the past orders: the next page arriving, the way to ask for it, or the end. */
+export default function EarlierOrders({ pages }) {
+  const nextPage = pages.isLengthening ? { ...pages, data: undefined } : pages;
   return (
     <View style={{ marginTop: GAP }}>
-      <Loaded queries={[page]} skeleton={<SkeletonCards heights={[120]} />}>
+      <Loaded queries={[nextPage]} skeleton={<SkeletonCards heights={[120]} />}>
         {() =>
-          onMore ? (
-            <Button kind="soft" label="Show earlier orders" onPress={onMore} />
+          pages.hasMore ? (
+            <Button kind="soft" label="Show earlier orders" onPress={pages.loadMore} />
           ) : (
             <Text type="small" color="soft" align="center">
               That&apos;s every order so far.

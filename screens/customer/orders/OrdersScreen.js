@@ -27,11 +27,14 @@ export default function OrdersScreen({ navigation }) {
   const list = useRef(null);
   const now = useNow();
   const current = useCurrentDeliveries();
-  const { orders, page, showMore } = useLatestOrders();
+  const latest = useLatestOrders();
+  const orders = latest.data ?? [];
   const inPast = view === 'past';
   const rows = inPast ? pastRows(orders, now) : upcomingRows(current.data ?? [], orders, now);
-  const earlier = <EarlierOrders page={page} onMore={showMore} />;
-  const nothingPast = (
+  const earlier = <EarlierOrders pages={latest} />;
+  const nothingPast = latest.hasMore ? (
+    earlier
+  ) : (
     <EmptyState
       icon="receipt-outline"
       title="No past orders yet"
@@ -58,15 +61,16 @@ export default function OrdersScreen({ navigation }) {
         />
       }
       pinned={<ChipGroup fill label="Orders" options={VIEWS} value={view} onChange={show} />}
-      queries={[inPast ? page : current]}
+      queries={[inPast ? latest : current]}
       skeleton={<SkeletonCards heights={[184, 184, 184]} />}
-      empty={inPast ? showMore ? earlier : nothingPast : <NothingUpcoming />}
+      empty={inPast ? nothingPast : <NothingUpcoming />}
       list={{
         ref: list,
         data: rows,
         renderItem: renderRow,
         getItemType: kindOf,
-        ...(inPast && rows.length > 0 && { onEndReached: showMore, ListFooterComponent: earlier }),
+        ...(inPast &&
+          rows.length > 0 && { onEndReached: latest.loadMore, ListFooterComponent: earlier }),
       }}
     />
   );
