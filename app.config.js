@@ -41,6 +41,14 @@ export default {
         locationWhenInUsePermission: 'Katori uses your location to pin your delivery address.',
       },
     ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Kitchen staff choose photos of dishes for the menu.',
+        cameraPermission: 'Kitchen staff take photos of dishes for the menu.',
+        microphonePermission: false,
+      },
+    ],
     ...googleSignInPlugins,
   ],
   extra: {

@@ -1,6 +1,7 @@
 import { addressesApi } from './addresses';
 import { createClient } from './client';
 import { createServerClock } from './clock';
+import { closedDaysApi } from './closedDays';
 import { couponsApi } from './coupons';
 import { creditNotesApi } from './creditNotes';
 import { customersApi } from './customers';
@@ -8,6 +9,7 @@ import { deliveriesApi } from './deliveries';
 import { invoicesApi } from './invoices';
 import { ledgerApi } from './ledger';
 import { menuApi } from './menu';
+import { menuEditorApi } from './menuEditor';
 import { ordersApi } from './orders';
 import { passesApi } from './passes';
 import { paymentsApi } from './payments';
@@ -27,12 +29,14 @@ import { staffApi } from './staff';
 const RESOURCES = {
   addresses: addressesApi,
   coupons: couponsApi,
+  closedDays: closedDaysApi,
   creditNotes: creditNotesApi,
   customers: customersApi,
   deliveries: deliveriesApi,
   invoices: invoicesApi,
   ledger: ledgerApi,
   menu: menuApi,
+  menuEditor: menuEditorApi,
   orders: ordersApi,
   passes: passesApi,
   payments: paymentsApi,

@@ -7,6 +7,7 @@ import { location } from './location';
 import { MapView } from './map';
 import { network } from './network';
 import PdfView from './pdf/PdfView';
+import { photoPicker } from './photoPicker';
 
 /** What the app needs from the phone that it runs on. */
 export const phoneServices = {
@@ -17,6 +18,7 @@ export const phoneServices = {
   MapView,
   network,
   PdfView,
+  photoPicker,
   signInStorage: AsyncStorage,
   storage: AsyncStorage,
 };

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserSessionPersistence } from 'firebase/auth';
 import { location } from '../../services/location';
 import { network } from '../../services/network';
+import { photoPicker } from '../../services/photoPicker';
 import { files } from './files';
 import { googleSignIn } from './GoogleChooser';
 import SchematicMap from './map/SchematicMap';
@@ -17,6 +18,7 @@ export const browserServices = {
   MapView: SchematicMap,
   network,
   PdfView: PdfFrame,
+  photoPicker,
   signInStorage: {
     getItem: async (key) => sessionStorage.getItem(key),
     setItem: async (key, value) => sessionStorage.setItem(key, value),

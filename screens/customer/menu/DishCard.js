@@ -2,12 +2,12 @@ import { StyleSheet } from 'react-native';
 import { nutritionLine } from '#domain/nutrition';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
+import DishPicture from '../../../components/DishPicture';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import VegMark from '../../../components/VegMark';
-import DishPicture from './DishPicture';
 
 /** `clash` is why it doesn't suit the customer, and `mismatch` why it misses the chosen filters. */
 export default function DishCard({ item, clash, mismatch, onPress }) {

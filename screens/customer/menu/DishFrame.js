@@ -7,6 +7,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import DishPicture from '../../../components/DishPicture';
 import Footer from '../../../components/Footer';
 import IconButton from '../../../components/IconButton';
 import OfflineBanner from '../../../components/OfflineBanner';
@@ -14,7 +15,6 @@ import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import { themedStyles } from '../../../context/ThemeContext';
 import { COLUMN, GUTTER, RADIUS, TOUCH } from '../../../utils/theme';
-import DishPicture from './DishPicture';
 
 const PICTURE = 316;
 const PLATE = 280;

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import BowlPicture from '../../../components/BowlPicture';
-import Icon from '../../../components/Icon';
-import { useTheme } from '../../../context/ThemeContext';
-import { RADIUS } from '../../../utils/theme';
+import BowlPicture from './BowlPicture';
+import Icon from './Icon';
+import { useTheme } from '../context/ThemeContext';
+import { RADIUS } from '../utils/theme';
 
 const isOblong = ({ width, height }) => Math.abs(width / height - 1) > 0.05;
 

@@ -1,0 +1,48 @@
+// A day can hold more deliveries than one commit, so an edit leaves a note of the dates it touched.
+// The note goes once their deliveries have followed, and until then every edit and the job take it up.
+import { catchUp, FOLLOWING, isBehind } from '../domain/menuEditing/following.js';
+import { queueMessage } from '../platform/outbox.js';
+import { sweep } from '../platform/sweep.js';
+
+export const noteMenuChange = (tx, dates) =>
+  tx.create('menuChanges', tx.newId(), { dates: [...new Set(dates)].sort() });
+
+async function updateDeliveries({ store, now }, tx, date, deliveryIds) {
+  // Read under lock, so that a slow run can't put back a dish that a later edit replaced.
+  const day = await tx.get('menuDays', date);
+  const [{ menuItems: dishes }, { deliveries }] = await Promise.all([
+    tx.getEach({ menuItems: day.itemIds }),
+    tx.peekEach({ deliveries: deliveryIds }),
+  ]);
+  const behind = deliveries.filter((delivery) => isBehind(delivery, dishes));
+  const { users } = await store.getEach({ users: behind.map(({ userId }) => userId) });
+
+  for (const delivery of behind) {
+    const { id, userId } = delivery;
+    const customer = users.find((user) => user.id === userId);
+    const { fields, message } = catchUp(delivery, dishes, customer, now);
+    tx.swap('deliveries', id, { ...fields, updatedAt: now });
+    if (message) queueMessage(tx, now, { ...message, userId });
+  }
+}
+
+async function followDay(ctx, date) {
+  const { store } = ctx;
+  const following = store
+    .query('deliveries')
+    .where('date', '==', date)
+    .where('status', 'in', FOLLOWING)
+    .select();
+  for await (const page of store.pages(following)) {
+    const deliveryIds = page.map(({ id }) => id);
+    await store.transact((tx) => updateDeliveries(ctx, tx, date, deliveryIds));
+  }
+}
+
+export function followMenu(ctx) {
+  const { store } = ctx;
+  return sweep(store, { name: 'followMenu', query: store.query('menuChanges') }, async (note) => {
+    for (const date of note.dates) await followDay(ctx, date);
+    await store.remove('menuChanges', note.id);
+  });
+}
