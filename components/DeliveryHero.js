@@ -33,7 +33,11 @@ export default function DeliveryHero({ delivery, track, testID, children, ...ban
           <StatusBadge raised status={status} />
           <Badge raised tone="neutral" label={counted(qty, isExtra ? 'extra bowl' : 'bowl')} />
         </Row>
-        <Text type="title" style={name.length > LONG_NAME ? styles.longName : styles.name}>
+        <Text
+          type="title"
+          maxFontSizeMultiplier={1.4}
+          style={name.length > LONG_NAME ? styles.longName : styles.name}
+        >
           {name}
         </Text>
         {children}

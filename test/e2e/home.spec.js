@@ -60,6 +60,29 @@ test('Skip is one tap with Undo, before and after the next cutoff', async ({ pag
   await expect(page.getByRole('radio', { name: 'Sat 9 Jan' })).toBeChecked();
 });
 
+test("a second tap can't reach the Skip that takes the first one's place", async ({
+  page,
+  kitchen,
+}) => {
+  const asha = await addCustomer(kitchen, ['salad-20']);
+  await asha.schedule();
+  await openAs(page, asha);
+  const monday = await page.evaluateHandle(() => ({
+    wasTappable: new Promise((resolve) => {
+      new MutationObserver(() => {
+        const skip = document.querySelector('[aria-label="Skip Mon 11 Jan"]');
+        if (!skip) return;
+        const { x, y, width, height } = skip.getBoundingClientRect();
+        resolve(skip.contains(document.elementFromPoint(x + width / 2, y + height / 2)));
+      }).observe(document.body, { subtree: true, childList: true });
+    }),
+  }));
+  await button(page, 'Skip Fri 8 Jan').click();
+  expect(await monday.evaluate(({ wasTappable }) => wasTappable)).toBe(false);
+  await button(page, 'Skip Mon 11 Jan').click();
+  await expect(passes(page)).toContainText('16 credits left');
+});
+
 test('the busiest Home opens on 50 reads, and then with no server', async ({ page, kitchen }) => {
   const asha = await addCustomer(kitchen);
   await asha.addAddress({ label: 'Home' });

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { bowlsInWords } from '#domain/booking/planWords';
 import { STATUS_NAMES } from '#domain/statuses';
 import { listed, shortDate, weekdayAndDay } from '#domain/wording';
@@ -49,9 +49,9 @@ export default function DayTile({ day: { date, kind, deliveries }, isToday, isNe
 }
 
 const styles = StyleSheet.create({
-  // Six fit across the smallest phone at 44 each. Larger text widens them, and they wrap.
+  // Six fit across the smallest phone at 44 each. With larger text they take two rows.
   tile: {
-    minWidth: '15.3%',
+    width: PixelRatio.getFontScale() > 1.15 ? '32%' : '15.3%',
     paddingHorizontal: 0,
     paddingTop: 8,
     paddingBottom: 6,

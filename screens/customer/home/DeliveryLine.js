@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { dishNameOf } from '#domain/bowls';
 import { isUnfinished } from '#domain/statuses';
 import { relativeDate, timeRange } from '#domain/wording';
@@ -42,5 +42,12 @@ export default function DeliveryLine({ delivery, note, action, onPress }) {
 
 const styles = StyleSheet.create({
   line: { paddingVertical: 6, marginHorizontal: -4 },
-  summary: { flexGrow: 1, flexBasis: 160, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  summary: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 160 * PixelRatio.getFontScale(),
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+  },
 });

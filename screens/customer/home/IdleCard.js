@@ -19,7 +19,7 @@ export default function IdleCard({ book, prompt = waitingPrompt(book) }) {
     <Card flush>
       <BowlBanner type={prompt.type}>
         <Badge raised tone={prompt.type} label="Nothing booked" />
-        <Text type="title" role="heading" aria-level={2}>
+        <Text type="title" role="heading" aria-level={2} maxFontSizeMultiplier={1.4}>
           {prompt.title}
         </Text>
         <Text type="small" color="soft">

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { isLive, lastDateOf } from '#domain/booking/book';
 import { dayAndMonth } from '#domain/wording';
 import Card from '../../../components/Card';
@@ -44,7 +44,13 @@ export default function PassTile({ pass, credits: { left, booked, used }, now })
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '40%', paddingVertical: 12, paddingHorizontal: 14 },
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 128 * PixelRatio.getFontScale(),
+    paddingVertical: 12,
+    paddingHorizontal: 14,
+  },
   name: { marginBottom: -4 },
   foot: { columnGap: 8 },
 });

@@ -1,28 +1,25 @@
 import { Fragment } from 'react';
 import { View } from 'react-native';
-import { timelineOf } from '#domain/orders';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import { STATUS_LOOKS } from '../../../components/StatusBadge';
 import { themedStyles, useTheme } from '../../../context/ThemeContext';
-import { GUTTER, RADIUS } from '../../../utils/theme';
+import { RADIUS } from '../../../utils/theme';
+
+const STOPS = ['preparing', 'packed', 'out_for_delivery', 'delivered'];
 
 /** How far a bowl is from kitchen to desk. The status badge says the same to a screen reader. */
 export default function ProgressTrack({ delivery }) {
   const styles = useStyles();
   const reached = { backgroundColor: useTheme().colors[delivery.type] };
-  const [, ...steps] = timelineOf(delivery);
+  const at = STOPS.indexOf(delivery.status);
   return (
     <Row aria-hidden gap={4} style={styles.track}>
-      {steps.map(({ status, state }, i) => (
+      {STOPS.map((status, i) => (
         <Fragment key={status}>
-          {i > 0 && <View style={[styles.leg, state !== 'ahead' && reached]} />}
-          <View style={[styles.stop, state !== 'ahead' && reached]}>
-            <Icon
-              name={STATUS_LOOKS[status].icon}
-              size={15}
-              color={state === 'ahead' ? 'hint' : 'card'}
-            />
+          {i > 0 && <View style={[styles.leg, i <= at && reached]} />}
+          <View style={[styles.stop, i <= at && reached]}>
+            <Icon name={STATUS_LOOKS[status].icon} size={15} color={i <= at ? 'card' : 'hint'} />
           </View>
         </Fragment>
       ))}
@@ -31,7 +28,7 @@ export default function ProgressTrack({ delivery }) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  track: { paddingHorizontal: GUTTER, paddingTop: 12 },
+  track: { alignSelf: 'stretch', paddingRight: 4 },
   leg: { flex: 1, height: 3, borderRadius: RADIUS.pill, backgroundColor: colors.line },
   stop: {
     width: 26,

@@ -1,7 +1,8 @@
 import { cancelReasonInWords } from '#domain/booking/words';
 import { failReasonInWords } from '#domain/failReasons';
-import { isPast, timelineOf } from '#domain/orders';
-import { isOpen, isUnfinished } from '#domain/statuses';
+import { timelineOf } from '#domain/orders';
+import { isOpen } from '#domain/statuses';
+import { isOverdue } from '#domain/statusPath';
 import Card from '../../../components/Card';
 import Section from '../../../components/Section';
 import { useNow } from '../../../hooks/useNow';
@@ -20,7 +21,7 @@ const NEWS = {
 };
 
 const newsOf = (delivery, now) =>
-  isUnfinished(delivery) && isPast(delivery, now)
+  isOverdue(delivery, now)
     ? 'The kitchen has yet to confirm how this ended'
     : NEWS[delivery.status](delivery, now);
 
