@@ -6,7 +6,7 @@ import { requireComingDay } from '../closedDays.js';
 import { Refusal } from '../refusal.js';
 import { dayAndMonth, listed, shortDate } from '../wording.js';
 
-const closureOn = ({ closedDays }, date) => closedDays.find((day) => day.date === date);
+export const closureOn = ({ closedDays }, date) => closedDays.find((day) => day.date === date);
 
 export function dishesOn({ items, menuDays }, date) {
   const itemIds = menuDays.find((day) => day.date === date)?.itemIds ?? [];

@@ -1,0 +1,71 @@
+import { useWatch } from 'react-hook-form';
+import { closeDayInput } from '#domain/closedDays';
+import { shortDate } from '#domain/wording';
+import Button from '../../../components/Button';
+import ChipGroup from '../../../components/ChipGroup';
+import FormField from '../../../components/FormField';
+import Loaded from '../../../components/Loaded';
+import Sheet from '../../../components/Sheet';
+import Skeleton from '../../../components/Skeleton';
+import { useToast } from '../../../context/OverlayContext';
+import { useCloseDay, useEffectOfClosing } from '../../../hooks/useClosing';
+import { useReportToast } from '../../../hooks/useReportToast';
+import { useServerForm } from '../../../hooks/useServerForm';
+import ClosingEffect from './ClosingEffect';
+
+const USUAL_REASONS = ['Uttarayan', 'Dhuleti', 'Diwali', 'Heavy rain', 'Deep cleaning'].map(
+  (label) => ({ value: label, label }),
+);
+
+export default function CloseDaySheet({ date, onClose }) {
+  const toast = useToast();
+  const showReport = useReportToast();
+  const effect = useEffectOfClosing(date);
+  const form = useServerForm({
+    schema: closeDayInput,
+    defaultValues: { date, reason: '' },
+    action: useCloseDay(),
+    onDone(report) {
+      onClose();
+      showReport(report);
+    },
+    onProblem({ field, message }) {
+      if (field === 'date') toast({ tone: 'danger', message });
+    },
+  });
+  const reason = useWatch({ control: form.control, name: 'reason' });
+
+  return (
+    <Sheet
+      title={`Close ${shortDate(date)}?`}
+      onClose={onClose}
+      footer={
+        <Button
+          needsConnection
+          label={effect.data?.deliveries ? 'Close and refund' : 'Close the day'}
+          disabled={!effect.data}
+          busy={form.pending}
+          onPress={form.submit}
+        />
+      }
+    >
+      <Loaded queries={[effect]} skeleton={<Skeleton height={84} />}>
+        {(figures) => <ClosingEffect {...figures} />}
+      </Loaded>
+      <FormField
+        form={form}
+        name="reason"
+        label="Reason"
+        hint="Customers will read this."
+        // Refunds can't be undone, so only the button closes the day.
+        onSubmitEditing={null}
+      />
+      <ChipGroup
+        label="Usual reasons"
+        options={USUAL_REASONS}
+        value={reason}
+        onChange={(usual) => form.setValue('reason', usual, { shouldValidate: true })}
+      />
+    </Sheet>
+  );
+}

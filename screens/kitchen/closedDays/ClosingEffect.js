@@ -1,0 +1,28 @@
+import { counted } from '#domain/wording';
+import Notice from '../../../components/Notice';
+
+export default function ClosingEffect({ deliveries, customers, credits, sent }) {
+  return (
+    <>
+      {deliveries ? (
+        <Notice
+          tone="warning"
+          title={`${counted(deliveries, 'delivery', 'deliveries')} will be cancelled and refunded`}
+          message={`We tell ${counted(customers, 'customer')}, and return ${counted(credits, 'credit')} on make-good passes. Reopening won't undo that.`}
+        />
+      ) : (
+        <Notice
+          tone="good"
+          title="Nothing to refund"
+          message="The day leaves every date picker, and schedules pass over it."
+        />
+      )}
+      {sent > 0 && (
+        <Notice
+          icon="bicycle"
+          message={`${counted(sent, 'delivery has', 'deliveries have')} left the kitchen, and will still arrive.`}
+        />
+      )}
+    </>
+  );
+}
