@@ -6,7 +6,7 @@ export default function OverlayHost({ overSheet }) {
   const { toast, dialog } = useOverlayHost();
   return (
     <>
-      {toast && <Toast toast={toast} atTop={overSheet} />}
+      {toast && <Toast toast={toast} atTop={overSheet || toast.atTop} />}
       {dialog && <Dialog {...dialog} />}
     </>
   );

@@ -34,7 +34,7 @@ export function OverlayProvider({ children }) {
   );
 }
 
-/** `toast({ message, tone?: 'good' | 'info' | 'warning' | 'danger', action?: { label, onPress } })` */
+/** `toast({ message, tone?: 'good' | 'info' | 'warning' | 'danger', action?: { label, onPress }, atTop? })` */
 export const useToast = () => useContext(ControlsContext).showToast;
 
 /** `await confirm({ title, message, yes, no?, danger?, icon? })` is true when the user agrees. */

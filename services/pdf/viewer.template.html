@@ -20,6 +20,7 @@
         width: 100%;
         margin-bottom: 12px;
         border-radius: 12px;
+        background: #ffffff;
         box-shadow:
           0 0 0 1px rgba(12, 35, 64, 0.1),
           0 4px 14px rgba(12, 35, 64, 0.1);
@@ -46,23 +47,38 @@
         scrollTo(pageX * growth - clientX, pageY * growth - clientY);
       }
 
+      // A day's labels run to dozens of pages, so only those in view hold any pixels.
+      function sheetFor(page, label) {
+        const viewport = page.getViewport({ scale: SCALE });
+        const canvas = document.createElement('canvas');
+        canvas.width = 0;
+        canvas.style.aspectRatio = viewport.width / viewport.height;
+        canvas.onclick = toggleZoom;
+        canvas.setAttribute('role', 'img');
+        canvas.setAttribute('aria-label', label);
+
+        let painting = Promise.resolve();
+        async function repaint(inView) {
+          if (inView === Boolean(canvas.width)) return;
+          canvas.width = inView ? viewport.width : 0;
+          canvas.height = inView ? viewport.height : 0;
+          if (inView) await page.render({ canvas, viewport }).promise;
+        }
+        return { canvas, paint: (inView) => (painting = painting.then(() => repaint(inView))) };
+      }
+
       async function showPdf(base64) {
         const options = { data: atob(base64), isEvalSupported: false, disableFontFace: true };
         const pdf = await pdfjsLib.getDocument(options).promise;
-        const canvases = [];
+        const sheets = [];
         for (let number = 1; number <= pdf.numPages; number += 1) {
-          const page = await pdf.getPage(number);
-          const viewport = page.getViewport({ scale: SCALE });
-          const canvas = document.createElement('canvas');
-          canvas.width = viewport.width;
-          canvas.height = viewport.height;
-          canvas.onclick = toggleZoom;
-          canvas.setAttribute('role', 'img');
-          canvas.setAttribute('aria-label', `Page ${number} of ${pdf.numPages}`);
-          await page.render({ canvas, viewport }).promise;
-          canvases.push(canvas);
+          sheets.push(sheetFor(await pdf.getPage(number), `Page ${number} of ${pdf.numPages}`));
         }
-        document.body.replaceChildren(...canvases);
+        await sheets[0].paint(true);
+        document.body.replaceChildren(...sheets.map(({ canvas }) => canvas));
+        for (const { canvas, paint } of sheets) {
+          new IntersectionObserver((seen) => paint(seen.at(-1).isIntersecting)).observe(canvas);
+        }
       }
     </script>
   </body>

@@ -3,11 +3,11 @@ import EmptyState from '../../../components/EmptyState';
 import FileButtons from '../../../components/FileButtons';
 import Loaded from '../../../components/Loaded';
 import NotInWallet, { isDenied } from '../../../components/NotInWallet';
+import PdfPages, { BLANK_PAGE } from '../../../components/PdfPages';
 import Screen from '../../../components/Screen';
 import ScreenFrame from '../../../components/ScreenFrame';
 import { useInvoice, useInvoicePdf } from '../../../hooks/useInvoices';
 import InvoiceSummary from './InvoiceSummary';
-import PdfPages, { BLANK_PAGE } from './PdfPages';
 
 const TITLE = 'Tax invoice';
 

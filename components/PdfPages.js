@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import EmptyState from '../../../components/EmptyState';
-import Skeleton from '../../../components/Skeleton';
-import Text from '../../../components/Text';
-import { useServices } from '../../../context/PlatformContext';
-import { COLUMN, GUTTER } from '../../../utils/theme';
+import EmptyState from './EmptyState';
+import Skeleton from './Skeleton';
+import Text from './Text';
+import { useServices } from '../context/PlatformContext';
+import { COLUMN, GUTTER } from '../utils/theme';
 
 export const BLANK_PAGE = <Skeleton height={500} radius={12} />;
 
