@@ -3,4 +3,5 @@ export const settingsApi = ({ call, watchOne }) => ({
   saveBusiness: (business) => call('saveBusiness', business),
   addPincodes: ({ pincodes }) => call('addPincodes', { pincodes }),
   removePincodes: ({ pincodes }) => call('removePincodes', { pincodes }),
+  figures: () => call('getKitchenFigures'),
 });

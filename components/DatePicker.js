@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { addDays, DELIVERY_WEEKDAYS, mondayOf, weekOf } from '#domain/calendar';
+import { addDays, DELIVERY_WEEKDAYS, mondayOf } from '#domain/calendar';
 import { monthAndYear, shortDate, weekdayShort } from '#domain/wording';
 import { themedStyles } from '../context/ThemeContext';
 import { useToday } from '../hooks/useNow';
@@ -13,19 +13,20 @@ import Touchable from './Touchable';
 
 const firstOfMonth = (date) => `${date.slice(0, 8)}01`;
 
-const weeksOfMonth = (first) =>
+const weeksOfMonth = (first, weekdays) =>
   [0, 1, 2, 3, 4, 5]
-    .map((week) => weekOf(addDays(mondayOf(first), week * 7)))
+    .map((week) => weekdays.map((weekday) => addDays(mondayOf(first), week * 7 + weekday - 1)))
     .filter((week) => week.some((date) => firstOfMonth(date) === first));
 
 /**
- * A month of Mondays to Saturdays; Sundays are never offered. Dates from `min` to `max` can be picked
- * unless `whyNot(date)` gives a word ("Closed"). Those from `rangeFrom` up to `value` are tinted.
+ * A month of Mondays to Saturdays, or `withSundays`. Dates from `min` to `max` can be picked unless
+ * `whyNot(date)` gives a word ("Closed"). Those from `rangeFrom` up to `value` are tinted.
  */
-export default function DatePicker({ value, onChange, min, max, whyNot, rangeFrom }) {
+export default function DatePicker({ value, onChange, min, max, whyNot, rangeFrom, withSundays }) {
   const styles = useStyles();
   const today = useToday();
   const [month, setMonth] = useState(firstOfMonth(value ?? min ?? today));
+  const weekdays = withSundays ? [0, ...DELIVERY_WEEKDAYS] : DELIVERY_WEEKDAYS;
   const nextMonth = firstOfMonth(addDays(month, 31));
 
   function renderDay(date) {
@@ -88,7 +89,7 @@ export default function DatePicker({ value, onChange, min, max, whyNot, rangeFro
         />
       </Row>
       <Row gap={4} aria-hidden>
-        {DELIVERY_WEEKDAYS.map((weekday) => (
+        {weekdays.map((weekday) => (
           <Text
             key={weekday}
             type="tag"
@@ -101,7 +102,7 @@ export default function DatePicker({ value, onChange, min, max, whyNot, rangeFro
           </Text>
         ))}
       </Row>
-      {weeksOfMonth(month).map((week) => (
+      {weeksOfMonth(month, weekdays).map((week) => (
         <Row key={week[0]} gap={4}>
           {week.map(renderDay)}
         </Row>

@@ -1,3 +1,5 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
 import { useApis } from '../context/PlatformContext';
 import { useAction } from './useAction';
 import { useLiveQuery } from './useLiveQuery';
@@ -11,6 +13,14 @@ export function useSettings(name) {
     saved: true,
   });
 }
+
+/** `{ soldThisMonth, customers, takingOffers }`, read again whenever the screen comes into view. */
+export const useKitchenFigures = () =>
+  useQuery({
+    queryKey: ['figures'],
+    queryFn: useApis().settings.figures,
+    subscribed: useIsFocused(),
+  });
 
 export const useSaveBusiness = () => useAction(useApis().settings.saveBusiness);
 export const useAddPincodes = () => useAction(useApis().settings.addPincodes);

@@ -4,6 +4,7 @@ import { closedDayCalls, refundClosedDays } from './closedDays.js';
 import { followMenu } from './followMenu.js';
 import { fruitFactCalls } from './fruitFacts.js';
 import { menuCalls } from './menu.js';
+import { getKitchenFigures } from './figures.js';
 import { photo } from './photoPage.js';
 import { uploadPhoto } from './photos.js';
 import { saveProduct } from './products.js';
@@ -25,6 +26,7 @@ export const calls = {
   addPincodes,
   removePincodes,
   saveBusiness,
+  getKitchenFigures,
 };
 
 export const jobs = {

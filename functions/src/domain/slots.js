@@ -61,10 +61,8 @@ export const comingLoadsOf = (slot, { slotLoads, closedDays }, today) =>
     }));
 
 /** On how many days `replacement` would be over its capacity, with the drops of `slot` added. */
-export function daysOverfilled(slot, replacement, world, now) {
-  const [moving, staying] = [slot, replacement].map((one) =>
-    comingLoadsOf(one, world, dateOf(now)),
-  );
+export function daysOverfilled(slot, replacement, loadsOf, now) {
+  const [moving, staying] = [loadsOf(slot), loadsOf(replacement)];
   const canMove = (date) => now < Math.min(cutoffOf(date, slot), cutoffOf(date, replacement));
   return moving.filter(
     ({ date, count }, i) =>

@@ -4,8 +4,8 @@ import { mobileNumber, phoneInWords } from './phone.js';
 import { counted } from './wording.js';
 
 export const STAFF_ROLES = {
-  kitchen: { title: 'Operator', one: 'an operator', can: 'Runs the kitchen, prices and staff' },
-  rider: { title: 'Rider', one: 'a rider', can: 'Sees only their own drops' },
+  kitchen: { title: 'Operator', one: 'an operator', can: 'Can change everything' },
+  rider: { title: 'Rider', one: 'a rider', can: 'Can see only their own drops' },
 };
 
 export const roleGrantInput = form({

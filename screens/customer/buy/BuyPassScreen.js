@@ -6,13 +6,13 @@ import Button from '../../../components/Button';
 import ChipGroup from '../../../components/ChipGroup';
 import EmptyState from '../../../components/EmptyState';
 import Loaded from '../../../components/Loaded';
+import ProductTicket from '../../../components/ProductTicket';
 import Screen from '../../../components/Screen';
 import SkeletonCards from '../../../components/SkeletonCards';
 import Stack from '../../../components/Stack';
 import { useMenuItems } from '../../../hooks/useMenu';
 import { useProducts } from '../../../hooks/useProducts';
 import PassPromises from './PassPromises';
-import ProductChoice from './ProductChoice';
 
 const TYPES = BOWL_TYPES.map((value) => ({ value, label: `${BOWL_NAMES[value].title} bowls` }));
 
@@ -40,8 +40,11 @@ export default function BuyPassScreen({ navigation, route }) {
       <>
         <Stack role="radiogroup" aria-label="Pass">
           {offered.map((product, i) => (
-            <ProductChoice
+            <ProductTicket
               key={product.id}
+              haptic
+              role="radio"
+              aria-checked={product === chosen}
               product={product}
               photoUrl={pictured[i]?.photoUrl}
               saving={savingPercent(product, offered)}

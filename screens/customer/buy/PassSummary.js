@@ -1,8 +1,8 @@
 import { bowlsInWords } from '#domain/booking/planWords';
 import { addDays } from '#domain/calendar';
 import { shortDate } from '#domain/wording';
+import PassTicket from '../../../components/PassTicket';
 import Text from '../../../components/Text';
-import PassTicket from './PassTicket';
 
 /** The pass that `product` gives when it is bought on the date `boughtOn`. */
 export default function PassSummary({ product, boughtOn }) {

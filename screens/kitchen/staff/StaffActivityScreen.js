@@ -1,5 +1,34 @@
-import Screen from '../../../components/Screen';
+import { dateOf } from '#domain/calendar';
+import { fullDate, namedDate } from '#domain/wording';
+import { groupedList } from '../../../components/groupedList';
+import EmptyState from '../../../components/EmptyState';
+import ListScreen from '../../../components/ListScreen';
+import { useToday } from '../../../hooks/useNow';
+import { useStaffActions } from '../../../hooks/useStaff';
+import ActionLine from './ActionLine';
 
 export default function StaffActivityScreen() {
-  return <Screen title="Staff activity" />;
+  const today = useToday();
+  const actions = useStaffActions();
+
+  function dayOf({ at }) {
+    const date = dateOf(at);
+    return date.slice(0, 4) === today.slice(0, 4) ? namedDate(date, today) : fullDate(date);
+  }
+
+  return (
+    <ListScreen
+      title="Staff activity"
+      subtitle="Who did what, and when"
+      queries={[actions]}
+      list={groupedList(actions, dayOf, ActionLine)}
+      empty={
+        <EmptyState
+          icon="pulse"
+          title="Nothing yet"
+          message="Every change that an operator makes will be listed here."
+        />
+      }
+    />
+  );
 }

@@ -1,5 +1,62 @@
-import Screen from '../../../components/Screen';
+import { useState } from 'react';
+import { STAFF_ROLES } from '#domain/staff';
+import Button from '../../../components/Button';
+import ListCard from '../../../components/ListCard';
+import ListRow from '../../../components/ListRow';
+import Section from '../../../components/Section';
+import { useStaff } from '../../../hooks/useStaff';
+import ShelfScreen from '../manage/ShelfScreen';
+import AddStaffSheet from './AddStaffSheet';
+import MemberRow from './MemberRow';
+import MemberSheet from './MemberSheet';
 
-export default function StaffScreen() {
-  return <Screen title="Staff" />;
+export default function StaffScreen({ navigation }) {
+  const [adding, setAdding] = useState(false);
+  const [opened, setOpened] = useState(null);
+
+  const renderRoles = (staff) =>
+    Object.entries(STAFF_ROLES).map(([role, { title, can }]) => {
+      const members = staff.filter((member) => member.role === role);
+      return (
+        <Section key={role} title={`${title}s`} aside={can}>
+          <ListCard>
+            {members.map((member) => (
+              <MemberRow key={member.id} member={member} onPress={() => setOpened(member)} />
+            ))}
+            {!members.length && (
+              <ListRow
+                icon="bicycle"
+                title="No riders yet"
+                detail="Nothing can go out without one"
+                onPress={() => setAdding(true)}
+              />
+            )}
+          </ListCard>
+        </Section>
+      );
+    });
+
+  return (
+    <>
+      <ShelfScreen
+        title="Staff"
+        aside={
+          <Button
+            compact
+            kind="outline"
+            icon="pulse"
+            label="Activity"
+            onPress={() => navigation.navigate('StaffActivity')}
+          />
+        }
+        query={useStaff()}
+        cardHeight={72}
+        add={{ label: 'Add someone', icon: 'person-add', onPress: () => setAdding(true) }}
+      >
+        {renderRoles}
+      </ShelfScreen>
+      {adding && <AddStaffSheet onClose={() => setAdding(false)} />}
+      {opened && <MemberSheet member={opened} onClose={() => setOpened(null)} />}
+    </>
+  );
 }

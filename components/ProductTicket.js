@@ -1,21 +1,15 @@
 import { perBowlPaise } from '#domain/pricing';
 import { counted, rupees } from '#domain/wording';
-import Badge from '../../../components/Badge';
-import Icon from '../../../components/Icon';
-import Row from '../../../components/Row';
-import Text from '../../../components/Text';
+import Badge from './Badge';
+import Icon from './Icon';
+import Row from './Row';
+import Text from './Text';
 import PassTicket from './PassTicket';
 
-export default function ProductChoice({ product, saving, chosen, ...ticket }) {
+/** A pass as it is offered for sale. `saving` is a whole percent. */
+export default function ProductTicket({ product, saving, chosen, ...ticket }) {
   return (
-    <PassTicket
-      haptic
-      role="radio"
-      aria-checked={chosen}
-      chosen={chosen}
-      type={product.type}
-      {...ticket}
-    >
+    <PassTicket chosen={chosen} type={product.type} {...ticket}>
       <Row gap={6} wrap>
         <Text type="title">{product.name}</Text>
         {saving > 0 && <Badge tone="warning" label={`Save ${saving}%`} />}

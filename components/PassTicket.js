@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line } from 'react-native-svg';
-import BowlPicture from '../../../components/BowlPicture';
-import Card from '../../../components/Card';
-import Stack from '../../../components/Stack';
-import { useTheme } from '../../../context/ThemeContext';
-import { GUTTER } from '../../../utils/theme';
+import BowlPicture from './BowlPicture';
+import Card from './Card';
+import Stack from './Stack';
+import { useTheme } from '../context/ThemeContext';
+import { GUTTER } from '../utils/theme';
 
 const BOWL = 132;
 const HOLE = 6;

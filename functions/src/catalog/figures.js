@@ -1,0 +1,20 @@
+import { dateOf, instantOf } from '../domain/calendar.js';
+import { firstDayOf, monthOf } from '../domain/sales.js';
+
+/** Counts for the Manage tab, of records that the kitchen may not read for itself. */
+export const getKitchenFigures = {
+  access: ['kitchen'],
+  async run({ store, now }) {
+    const monthBegan = new Date(instantOf(firstDayOf(monthOf(dateOf(now)))));
+    const staying = store
+      .query('users')
+      .where('role', '==', 'customer')
+      .where('deletionRequestedAt', '==', null);
+    const [soldThisMonth, customers, takingOffers] = await Promise.all([
+      store.count(store.query('invoices').where('issuedAt', '>=', monthBegan)),
+      store.count(staying),
+      store.count(staying.where('notifPrefs.promo', '==', true)),
+    ]);
+    return { soldThisMonth, customers, takingOffers };
+  },
+};

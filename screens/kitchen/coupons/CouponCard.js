@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+import Bar from 'react-native-progress/Bar';
+import { couponStateOf, discountInWords } from '#domain/couponTerms';
+import { fullDate, rupees } from '#domain/wording';
+import Card from '../../../components/Card';
+import Row from '../../../components/Row';
+import Stack from '../../../components/Stack';
+import Text from '../../../components/Text';
+import { useTheme } from '../../../context/ThemeContext';
+import { useToday } from '../../../hooks/useNow';
+
+const TONES = { live: 'good', claimed: 'warning', ended: 'neutral' };
+
+const termsOf = ({ perUserLimit, minPaise }) =>
+  [
+    minPaise > 0 ? `Passes from ${rupees(minPaise)}` : 'Any pass',
+    perUserLimit === 1 ? 'once each' : `${perUserLimit} times each`,
+  ].join(' · ');
+
+export default function CouponCard({ coupon, ...card }) {
+  const { colors, tones } = useTheme();
+  const { code, used, held, maxUses, validTo } = coupon;
+  const state = couponStateOf(coupon, useToday());
+  const { ink, ground } = tones[TONES[state]];
+  const discount = discountInWords(coupon);
+
+  return (
+    <Card flush style={styles.coupon} {...card}>
+      <View style={[styles.stub, { backgroundColor: ground }]}>
+        <Text
+          type={discount.length > 4 ? 'title' : 'display'}
+          color={ink}
+          maxFontSizeMultiplier={1.2}
+        >
+          {discount}
+        </Text>
+        <Text type="label" color={ink}>
+          off
+        </Text>
+      </View>
+      <Stack gap={3} grow style={styles.face}>
+        <Text type="title">{code}</Text>
+        <Text type="small" color="soft">
+          {termsOf(coupon)}
+        </Text>
+        <View aria-hidden style={styles.uses}>
+          <Bar
+            width={null}
+            height={8}
+            borderWidth={0}
+            animated={false}
+            progress={(used + held) / maxUses}
+            color={ink}
+            unfilledColor={colors.line}
+          />
+        </View>
+        <Row gap={0} justify="space-between" wrap style={styles.foot}>
+          <Text type="smallStrong">
+            {used} of {maxUses} used{held > 0 && `, ${held} at checkout`}
+          </Text>
+          <Text type="small" color="soft">
+            {state === 'ended' ? 'Ended' : 'Till'} {fullDate(validTo)}
+          </Text>
+        </Row>
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  coupon: { flexDirection: 'row' },
+  stub: { minWidth: 96, paddingHorizontal: 8, alignItems: 'center', justifyContent: 'center' },
+  face: { padding: 14 },
+  uses: { marginTop: 6, marginBottom: 3 },
+  foot: { columnGap: 8 },
+});

@@ -1,0 +1,10 @@
+import Button from '../../../components/Button';
+import Screen from '../../../components/Screen';
+
+/** A page for a `form` from `useEditor`, with its save button pinned. */
+export default function EditorScreen({ form, saveLabel, ...screen }) {
+  const save = (
+    <Button label={saveLabel} needsConnection busy={form.pending} onPress={form.submit} />
+  );
+  return <Screen footer={save} {...screen} />;
+}

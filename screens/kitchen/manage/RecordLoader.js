@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import EmptyState from '../../../components/EmptyState';
+import Loaded from '../../../components/Loaded';
+import Screen from '../../../components/Screen';
+import SkeletonCards from '../../../components/SkeletonCards';
+
+/** Calls `children(record, title)` with the record `id` of `query`, or with none for a new `thing`. */
+export default function RecordLoader({ query, id, thing, children }) {
+  const navigation = useNavigation();
+  const title = `${id ? 'Edit' : 'New'} ${thing}`;
+  const record = query.data?.find((one) => one.id === id);
+  if (record || !id) return children(record, title);
+
+  return (
+    <Screen title={title}>
+      <Loaded queries={[query]} skeleton={<SkeletonCards heights={[132, 72, 72, 72]} />}>
+        {() => (
+          <EmptyState
+            icon="help-circle-outline"
+            title={`No such ${thing}`}
+            message="The link that brought you here may be out of date."
+            action={{ label: 'Go back', onPress: navigation.goBack }}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

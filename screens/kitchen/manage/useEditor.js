@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import * as v from 'valibot';
+import { useToast } from '../../../context/OverlayContext';
+import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
+import { useRequestId } from '../../../hooks/useRequestId';
+import { useServerForm } from '../../../hooks/useServerForm';
+
+/** The `values` that pass their own check in `fields`, cleaned, for a preview of a half-typed form. */
+export const validPart = (fields, values) =>
+  Object.fromEntries(
+    Object.entries(fields).flatMap(([name, schema]) => {
+      const { success, output } = v.safeParse(schema, values[name]);
+      return success ? [[name, output]] : [];
+    }),
+  );
+
+/**
+ * A `useServerForm` for a screen that closes once it has saved, saying `savedMessage`. It adds the
+ * typed `values`, `set(name, value)` for pickers, and `finish(message)` for other ways out.
+ */
+export function useEditor({ schema, initial, action, savedMessage }) {
+  const navigation = useNavigation();
+  const toast = useToast();
+  const [requestId] = useRequestId();
+  const [defaultValues] = useState({ ...initial, requestId });
+  const form = useServerForm({ schema, defaultValues, action, onDone: () => finish(savedMessage) });
+  const values = useWatch({ control: form.control });
+  const markSaved = useLeaveGuard(form.formState.isDirty);
+
+  function finish(message) {
+    markSaved();
+    toast({ tone: 'good', message });
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const set = (name, value) =>
+    form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
+  return { ...form, values, set, finish };
+}

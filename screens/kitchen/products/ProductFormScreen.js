@@ -1,0 +1,11 @@
+import { useAllProducts } from '../../../hooks/useProducts';
+import RecordLoader from '../manage/RecordLoader';
+import ProductForm from './ProductForm';
+
+export default function ProductFormScreen({ route }) {
+  return (
+    <RecordLoader query={useAllProducts()} id={route.params?.productId} thing="pass">
+      {(product, title) => <ProductForm title={title} product={product} />}
+    </RecordLoader>
+  );
+}

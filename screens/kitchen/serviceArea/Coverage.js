@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { areaOf, CITY_PINCODES } from '#domain/pincodeDirectory';
+import Card from '../../../components/Card';
+import Stack from '../../../components/Stack';
+import Text from '../../../components/Text';
+import { useTheme } from '../../../context/ThemeContext';
+
+const UNITS_PER_DEGREE = 1000;
+const HALO = 17;
+const DOTS = CITY_PINCODES.map(areaOf).map(({ pincode, lat, lng }) => ({
+  pincode,
+  cx: (lng % 1) * UNITS_PER_DEGREE,
+  cy: -lat * UNITS_PER_DEGREE,
+}));
+
+function spanOf(axis) {
+  const positions = DOTS.map((dot) => dot[axis]);
+  const from = Math.min(...positions) - HALO;
+  return { from, length: Math.max(...positions) + HALO - from };
+}
+const [X, Y] = [spanOf('cx'), spanOf('cy')];
+
+/** How many pincodes are `served`, beside the city's pincodes drawn where they lie. */
+export default function Coverage({ served }) {
+  const { colors } = useTheme();
+  const lit = DOTS.filter(({ pincode }) => served.includes(pincode));
+  return (
+    <Card tone="salad" style={styles.card}>
+      <Stack gap={0} grow>
+        <Text type="display">{served.length}</Text>
+        <Text type="heading">{served.length === 1 ? 'pincode' : 'pincodes'} served</Text>
+        <Text type="small" color="soft" style={styles.note}>
+          Customers can save an address only in these.
+        </Text>
+      </Stack>
+      <View aria-hidden style={styles.city}>
+        <Svg width="100%" height="100%" viewBox={`${X.from} ${Y.from} ${X.length} ${Y.length}`}>
+          {lit.map(({ pincode, ...at }) => (
+            <Circle key={pincode} {...at} r={HALO} fill={colors.salad} opacity={0.16} />
+          ))}
+          {DOTS.map(({ pincode, ...at }) => (
+            <Circle
+              key={pincode}
+              {...at}
+              r={4}
+              fill={served.includes(pincode) ? colors.salad : `${colors.hint}66`}
+            />
+          ))}
+        </Svg>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  note: { marginTop: 4 },
+  city: { width: '50%', maxWidth: 220, aspectRatio: X.length / Y.length },
+});

@@ -1,0 +1,11 @@
+import { useSlots } from '../../../hooks/useSlots';
+import RecordLoader from '../manage/RecordLoader';
+import SlotForm from './SlotForm';
+
+export default function SlotFormScreen({ route }) {
+  return (
+    <RecordLoader query={useSlots()} id={route.params?.slotId} thing="time slot">
+      {(slot, title) => <SlotForm title={title} slot={slot} />}
+    </RecordLoader>
+  );
+}
