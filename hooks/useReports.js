@@ -1,5 +1,7 @@
 import { useAccount } from '../context/AccountContext';
 import { useApis } from '../context/PlatformContext';
+import { useAction } from './useAction';
+import { useDeed } from './useCustomers';
 import { useLivePages } from './useLivePages';
 import { useLiveQuery } from './useLiveQuery';
 
@@ -20,3 +22,6 @@ export function useReportOn(deliveryId) {
     select: ([report = null]) => report,
   });
 }
+
+export const useReportProblem = () => useAction(useApis().reports.send);
+export const useAnswerReport = () => useDeed(useApis().reports.answer);

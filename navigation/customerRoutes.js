@@ -6,6 +6,7 @@ import CheckoutScreen from '../screens/customer/buy/CheckoutScreen';
 import ReceiptScreen from '../screens/customer/buy/ReceiptScreen';
 import AddExtraScreen from '../screens/customer/extra/AddExtraScreen';
 import HomeScreen from '../screens/customer/home/HomeScreen';
+import CreditNoteScreen from '../screens/customer/invoice/CreditNoteScreen';
 import InvoiceScreen from '../screens/customer/invoice/InvoiceScreen';
 import DishScreen from '../screens/customer/menu/DishScreen';
 import MenuScreen from '../screens/customer/menu/MenuScreen';
@@ -36,6 +37,7 @@ export const customerRoutes = {
     Receipt: { path: 'receipt/:orderId', screen: () => ReceiptScreen },
     Pass: { path: 'passes/:passId', screen: () => PassScreen },
     Invoice: { path: 'invoices/:invoiceId', screen: () => InvoiceScreen },
+    CreditNote: { path: 'credit-notes/:creditNoteId', screen: () => CreditNoteScreen },
     Schedule: { path: 'schedule', screen: () => ScheduleScreen },
     AddExtra: { path: 'extra', screen: () => AddExtraScreen },
     Order: { path: 'orders/:deliveryId', screen: () => OrderScreen },

@@ -1,8 +1,10 @@
+import CreditNoteScreen from '../screens/customer/invoice/CreditNoteScreen';
 import AnnouncementsScreen from '../screens/kitchen/announcements/AnnouncementsScreen';
 import BusinessScreen from '../screens/kitchen/business/BusinessScreen';
 import ClosedDaysScreen from '../screens/kitchen/closedDays/ClosedDaysScreen';
 import CouponFormScreen from '../screens/kitchen/coupons/CouponFormScreen';
 import CouponsScreen from '../screens/kitchen/coupons/CouponsScreen';
+import CustomerPassScreen from '../screens/kitchen/customers/CustomerPassScreen';
 import CustomerScreen from '../screens/kitchen/customers/CustomerScreen';
 import CustomersScreen from '../screens/kitchen/customers/CustomersScreen';
 import ManageScreen from '../screens/kitchen/manage/ManageScreen';
@@ -45,6 +47,11 @@ export const kitchenRoutes = {
     StaffActivity: { path: 'activity', screen: () => StaffActivityScreen },
     Customers: { path: 'customers', screen: () => CustomersScreen },
     Customer: { path: 'customers/:customerId', screen: () => CustomerScreen },
+    CustomerPass: {
+      path: 'customers/:customerId/passes/:passId',
+      screen: () => CustomerPassScreen,
+    },
+    CreditNote: { path: 'credit-notes/:creditNoteId', screen: () => CreditNoteScreen },
     Reports: { path: 'reports', screen: () => ReportsScreen },
     PaymentReviews: { path: 'payment-reviews', screen: () => PaymentReviewsScreen },
     Sales: { path: 'sales', screen: () => SalesScreen },

@@ -1,6 +1,7 @@
 import { addDays, dateOf, instantOf, isSunday } from '../../functions/src/domain/calendar.js';
 import { LOGINS } from '../logins.js';
 import { seedCatalogue } from './catalogue.js';
+import { seedFeedback } from './feedback.js';
 import { seedHistory } from './history.js';
 import { seedMenu } from './menu.js';
 import { addPerson } from './people.js';
@@ -20,4 +21,5 @@ export async function seedDemoKitchen(backend, now = demoStart()) {
   await seedMenu(backend.store, now);
   for (const login of Object.values(LOGINS)) await addPerson(backend, login);
   await seedHistory(backend, now);
+  await seedFeedback(backend, now);
 }

@@ -5,9 +5,13 @@ import { rupees } from './wording.js';
 const whoActs = ({ needsReview }) =>
   needsReview ? 'The kitchen has been told.' : 'The kitchen has dealt with it.';
 
-/** Where an order stands, as `{ state, note? }`. `state` is 'paid', 'checking', 'failed' or 'mismatch'. */
+/**
+ * Where an order stands, as `{ state, note? }`.
+ * `state` is 'paid', 'refunded', 'checking', 'failed' or 'mismatch'.
+ */
 export function purchaseInWords(payment, now) {
-  const { status, problem, receivedPaise, createdAt } = payment;
+  const { status, problem, receivedPaise, refundedPaise, createdAt } = payment;
+  if (refundedPaise) return { state: 'refunded', note: `We returned ${rupees(refundedPaise)}.` };
   if (status === 'paid') {
     if (problem !== 'paid-twice') return { state: 'paid' };
     return { state: 'paid', note: `You paid twice, and got a second pass. ${whoActs(payment)}` };

@@ -5,6 +5,7 @@ import Screen from '../../../components/Screen';
 import SkeletonCards from '../../../components/SkeletonCards';
 import { useToday } from '../../../hooks/useNow';
 import { useOrder } from '../../../hooks/useOrders';
+import AfterDelivery from './AfterDelivery';
 import CreditFate from './CreditFate';
 import OrderDetails from './OrderDetails';
 import OrderDish from './OrderDish';
@@ -23,6 +24,7 @@ export default function OrderScreen({ navigation, route }) {
             <>
               <OrderDish delivery={delivery} />
               <CreditFate delivery={delivery} />
+              <AfterDelivery delivery={delivery} />
               <Timeline delivery={delivery} />
               <OrderDetails delivery={delivery} />
             </>

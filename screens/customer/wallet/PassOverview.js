@@ -12,7 +12,7 @@ import PassForecast from './PassForecast';
 
 /** All that stands above a pass's statement. */
 export default function PassOverview({ pass, deliveries }) {
-  const { type, paymentId, entryCount } = pass;
+  const { type, paymentId, entryCount, voidedAt } = pass;
   const navigation = useNavigation();
   const live = isLive(pass, useNow());
   const linkTo = (...route) => ({
@@ -35,6 +35,13 @@ export default function PassOverview({ pass, deliveries }) {
             label="Invoice"
             icon="document-text-outline"
             {...linkTo('Invoice', { invoiceId: paymentId })}
+          />
+        )}
+        {Boolean(voidedAt) && (
+          <Button
+            label="Credit note"
+            icon="arrow-undo-outline"
+            {...linkTo('CreditNote', { creditNoteId: paymentId })}
           />
         )}
       </Row>

@@ -8,6 +8,7 @@ const LOOKS = {
   paid: { caption: 'Paid', icon: 'checkmark', tone: 'good', captionColor: 'salad' },
   checking: { caption: 'Checking', icon: 'time-outline', tone: 'info', captionColor: 'link' },
   failed: { caption: 'Failed', icon: 'close', tone: 'danger', captionColor: 'danger' },
+  refunded: { caption: 'Refunded', icon: 'arrow-undo-outline', tone: 'neutral' },
   mismatch: { caption: 'Wrong amount', icon: 'alert', tone: 'warning', captionColor: 'warning' },
 };
 

@@ -1,14 +1,18 @@
 import { dateOf } from '#domain/calendar';
 import { monthAndYear } from '#domain/wording';
 import { groupedList } from '../../../components/groupedList';
+import { useCreditNotes } from '../../../hooks/useCreditNotes';
 import { useInvoices } from '../../../hooks/useInvoices';
 import InvoiceLine from './InvoiceLine';
 
 export function useInvoiceShelf() {
   const invoices = useInvoices();
+  const creditNotes = useCreditNotes().data;
   return {
     queries: [invoices],
-    list: groupedList(invoices, ({ issuedAt }) => monthAndYear(dateOf(issuedAt)), InvoiceLine),
+    list: groupedList(invoices, ({ issuedAt }) => monthAndYear(dateOf(issuedAt)), InvoiceLine, {
+      creditNotes,
+    }),
     empty: {
       icon: 'document-text-outline',
       title: 'No invoices yet',

@@ -1,5 +1,34 @@
-import Screen from '../../../components/Screen';
+import { useState } from 'react';
+import EmptyState from '../../../components/EmptyState';
+import ListScreen from '../../../components/ListScreen';
+import SkeletonCards from '../../../components/SkeletonCards';
+import { usePaymentReviews } from '../../../hooks/useSales';
+import VoidSheet from '../customers/VoidSheet';
+import ReviewCard from './ReviewCard';
 
 export default function PaymentReviewsScreen() {
-  return <Screen title="Payments to review" />;
+  const reviews = usePaymentReviews();
+  const [voiding, setVoiding] = useState(null);
+  return (
+    <>
+      <ListScreen
+        title="Payments to review"
+        queries={[reviews]}
+        skeleton={<SkeletonCards heights={[300, 300]} />}
+        empty={
+          <EmptyState
+            icon="checkmark-done"
+            tone="good"
+            title="Every payment adds up"
+            message="One that is made twice, or for the wrong amount, will wait for you here."
+          />
+        }
+        list={{
+          data: [...(reviews.data ?? [])].sort((a, b) => a.createdAt - b.createdAt),
+          renderItem: ({ item }) => <ReviewCard key={item.id} payment={item} onVoid={setVoiding} />,
+        }}
+      />
+      {voiding && <VoidSheet {...voiding} reason="Paid twice" onClose={() => setVoiding(null)} />}
+    </>
+  );
 }

@@ -1,5 +1,91 @@
+import { useState } from 'react';
+import { firstDayOf, monthAfter, monthBefore, monthOf } from '#domain/sales';
+import { monthAndYear } from '#domain/wording';
+import CreditNoteLine from '../../../components/CreditNoteLine';
+import EmptyState from '../../../components/EmptyState';
+import FileButtons from '../../../components/FileButtons';
+import IconButton from '../../../components/IconButton';
+import ListCard from '../../../components/ListCard';
+import Loaded from '../../../components/Loaded';
+import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
+import Section from '../../../components/Section';
+import SkeletonCards from '../../../components/SkeletonCards';
+import Text from '../../../components/Text';
+import { useApis } from '../../../context/PlatformContext';
+import { useToday } from '../../../hooks/useNow';
+import { useSales } from '../../../hooks/useSales';
+import PassesSold from './PassesSold';
+import SalesTotals from './SalesTotals';
+import WeeklySales from './WeeklySales';
 
 export default function SalesScreen() {
-  return <Screen title="Sales" />;
+  const thisMonth = monthOf(useToday());
+  const [picked, setPicked] = useState(null);
+  const month = picked ?? thisMonth;
+  const query = useSales(month);
+  const { register } = useApis().sales;
+  const name = monthAndYear(firstDayOf(month));
+  const hasEntries = query.data?.sold.count > 0 || query.data?.refunded.count > 0;
+
+  const monthBar = (
+    <Row>
+      <IconButton
+        icon="chevron-back"
+        label="Previous month"
+        tinted
+        onPress={() => setPicked(monthBefore(month))}
+      />
+      <Text type="heading" align="center" aria-live="polite" grow>
+        {name}
+      </Text>
+      <IconButton
+        icon="chevron-forward"
+        label="Next month"
+        tinted
+        disabled={month >= thisMonth}
+        onPress={() => setPicked(monthAfter(month))}
+      />
+    </Row>
+  );
+
+  const footer = hasEntries && (
+    <>
+      <Text type="small" color="soft" align="center">
+        The month&apos;s register as CSV, for your accountant
+      </Text>
+      <FileButtons needsConnection getFile={() => register(month)} />
+    </>
+  );
+
+  return (
+    <Screen title="Sales" pinned={monthBar} footer={footer}>
+      <Loaded queries={[query]} skeleton={<SkeletonCards heights={[250, 210, 160]} />}>
+        {(sales) =>
+          hasEntries ? (
+            <>
+              <SalesTotals sales={sales} />
+              {sales.sold.count > 0 && <WeeklySales weeks={sales.weeks} />}
+              {sales.sold.count > 0 && <PassesSold passes={sales.passes} sold={sales.sold} />}
+              {sales.refunded.count > 0 && (
+                <Section title="Credit notes">
+                  <ListCard>
+                    {sales.creditNotes.map((note) => (
+                      <CreditNoteLine key={note.id} creditNote={note} note={note.buyer.name} />
+                    ))}
+                  </ListCard>
+                </Section>
+              )}
+            </>
+          ) : (
+            <EmptyState
+              icon="stats-chart-outline"
+              title={`No sales in ${name}`}
+              message="A month's totals and its register appear with its first invoice."
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
 }

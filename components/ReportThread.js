@@ -1,0 +1,43 @@
+import { REPORT_TOPICS } from '#domain/feedback';
+import { counted, moment } from '#domain/wording';
+import { themedStyles } from '../context/ThemeContext';
+import { useNow } from '../hooks/useNow';
+import { RADIUS } from '../utils/theme';
+import Stack from './Stack';
+import Text from './Text';
+
+/** A problem report and its answer as two speech bubbles. `author` names whoever reported it. */
+export default function ReportThread({ report, author }) {
+  const { topic, details, createdAt, status, reply, answeredBy, answeredAt, delivery } = report;
+  const styles = useStyles();
+  const now = useNow();
+
+  const bubble = (side, { lead, words, who, at }) => (
+    <Stack gap={2} style={[styles.bubble, styles[side]]}>
+      {lead && <Text type="heading">{lead}</Text>}
+      {Boolean(words) && <Text>{words}</Text>}
+      <Text type="small" color="soft">
+        {who} · {moment(at, now)}
+      </Text>
+    </Stack>
+  );
+
+  return (
+    <Stack gap={8}>
+      {bubble('asked', { lead: REPORT_TOPICS[topic], words: details, who: author, at: createdAt })}
+      {status !== 'open' &&
+        bubble('answered', {
+          lead: status === 'made_good' && `${counted(delivery.qty, 'credit')} made good`,
+          words: reply,
+          who: answeredBy,
+          at: answeredAt,
+        })}
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  bubble: { paddingHorizontal: 12, paddingVertical: 9, borderRadius: RADIUS.control },
+  asked: { marginRight: 24, borderBottomLeftRadius: 4, backgroundColor: colors.tint },
+  answered: { marginLeft: 24, borderBottomRightRadius: 4, backgroundColor: colors.saladTint },
+}));

@@ -1,0 +1,57 @@
+import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useToast } from '../context/OverlayContext';
+import { useApis } from '../context/PlatformContext';
+import { useAction } from './useAction';
+import { useLivePages } from './useLivePages';
+
+export const useFindCustomer = () => useAction(useApis().customers.find);
+
+export const useRecentBuyers = () =>
+  useQuery({
+    queryKey: ['recentBuyers'],
+    queryFn: useApis().customers.recent,
+    select: ({ buyers }) => buyers,
+  });
+
+/** `{ contact, passes, unfinished, actions }`. `unfinished` are the deliveries that hold credits. */
+export function useCustomer(customerId) {
+  const { customers } = useApis();
+  return useQuery({ queryKey: ['customer', customerId], queryFn: () => customers.get(customerId) });
+}
+
+export function useCustomerDeliveries(customerId) {
+  const { orders } = useApis();
+  const watch = (count) => orders.watchLatest(customerId, count);
+  return useLivePages({ queryKey: ['customerDeliveries', customerId], watch });
+}
+
+export function useCustomerStatement(passId) {
+  const { customers } = useApis();
+  const { data, isError, error, refetch, hasNextPage, isFetching, fetchNextPage } =
+    useInfiniteQuery({
+      queryKey: ['customer', 'statement', passId],
+      queryFn: ({ pageParam }) => customers.statement(passId, pageParam),
+      initialPageParam: null,
+      getNextPageParam: ({ entries }) => (entries.at(-1)?.seq > 1 ? entries.at(-1).seq : null),
+      select: ({ pages }) => pages.flatMap(({ entries }) => entries),
+    });
+  const loadMore = () => hasNextPage && !isFetching && fetchNextPage();
+  return { data, isError, error, refetch, hasMore: hasNextPage, loadMore };
+}
+
+/** An action on a customer's behalf. What callables gave isn't live, so it is asked for again. */
+export function useDeed(send) {
+  const client = useQueryClient();
+  const toast = useToast();
+  return useAction(async (input) => {
+    const answer = await send(input).finally(() => {
+      client.invalidateQueries({ queryKey: ['customer'] });
+      client.invalidateQueries({ queryKey: ['sales'] });
+    });
+    toast({ message: answer.message });
+    return answer;
+  });
+}
+
+export const useMakeGood = () => useDeed(useApis().customers.makeGood);
+export const useExtendPass = () => useDeed(useApis().customers.extendPass);

@@ -1,0 +1,60 @@
+import { Linking } from 'react-native';
+import { dateOf } from '#domain/calendar';
+import { phoneInWords } from '#domain/phone';
+import { firstNameOf, fullDate } from '#domain/wording';
+import Avatar from '../../../components/Avatar';
+import Card from '../../../components/Card';
+import IconButton from '../../../components/IconButton';
+import Notice from '../../../components/Notice';
+import Row from '../../../components/Row';
+import Stack from '../../../components/Stack';
+import Text from '../../../components/Text';
+import { useToast } from '../../../context/OverlayContext';
+
+export default function ContactCard({ contact }) {
+  const { name, phone, email, createdAt, deletionRequestedAt } = contact;
+  const toast = useToast();
+  const call = () =>
+    Linking.openURL(`tel:${phone}`).catch(() =>
+      toast({ tone: 'warning', message: "This device can't make calls." }),
+    );
+
+  return (
+    <Card>
+      <Row gap={12}>
+        <Avatar name={name} size={52} />
+        <Stack gap={1} grow>
+          <Text type="title" role="heading" aria-level={2}>
+            {name}
+          </Text>
+          <Text type="smallStrong" selectable>
+            {phone ? phoneInWords(phone) : 'No mobile number'}
+          </Text>
+          {Boolean(email) && (
+            <Text type="small" color="soft" selectable>
+              {email}
+            </Text>
+          )}
+          <Text type="small" color="soft">
+            Joined {fullDate(dateOf(createdAt))}
+          </Text>
+        </Stack>
+        {Boolean(phone) && (
+          <IconButton
+            tinted
+            icon="call"
+            color="link"
+            label={`Call ${firstNameOf(name)}`}
+            onPress={call}
+          />
+        )}
+      </Row>
+      {Boolean(deletionRequestedAt) && (
+        <Notice
+          tone="warning"
+          message={`Asked on ${fullDate(dateOf(deletionRequestedAt))} for their account to be deleted`}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,13 @@
+import FormField from '../../../components/FormField';
+
+export default function NoteField({ form, placeholder }) {
+  return (
+    <FormField
+      form={form}
+      name="note"
+      label="Note"
+      placeholder={placeholder}
+      hint="Only staff see it. Leave out names and numbers."
+    />
+  );
+}

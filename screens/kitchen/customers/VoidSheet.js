@@ -1,0 +1,65 @@
+import { heldFrom } from '#domain/booking/book';
+import { rupeesAsTyped } from '#domain/fields';
+import { voidInput } from '#domain/refunds';
+import { counted, firstNameOf, rupees } from '#domain/wording';
+import FormField from '../../../components/FormField';
+import FormSheet from '../../../components/FormSheet';
+import Notice from '../../../components/Notice';
+import { useVoidPass } from '../../../hooks/useSales';
+import { useServerForm } from '../../../hooks/useServerForm';
+
+/** `reason` is what that field starts with. */
+export default function VoidSheet({ pass, contact, deliveries, reason = '', onClose }) {
+  const { id: passId, name, paidPaise } = pass;
+  const form = useServerForm({
+    schema: voidInput,
+    defaultValues: { passId, refundPaise: rupeesAsTyped(paidPaise), reason, reference: '' },
+    action: useVoidPass(),
+    onDone: onClose,
+  });
+  const booked = heldFrom(passId, deliveries);
+  const bookings = booked
+    ? ` Its ${counted(booked, 'booked meal')} will move to another pass, or be cancelled.`
+    : '';
+
+  return (
+    <FormSheet
+      title={`Void ${name}`}
+      subtitle={`${firstNameOf(contact.name)} paid ${rupees(paidPaise)}`}
+      form={form}
+      submit={{ label: 'Void and issue credit note', kind: 'danger' }}
+      onClose={onClose}
+    >
+      <Notice
+        tone="warning"
+        title="Send the money back first"
+        message={`Do that in your payment provider's dashboard. Voiding records it and ends the pass for good.${bookings}`}
+      />
+      <FormField
+        form={form}
+        name="refundPaise"
+        next="reason"
+        label="Money returned"
+        prefix="₹"
+        inputMode="decimal"
+      />
+      <FormField
+        form={form}
+        name="reason"
+        next="reference"
+        label="Reason"
+        placeholder="Moved out of the city"
+        hint="It is printed on the credit note."
+      />
+      <FormField
+        form={form}
+        name="reference"
+        label="Refund reference"
+        placeholder="UPI or bank reference"
+        autoCapitalize="none"
+        autoCorrect={false}
+        optional
+      />
+    </FormSheet>
+  );
+}

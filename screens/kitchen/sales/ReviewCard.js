@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { spentFrom } from '#domain/booking/book';
+import { phoneInWords } from '#domain/phone';
+import { counted, moment, rupees } from '#domain/wording';
+import Avatar from '../../../components/Avatar';
+import Card from '../../../components/Card';
+import Divider from '../../../components/Divider';
+import ListRow from '../../../components/ListRow';
+import Row from '../../../components/Row';
+import Stack from '../../../components/Stack';
+import Text from '../../../components/Text';
+import { useConfirm } from '../../../context/OverlayContext';
+import { useTheme } from '../../../context/ThemeContext';
+import { useCustomer } from '../../../hooks/useCustomers';
+import { useNow } from '../../../hooks/useNow';
+import { useOnline } from '../../../hooks/useOnline';
+import { useSettleReview } from '../../../hooks/useSales';
+import { problemOf } from '../../../utils/problem';
+import { reviewInWords } from './reviewWords';
+
+export default function ReviewCard({ payment, onVoid }) {
+  const { id: paymentId, userId: customerId, passId, gatewayOrderId, createdAt } = payment;
+  const navigation = useNavigation();
+  const { colors, tones } = useTheme();
+  const now = useNow();
+  const confirm = useConfirm();
+  const settle = useSettleReview();
+  const disabled = !useOnline() || settle.pending;
+  const customer = useCustomer(customerId);
+  const { contact, passes, unfinished: deliveries } = customer.data ?? {};
+  const pass = passes?.find(({ id }) => id === passId);
+  const spent = pass && spentFrom(pass, deliveries, now);
+  const { title, story, ways } = reviewInWords(payment);
+
+  async function settleAs({ settledAs, row, question }) {
+    if (await confirm({ ...question, icon: row.icon })) settle.run({ paymentId, settledAs });
+  }
+
+  return (
+    <Card flush testID="payment-review">
+      <Row
+        gap={6}
+        justify="space-between"
+        wrap
+        style={[styles.strip, { backgroundColor: tones.warning.ground }]}
+      >
+        <Text type="label" color="warning" role="heading" aria-level={2}>
+          {title}
+        </Text>
+        <Text type="tag">{moment(createdAt, now)}</Text>
+      </Row>
+      <Stack gap={0} style={styles.body}>
+        {contact ? (
+          <ListRow
+            leading={<Avatar name={contact.name} size={36} />}
+            title={contact.name}
+            detail={phoneInWords(contact.phone)}
+            onPress={() => navigation.navigate('Customer', { customerId })}
+          />
+        ) : (
+          <ListRow
+            icon="person-outline"
+            title="Customer"
+            detail={customer.isError ? problemOf(customer.error).message : 'Looking them up…'}
+            onPress={customer.refetch}
+          />
+        )}
+        <Text>{story}</Text>
+        <Text type="small" color="soft" selectable style={styles.reference}>
+          At your provider: {gatewayOrderId}
+        </Text>
+        <Divider />
+        {pass && (
+          <ListRow
+            icon="arrow-undo-outline"
+            tone="warning"
+            title={`Void it and refund ${rupees(pass.paidPaise)}`}
+            detail={
+              spent > 0 ? `Not with ${counted(spent, 'credit')} spent` : 'They get a credit note'
+            }
+            disabled={disabled || spent > 0}
+            onPress={() => onVoid({ pass, contact, deliveries })}
+          />
+        )}
+        {ways.map((way) => (
+          <ListRow
+            key={way.settledAs}
+            {...way.row}
+            disabled={disabled}
+            onPress={() => settleAs(way)}
+          >
+            {settle.pending && settle.input.settledAs === way.settledAs && (
+              <ActivityIndicator aria-label="Saving" color={colors.link} />
+            )}
+          </ListRow>
+        ))}
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { paddingHorizontal: 14, paddingVertical: 8 },
+  body: { paddingHorizontal: 14, paddingVertical: 4 },
+  reference: { marginTop: 4, marginBottom: 12 },
+});

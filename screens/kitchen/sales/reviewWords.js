@@ -1,0 +1,68 @@
+import { rupees } from '#domain/wording';
+
+const paidTwice = ({ product, amountPaise }) => ({
+  title: 'Paid twice',
+  story: `An order and its retry both went through, at ${rupees(amountPaise)} for the second ${product.name} pass. Ask whether they want it.`,
+  ways: [
+    {
+      settledAs: 'kept',
+      row: {
+        icon: 'checkmark',
+        tone: 'good',
+        title: 'They keep the pass',
+        detail: 'No money moves',
+      },
+      question: {
+        title: 'Leave it with them?',
+        message: 'You can still void it from their page, for as long as it is unused.',
+        yes: 'Yes, they keep it',
+      },
+    },
+  ],
+});
+
+function wrongAmount({ product, amountPaise, receivedPaise }) {
+  const [received, price] = [rupees(receivedPaise), rupees(amountPaise)];
+  const gap = rupees(Math.abs(receivedPaise - amountPaise));
+  const squared =
+    receivedPaise > amountPaise ? `returned the extra ${gap}` : `collected the other ${gap}`;
+  return {
+    title: 'Wrong amount',
+    story: `${received} came in for ${product.name}, on an order of ${price}. They have no pass for it yet.`,
+    ways: [
+      {
+        settledAs: 'returned',
+        row: {
+          icon: 'arrow-undo-outline',
+          tone: 'warning',
+          title: `I returned ${received}`,
+          detail: 'No pass and no invoice',
+        },
+        question: {
+          title: `Have you returned ${received}?`,
+          message:
+            "Send it from your payment provider's dashboard first. We then tell the customer.",
+          yes: 'Yes, it is returned',
+        },
+      },
+      {
+        settledAs: 'completed',
+        row: {
+          icon: 'ticket-outline',
+          tone: 'good',
+          title: `I ${squared}`,
+          detail: 'They get the pass',
+        },
+        question: {
+          title: `Have you ${squared}?`,
+          message: `They get ${product.name} now, with an invoice for ${price}.`,
+          yes: 'Yes, give the pass',
+        },
+      },
+    ],
+  };
+}
+
+/** What is wrong with a payment under review, and the `ways` to settle it without voiding a pass. */
+export const reviewInWords = (payment) =>
+  (payment.problem === 'paid-twice' ? paidTwice : wrongAmount)(payment);
