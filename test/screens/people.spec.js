@@ -1,0 +1,94 @@
+import { LOGINS } from '../../dev/logins.js';
+import { addCustomer } from '../support/booking.js';
+import { button, expect, field, openAs, shown, test } from '../support/browser.js';
+import { capture } from '../support/capture.js';
+import { addOperator, payTwice, payWrongly } from '../support/people.js';
+import { openShelf, passCard } from '../support/wallet.js';
+
+async function captureWith(page, text, name) {
+  await expect(shown(page, text).first()).toBeVisible();
+  await capture(page, name);
+}
+
+test('looking after a customer', async ({ page, demo: _demo }) => {
+  await openAs(page, LOGINS.kitchen, '/customers');
+  await captureWith(page, 'Hetal Shah', 'kitchen-customers');
+  await button(page, /^Hetal Shah/).click();
+  await captureWith(page, /^Joined/, 'kitchen-customer');
+  await passCard(page, 'Salad 20').click();
+  await captureWith(page, 'By your schedule', 'kitchen-customer-pass');
+  await button(page, /^Extend/).click();
+  await page.getByRole('radio', { name: 'Sat 27 Feb' }).click();
+  await field(page, 'Note').fill('Away for a wedding');
+  await capture(page, 'kitchen-customer-pass-extend');
+  await button(page, 'Extend to Sat 27 Feb').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await page.goto(`/customers/${LOGINS.customer.uid}`);
+  await openShelf(page, 'Deliveries');
+  await captureWith(page, 'Week of 4 Jan', 'kitchen-customer-deliveries');
+  await button(page, /^Make good/)
+    .first()
+    .click();
+  await captureWith(page, 'Make it good', 'kitchen-customer-make-good');
+  await button(page, 'Close').click();
+  await openShelf(page, 'Log');
+  await captureWith(page, 'Away for a wedding', 'kitchen-customer-log');
+});
+
+test('problem reports', async ({ page, demo: _demo }) => {
+  await openAs(page, LOGINS.kitchen, '/reports');
+  await captureWith(page, 'Spilt or damaged', 'kitchen-reports');
+  await button(page, 'Make good').click();
+  await captureWith(page, 'Make it good', 'kitchen-reports-answer');
+  await button(page, 'Give back 2 credits').click();
+  await captureWith(page, 'Nobody is waiting', 'kitchen-reports-empty');
+  await openShelf(page, 'Answered');
+  await captureWith(page, 'It came late', 'kitchen-reports-answered');
+});
+
+test('the books', async ({ page, demo }) => {
+  await payTwice(demo, await addCustomer(demo));
+  await payWrongly(demo, await demo.addPerson({ name: 'Bina Vora' }), 300000);
+  await openAs(page, LOGINS.kitchen, '/payment-reviews');
+  await captureWith(page, 'Void it and refund', 'kitchen-payment-reviews');
+  await button(page, /^Void it/).click();
+  await field(page, 'Refund reference').fill('UTR 700712345678');
+  await capture(page, 'kitchen-void-pass');
+  await button(page, 'Void and issue credit note').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await page.goto('/sales');
+  await captureWith(page, 'Week by week', 'kitchen-sales');
+  await button(page, /^Salad 20 refund/).click();
+  await expect(page.frameLocator('iframe[title^="Credit note"]').getByRole('img')).toBeVisible();
+  await capture(page, 'kitchen-credit-note');
+  await button(page, 'Back').click();
+  await button(page, 'Previous month').click();
+  await button(page, 'Previous month').click();
+  await captureWith(page, 'No sales in November 2026', 'kitchen-sales-empty');
+});
+
+test('after a delivery', async ({ page, demo }) => {
+  const [{ id: deliveryId }] = await demo.all('deliveries', {
+    userId: LOGINS.customer.uid,
+    date: '2027-01-05',
+  });
+  await openAs(page, LOGINS.customer, `/orders/${deliveryId}`);
+  await captureWith(page, 'How was your bowl?', 'customer-order-rate');
+  await page.getByRole('radio', { name: '3 stars' }).click();
+  await button(page, /^Report a problem/).click();
+  await page.getByRole('radio', { name: 'Not fresh' }).click();
+  await field(page, 'Details').fill('The lettuce had wilted.');
+  await capture(page, 'customer-order-report');
+  await button(page, 'Send to the kitchen').click();
+  await expect(shown(page, 'Your report')).toBeVisible();
+  const mala = await addOperator(demo, 'Mala Joshi');
+  await mala.call('answerReport', {
+    deliveryId,
+    makeGood: true,
+    reply: 'Sorry, Hetal. The next one is on us.',
+  });
+  await page.reload();
+  await captureWith(page, '1 credit made good', 'customer-order-answered');
+});
