@@ -42,7 +42,7 @@ export default function DeliveryHero({ delivery, track, testID, children, ...ban
         </Text>
         {children}
         <Text type="small" color="soft">
-          {dish ? nutritionLine(dish) : "The kitchen's dish of the day"}
+          {dish ? nutritionLine(dish) : 'Our dish of the day'}
         </Text>
       </BowlBanner>
       {(isUnfinished(delivery) || isOpen(delivery, now)) && (
