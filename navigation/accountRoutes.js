@@ -1,9 +1,11 @@
-import SettingsScreen from '../screens/account/settings/SettingsScreen';
-
 /** What every role has. */
 export const accountRoutes = {
   tabs: {
-    Settings: { path: 'settings', icon: 'settings', screen: () => SettingsScreen },
+    Settings: {
+      path: 'settings',
+      icon: 'settings',
+      screen: () => require('../screens/account/settings/SettingsScreen').default,
+    },
   },
   screens: {},
 };

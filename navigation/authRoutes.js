@@ -1,10 +1,14 @@
-import ProfileSetupScreen from '../screens/auth/ProfileSetupScreen';
-import SignInScreen from '../screens/auth/SignInScreen';
-
 export const signInRoutes = {
-  screens: { SignIn: { path: 'sign-in', screen: () => SignInScreen } },
+  screens: {
+    SignIn: { path: 'sign-in', screen: () => require('../screens/auth/SignInScreen').default },
+  },
 };
 
 export const setupRoutes = {
-  screens: { ProfileSetup: { path: 'welcome', screen: () => ProfileSetupScreen } },
+  screens: {
+    ProfileSetup: {
+      path: 'welcome',
+      screen: () => require('../screens/auth/ProfileSetupScreen').default,
+    },
+  },
 };

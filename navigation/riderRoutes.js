@@ -1,9 +1,12 @@
-import DropsScreen from '../screens/rider/DropsScreen';
 import { accountRoutes } from './accountRoutes';
 
 export const riderRoutes = {
   tabs: {
-    Drops: { path: '', icon: 'bicycle', screen: () => DropsScreen },
+    Drops: {
+      path: '',
+      icon: 'bicycle',
+      screen: () => require('../screens/rider/DropsScreen').default,
+    },
     ...accountRoutes.tabs,
   },
   screens: {
