@@ -84,6 +84,11 @@ service cloud.firestore {
     match /invoiceFiles/{id} { allow read: if isOwner(); }
     match /creditNotes/{id} { allow read: if isOwner(); }
 
+    match /notifications/{id} {
+      allow read: if isOwner();
+      allow update: if isOwner() && changesOnly(['read']) && request.resource.data.read is bool;
+    }
+
     match /payments/{id} {
       allow read: if isOwner() || (hasRole('kitchen') && resource.data.needsReview == true);
     }
@@ -97,6 +102,7 @@ service cloud.firestore {
     }
 
     // The kitchen's own.
+    match /announcements/{id} { allow read: if hasRole('kitchen'); }
     match /coupons/{id} { allow read: if hasRole('kitchen'); }
     match /dishRatings/{id} { allow read: if hasRole('kitchen'); }
   }

@@ -4,6 +4,7 @@ import { REGION } from '#domain/deployment';
 import App from './App';
 import { createApis } from './apis';
 import { openFirebase } from './apis/firebase';
+import { createNotifier, unpluggedPush } from './services/notifier';
 import { createPaymentGateway, unpluggedSheet } from './services/paymentGateway';
 import { phoneServices } from './services/phone';
 
@@ -14,6 +15,7 @@ const firebase = openFirebase({ ...settings, functionsUrl }, phoneServices.authP
 const apis = createApis(firebase, phoneServices.storage);
 const services = {
   ...phoneServices,
+  notifier: createNotifier(unpluggedPush),
   paymentGateway: createPaymentGateway(apis.payments, unpluggedSheet),
 };
 

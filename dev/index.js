@@ -9,6 +9,7 @@ import { createPaymentGateway } from '../services/paymentGateway';
 import GoogleChooser from './browser/GoogleChooser';
 import { connectToEmulators } from './connect';
 import DevPanel from './panel/DevPanel';
+import { notifier } from './standIns/notifier';
 import PaymentSheet from './standIns/PaymentSheet';
 
 // The phone's modules crash a browser as they load, so each set is required only where it runs.
@@ -23,6 +24,7 @@ const { call } = createClient(firebase, () => {});
 const paymentSheet = createRef();
 const services = {
   ...deviceServices,
+  notifier,
   paymentGateway: createPaymentGateway(apis.payments, (order) => paymentSheet.current.open(order)),
 };
 

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import Icon from '../../components/Icon';
 import Sheet from '../../components/Sheet';
 import Touchable from '../../components/Touchable';
 import { themedStyles } from '../../context/ThemeContext';
+import { pretendSystem } from '../standIns/notifier';
 import ClockSection from './ClockSection';
 import FeedSection from './FeedSection';
 import PeopleSection from './PeopleSection';
@@ -14,6 +15,7 @@ export default function DevPanel({ call, functionsUrl }) {
   const text = usePulse(functionsUrl);
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
+  useEffect(() => pretendSystem.onSettingsOpened(() => setOpen(true)), []);
 
   return (
     <>
@@ -31,7 +33,7 @@ export default function DevPanel({ call, functionsUrl }) {
         <Sheet title="Dev panel" subtitle="Not part of the released app" onClose={close}>
           <PeopleSection call={call} onDone={close} />
           <ClockSection call={call} />
-          <FeedSection call={call} />
+          <FeedSection call={call} onDone={close} />
         </Sheet>
       )}
     </>

@@ -2,8 +2,11 @@ import { useEffect, useState } from 'react';
 import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
+import { useAccount } from '../../context/AccountContext';
 import { problemOf } from '../../utils/problem';
 import { LOGINS } from '../logins';
+import { pretendSystem } from '../standIns/notifier';
+import PushSwitch from './PushSwitch';
 
 const nameOf = (uid) =>
   Object.values(LOGINS).find((login) => login.uid === uid)?.name ?? 'a customer';
@@ -27,17 +30,31 @@ const ROW_BY_CHANNEL = {
   }),
 };
 
-export default function FeedSection({ call }) {
+export default function FeedSection({ call, onDone }) {
+  const uid = useAccount()?.uid;
   const [{ entries = [], failure }, setFeed] = useState({});
   useEffect(() => {
     call('devFeed').then(setFeed, (error) => setFeed({ failure: problemOf(error).message }));
   }, [call]);
 
+  function tapOn({ channel, to, body }) {
+    if (channel !== 'push' || to !== uid) return undefined;
+    return () => {
+      onDone();
+      pretendSystem.tapPush(body);
+    };
+  }
+
   return (
     <Section title="Texts, pushes and mail">
       <ListCard>
+        <PushSwitch />
         {entries.map((entry) => (
-          <ListRow key={entry.id} {...ROW_BY_CHANNEL[entry.channel](entry)} />
+          <ListRow
+            key={entry.id}
+            {...ROW_BY_CHANNEL[entry.channel](entry)}
+            onPress={tapOn(entry)}
+          />
         ))}
         {!entries.length && <ListRow icon="file-tray" title="Nothing sent yet" detail={failure} />}
       </ListCard>

@@ -52,10 +52,22 @@ function endedPrompt(book, type, now) {
   };
 }
 
-function creditsPrompt(book, world, type) {
-  const meals = mealsToGo(book, type, world.now);
-  if (meals === 0) return endedPrompt(book, type, world.now);
+/** The prompt for a type whose meals are few or gone, or null. */
+export function renewalPrompt(book, type, now) {
+  const meals = mealsToGo(book, type, now);
+  if (meals === 0) return endedPrompt(book, type, now);
 
+  const schedule = scheduleOf(book, type);
+  if (meals > Math.max(FEW_MEALS, schedule?.qty ?? 0)) return null;
+  return {
+    kind: 'low',
+    title: `Only ${bowlsInWords(meals, type)} to go`,
+    message: renewalInWords(schedule),
+    pass: lastBought(book, type),
+  };
+}
+
+function creditsPrompt(book, world, type) {
   const schedule = scheduleOf(book, type);
   const forecast = forecastOf(book, world, type);
   if (forecast.lapsing && !schedule?.active) {
@@ -69,13 +81,7 @@ function creditsPrompt(book, world, type) {
     const title = `Don't lose your ${BOWL_NAMES[type].many}`;
     return { kind: 'lapsing', title, message: forecastInWords(forecast) };
   }
-  if (meals > Math.max(FEW_MEALS, schedule?.qty ?? 0)) return null;
-  return {
-    kind: 'low',
-    title: `Only ${bowlsInWords(meals, type)} to go`,
-    message: renewalInWords(schedule),
-    pass: lastBought(book, type),
-  };
+  return renewalPrompt(book, type, world.now);
 }
 
 /** Each is `{ kind, type, title, message }`. 'low' and 'ended' add the `pass` to buy again, or null. */

@@ -1,0 +1,61 @@
+// The messages that come with the time of day, and not with any change.
+import { isLive, lastDateOf, livePasses } from './booking/book.js';
+import { forecastOf } from './booking/forecast.js';
+import { bowlsInWords } from './booking/planWords.js';
+import { BOWL_NAMES, BOWL_TYPES, dishNameOf } from './bowls.js';
+import { dateOf, daysBetween } from './calendar.js';
+import { clashOf } from './clashes.js';
+import { renewalPrompt } from './prompts.js';
+import { counted, deadline, relativeDate, shortDate, timeRange } from './wording.js';
+
+/** How many days before a pass ends its owner is warned, nearest first. */
+export const LAPSE_WARNINGS = [2, 7];
+
+export function cutoffReminder(delivery, customer, now) {
+  const { id, userId, type, date, qty, slot, address, dish, cutoffAt } = delivery;
+  const day = relativeDate(date, dateOf(now));
+  const clash = clashOf(dish, customer);
+  const facts = clash
+    ? `${dish.name}: ${clash}`
+    : `${bowlsInWords(qty, type)} to ${address.label}, ${timeRange(slot)}`;
+  return {
+    key: `reminder_${id}_${cutoffAt}`,
+    userId,
+    kind: 'delivery',
+    title: `${day}: ${clash ? `your ${BOWL_NAMES[type].one} may not suit you` : dishNameOf(delivery)}`,
+    body: `${facts}. Free to skip until ${deadline(cutoffAt, now)}.`,
+    link: `orders/${id}`,
+    staleAt: cutoffAt,
+  };
+}
+
+function lapseWarning(book, world, pass) {
+  const lastDate = lastDateOf(pass);
+  const daysLeft = daysBetween(dateOf(world.now), lastDate);
+  // Not only on the very day: a skip five days before the end can be what strands a meal.
+  const warning = LAPSE_WARNINGS.find((days) => daysLeft <= days);
+  const lapsing = warning && forecastOf(book, world, pass.type, pass.id).lapsing;
+  if (!lapsing) return null;
+  const when = ['tonight', 'tomorrow night'][daysLeft] ?? `in ${daysLeft} days`;
+  return {
+    key: `lapsing_${pass.id}_${lastDate}_${warning}`,
+    title: `${counted(lapsing, 'meal')} will lapse ${when}`,
+    body: `${pass.name} ends on ${shortDate(lastDate)}. Add a day, or share a bowl with a colleague.`,
+    link: `passes/${pass.id}`,
+  };
+}
+
+function renewalWarning(book, type, now) {
+  const { title, message, pass } = renewalPrompt(book, type, now) ?? {};
+  if (!pass || !isLive(pass, now)) return null;
+  return { key: `low_${pass.id}`, title, body: message, link: `passes/${pass.id}` };
+}
+
+/** What is true of a book today. Each keeps its key from day to day, so it is told once. */
+export const creditWarnings = (book, world) =>
+  BOWL_TYPES.flatMap((type) => [
+    ...livePasses(book, type, world.now).map((pass) => lapseWarning(book, world, pass)),
+    renewalWarning(book, type, world.now),
+  ])
+    .filter(Boolean)
+    .map((message) => ({ ...message, userId: book.userId, kind: 'account' }));

@@ -1,0 +1,28 @@
+import { AppState, Linking } from 'react-native';
+
+/** Stands where a push vendor goes. Until one is plugged in, messages reach only the inbox. */
+export const unpluggedPush = {
+  register: async () => 'unavailable',
+  unregister: async () => {},
+  onReceive: () => () => {},
+};
+
+/**
+ * The app's Notifier, from a vendor's `push`:
+ * - `register(userId)` ties this phone to the user, and gives 'granted' or 'denied'.
+ * - `unregister()` unties it.
+ * - `onReceive(handler)` hands over the `{ id, link }` of each tapped push, and gives a way to stop.
+ */
+export const createNotifier = (push) => ({
+  ...push,
+  openSettings: () => Linking.openSettings(),
+
+  /** The permission is changed outside the app, so any return to the app may bring a new one. */
+  watchSettings(onChange) {
+    const listener = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && onChange(),
+    );
+    return () => listener.remove();
+  },
+});
