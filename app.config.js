@@ -23,6 +23,8 @@ export default {
       monochromeImage: './assets/icon-monochrome.png',
       backgroundColor: '#e0f2fe',
     },
+    // expo-task-manager hands over each fix as a persisted job, which Android allows only with this.
+    permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
     config: { googleMaps: { apiKey: env.GOOGLE_MAPS_API_KEY } },
   },
   plugins: [
@@ -38,7 +40,13 @@ export default {
     [
       'expo-location',
       {
-        locationWhenInUsePermission: 'Katori uses your location to pin your delivery address.',
+        locationWhenInUsePermission:
+          'Katori uses your location to pin your address. Riders share theirs with customers during a trip.',
+        // A trip starts with the app open, so it never has to ask for location "always".
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        isIosBackgroundLocationEnabled: true,
+        isAndroidForegroundServiceEnabled: true,
       },
     ],
     [

@@ -97,8 +97,41 @@ service cloud.firestore {
       allow read: if isOwner() || hasRole('kitchen');
     }
 
+    function isRiderOf(delivery) {
+      return hasRole('rider') && delivery.riderId == request.auth.uid;
+    }
+
     match /deliveries/{id} {
       allow read: if isOwner() || hasRole('kitchen');
+      allow read: if isRiderOf(resource.data)
+        && resource.data.status in ['scheduled', 'preparing', 'packed', 'out_for_delivery'];
+    }
+
+    // While a delivery is out, its rider writes where they are, and only its customer may look.
+    match /riderLocations/{deliveryId} {
+      function delivery() {
+        return record('deliveries', deliveryId);
+      }
+
+      function isBetween(value, least, most) {
+        return value is number && value >= least && value <= most;
+      }
+
+      function validPosition(position) {
+        return position.keys().hasOnly(['deliveryId', 'lat', 'lng', 'at', 'otherDrops'])
+          && position.deliveryId == deliveryId
+          && isBetween(position.lat, -90, 90)
+          && isBetween(position.lng, -180, 180)
+          && position.get('otherDrops', 0) is int
+          && isBetween(position.get('otherDrops', 0), 0, 5000)
+          && position.at is timestamp
+          && position.at <= request.time + duration.value(10, 's');
+      }
+
+      allow get: if isActive(delivery().userId) && delivery().status == 'out_for_delivery';
+      allow create, update: if isRiderOf(delivery())
+        && delivery().status == 'out_for_delivery'
+        && validPosition(request.resource.data);
     }
 
     // The kitchen's own.

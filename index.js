@@ -7,6 +7,7 @@ import { openFirebase } from './apis/firebase';
 import { createNotifier, unpluggedPush } from './services/notifier';
 import { createPaymentGateway, unpluggedSheet } from './services/paymentGateway';
 import { phoneServices } from './services/phone';
+import { createTripSharing } from './services/tripSharing';
 
 const settings = Constants.expoConfig.extra.firebase;
 const functionsUrl = `https://${REGION}-${settings.projectId}.cloudfunctions.net`;
@@ -17,6 +18,7 @@ const services = {
   ...phoneServices,
   notifier: createNotifier(unpluggedPush),
   paymentGateway: createPaymentGateway(apis.payments, unpluggedSheet),
+  tripSharing: createTripSharing(apis, phoneServices.tracker),
 };
 
 registerRootComponent(() => <App apis={apis} services={services} />);

@@ -1,7 +1,5 @@
-const STORAGE_KEY = 'katori.clockOffset';
-
 /** The server's time, as this phone's clock plus an offset that every answer corrects. */
-export function createServerClock(storage) {
+export function createServerClock(storage, storageKey) {
   const listeners = new Set();
   let offset = null;
 
@@ -10,13 +8,13 @@ export function createServerClock(storage) {
     listeners.forEach((listener) => listener());
   }
 
-  storage.getItem(STORAGE_KEY).then((saved) => setOffset(offset ?? Number(saved)));
+  storage.getItem(storageKey).then((saved) => setOffset(offset ?? Number(saved)));
 
   return {
     now: () => Date.now() + (offset ?? 0),
     learn(serverNow) {
       setOffset(serverNow - Date.now());
-      storage.setItem(STORAGE_KEY, String(offset));
+      storage.setItem(storageKey, String(offset));
     },
     subscribe(listener) {
       listeners.add(listener);

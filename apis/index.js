@@ -6,6 +6,7 @@ import { couponsApi } from './coupons';
 import { creditNotesApi } from './creditNotes';
 import { customersApi } from './customers';
 import { deliveriesApi } from './deliveries';
+import { dropsApi } from './drops';
 import { invoicesApi } from './invoices';
 import { ledgerApi } from './ledger';
 import { menuApi } from './menu';
@@ -33,6 +34,7 @@ const RESOURCES = {
   creditNotes: creditNotesApi,
   customers: customersApi,
   deliveries: deliveriesApi,
+  drops: dropsApi,
   invoices: invoicesApi,
   ledger: ledgerApi,
   menu: menuApi,
@@ -55,11 +57,14 @@ const RESOURCES = {
 };
 
 export function createApis(firebase, storage) {
-  const { learn, ...clock } = createServerClock(storage);
+  const { learn, ...clock } = createServerClock(storage, 'katori.clockOffset');
+  const { learn: learnReal, ...realClock } = createServerClock(storage, 'katori.realClockOffset');
   const client = createClient(firebase, learn);
   const resources = Object.entries(RESOURCES).map(([name, api]) => [name, api(client, firebase)]);
+  const sync = () => client.call('getServerTime').then(({ realNow }) => learnReal(realNow));
   return {
     ...Object.fromEntries(resources),
-    clock: { ...clock, sync: () => client.call('getServerTime') },
+    clock: { ...clock, sync },
+    realClock,
   };
 }

@@ -6,6 +6,7 @@ import App from '../App';
 import { createApis } from '../apis';
 import { createClient } from '../apis/client';
 import { createPaymentGateway } from '../services/paymentGateway';
+import { createTripSharing } from '../services/tripSharing';
 import GoogleChooser from './browser/GoogleChooser';
 import { connectToEmulators } from './connect';
 import DevPanel from './panel/DevPanel';
@@ -26,6 +27,7 @@ const services = {
   ...deviceServices,
   notifier,
   paymentGateway: createPaymentGateway(apis.payments, (order) => paymentSheet.current.open(order)),
+  tripSharing: createTripSharing(apis, deviceServices.tracker),
 };
 
 // Browser tests sign in through this, and it is handy in the console.

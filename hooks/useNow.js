@@ -4,8 +4,7 @@ import { dateOf, MINUTE, SECOND } from '#domain/calendar';
 import { useApis } from '../context/PlatformContext';
 import { useOnline } from './useOnline';
 
-function useClock(read) {
-  const { clock } = useApis();
+function useClock(clock, read) {
   const subscribe = useCallback(
     (onChange) => {
       const timer = setInterval(onChange, SECOND);
@@ -21,9 +20,12 @@ function useClock(read) {
 }
 
 /** The server's time to the minute. Cutoffs fall on whole minutes, so none is seen late. */
-export const useNow = () => useClock((now) => now - (now % MINUTE));
+export const useNow = () => useClock(useApis().clock, (now) => now - (now % MINUTE));
 
-export const useToday = () => useClock(dateOf);
+export const useToday = () => useClock(useApis().clock, dateOf);
+
+/** What `read` makes of real time, by which a rider's positions are dated. */
+export const useRealClock = (read) => useClock(useApis().realClock, read);
 
 /** Asks the server the time whenever the phone's own clock may have been changed. */
 export function useClockSync() {

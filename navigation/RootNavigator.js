@@ -6,6 +6,7 @@ import { useTheme } from '../context/ThemeContext';
 import { useClockSync } from '../hooks/useNow';
 import { useProfile, useRole } from '../hooks/useProfile';
 import OpeningScreen from '../screens/auth/OpeningScreen';
+import TripKeeper from '../screens/rider/TripKeeper';
 import { setupRoutes, signInRoutes } from './authRoutes';
 import { customerRoutes } from './customerRoutes';
 import Flow from './Flow';
@@ -35,6 +36,7 @@ export default function RootNavigator() {
   return (
     <>
       <StatusBar style={isDark ? 'light' : 'dark'} />
+      {account?.claimedRole === 'rider' && <TripKeeper />}
       {account ? <SignedIn /> : <Flow routes={signInRoutes} />}
     </>
   );

@@ -10,6 +10,10 @@ export const riderRoutes = {
     ...accountRoutes.tabs,
   },
   screens: {
+    Drop: {
+      path: 'drops/:deliveryId',
+      screen: () => require('../screens/rider/DropScreen').default,
+    },
     ...accountRoutes.screens,
   },
 };

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserSessionPersistence } from 'firebase/auth';
+import { openDirections } from '../../services/directions';
 import { location } from '../../services/location';
 import { network } from '../../services/network';
 import { photoPicker } from '../../services/photoPicker';
@@ -7,6 +8,7 @@ import { files } from './files';
 import { googleSignIn } from './GoogleChooser';
 import SchematicMap from './map/SchematicMap';
 import PdfFrame from './PdfFrame';
+import { tracker } from './tracker';
 import './phoneFrame.css';
 
 /** The browser's versions of the phone's services. Each tab keeps a sign-in of its own. */
@@ -17,6 +19,7 @@ export const browserServices = {
   location,
   MapView: SchematicMap,
   network,
+  openDirections,
   PdfView: PdfFrame,
   photoPicker,
   signInStorage: {
@@ -24,4 +27,5 @@ export const browserServices = {
     setItem: async (key, value) => sessionStorage.setItem(key, value),
   },
   storage: AsyncStorage,
+  tracker,
 };

@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import * as fields from '../../functions/src/domain/fields.js';
 import { LOGINS } from '../logins.js';
 import { deliverWhatIsDue, goToNextDelivery } from './demoDay.js';
+import { driveRider } from './demoRide.js';
 import { runJobs } from './runJobs.js';
 
 const open = (entries, run) => ({ access: 'anyone', input: fields.form(entries), run });
@@ -15,6 +16,8 @@ export const devCalls = {
   devGoToNextDelivery: open({}, goToNextDelivery),
 
   devDeliverDue: open({}, deliverWhatIsDue),
+
+  devDriveRider: open({ share: v.number() }, driveRider),
 
   devRunJobs: open({}, async (ctx) => void (await runJobs(ctx))),
 

@@ -7,6 +7,7 @@ import { pretendSystem } from '../standIns/notifier';
 import ClockSection from './ClockSection';
 import FeedSection from './FeedSection';
 import PeopleSection from './PeopleSection';
+import RideSection from './RideSection';
 import TextMessageToast from './TextMessageToast';
 import { usePulse } from './usePulse';
 
@@ -33,6 +34,7 @@ export default function DevPanel({ call, functionsUrl }) {
         <Sheet title="Dev panel" subtitle="Not part of the released app" onClose={close}>
           <PeopleSection call={call} onDone={close} />
           <ClockSection call={call} />
+          <RideSection call={call} onDone={close} />
           <FeedSection call={call} onDone={close} />
         </Sheet>
       )}

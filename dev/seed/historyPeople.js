@@ -72,4 +72,29 @@ export const REGULARS = [
     plan: { type: 'fruit', slotId: 'lunch', qty: 1 },
     today: 'scheduled',
   },
+  {
+    person: { uid: 'demo-parth', name: 'Parth Vyas', phone: '+919825000015' },
+    address: address(
+      'Office',
+      'Abhishree Avenue',
+      '4th floor, Design team',
+      'Ambawadi',
+      '380015',
+      23.0224,
+      72.5431,
+    ),
+    plan: {
+      type: 'fruit',
+      slotId: 'lunch',
+      qty: 3,
+      riderNote: 'Take the back lift, and call from the lobby',
+    },
+    today: 'packed',
+  },
+  {
+    person: { uid: 'demo-zoya', name: 'Zoya Pathan', phone: '+919825000016' },
+    address: address('Home', 'Goyal Intercity', 'Flat A-903', 'Memnagar', '380052'),
+    plan: { type: 'salad', slotId: 'lunch', qty: 1 },
+    today: 'packed',
+  },
 ];

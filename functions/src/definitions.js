@@ -7,8 +7,10 @@ import * as messaging from './messaging/index.js';
 import * as privacy from './privacy/index.js';
 import * as support from './support/index.js';
 
-// Every answer carries the server's time, so this call needs no body of its own.
-const clock = { calls: { getServerTime: { access: 'anyone', run: () => ({}) } } };
+// Every answer carries the clock provider's time. This adds the one that Firestore's rules go by.
+const clock = {
+  calls: { getServerTime: { access: 'anyone', run: () => ({ realNow: Date.now() }) } },
+};
 
 const areas = [clock, accounts, billing, booking, catalog, fulfilment, privacy, support, messaging];
 const gather = (kind) => Object.assign({}, ...areas.map((area) => area[kind]));

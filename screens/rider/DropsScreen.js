@@ -1,5 +1,25 @@
+import { shortDate } from '#domain/wording';
+import Badge from '../../components/Badge';
+import Loaded from '../../components/Loaded';
 import Screen from '../../components/Screen';
+import SkeletonCards from '../../components/SkeletonCards';
+import { useDrops } from '../../hooks/useDrops';
+import { useToday } from '../../hooks/useNow';
+import DropList from './DropList';
+import SharingStatus from './SharingStatus';
 
 export default function DropsScreen() {
-  return <Screen title="My drops" />;
+  const drops = useDrops();
+  const today = useToday();
+  return (
+    <Screen
+      title="My drops"
+      aside={<Badge raised icon="calendar-outline" label={shortDate(today)} />}
+      pinned={<SharingStatus />}
+    >
+      <Loaded queries={[drops]} skeleton={<SkeletonCards heights={[132, 60, 250, 150]} />}>
+        {(todays) => <DropList drops={todays} />}
+      </Loaded>
+    </Screen>
+  );
 }

@@ -10,7 +10,7 @@ const MOST_MOVED = 5000;
 const MOST_REPAID = 100;
 const upTo = (most) => `Choose up to ${most} orders at a time`;
 
-const deliveryIds = (most) =>
+export const deliveryIds = (most) =>
   v.pipe(
     v.array(id('Choose an order'), 'Choose an order'),
     v.nonEmpty('Choose an order'),

@@ -1,3 +1,4 @@
 import { kitchenCalls } from './kitchenCalls.js';
+import { riderCalls } from './riderCalls.js';
 
-export const calls = { ...kitchenCalls };
+export const calls = { ...kitchenCalls, ...riderCalls };

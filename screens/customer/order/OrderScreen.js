@@ -1,3 +1,4 @@
+import { isOnItsWay } from '#domain/drops';
 import { namedDate, timeRange } from '#domain/wording';
 import EmptyState from '../../../components/EmptyState';
 import Loaded from '../../../components/Loaded';
@@ -7,6 +8,7 @@ import { useToday } from '../../../hooks/useNow';
 import { useOrder } from '../../../hooks/useOrders';
 import AfterDelivery from './AfterDelivery';
 import CreditFate from './CreditFate';
+import LiveTracking from './LiveTracking';
 import OrderDetails from './OrderDetails';
 import OrderDish from './OrderDish';
 import Timeline from './Timeline';
@@ -22,6 +24,7 @@ export default function OrderScreen({ navigation, route }) {
         {(delivery) =>
           delivery ? (
             <>
+              {isOnItsWay(delivery, today) && <LiveTracking delivery={delivery} />}
               <OrderDish delivery={delivery} />
               <CreditFate delivery={delivery} />
               <AfterDelivery delivery={delivery} />

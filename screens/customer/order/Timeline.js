@@ -2,7 +2,7 @@ import { cancelReasonInWords } from '#domain/booking/words';
 import { failReasonInWords } from '#domain/failReasons';
 import { timelineOf } from '#domain/orders';
 import { isOpen } from '#domain/statuses';
-import { isOverdue } from '#domain/statusPath';
+import { DELIVERED_TO, isOverdue } from '#domain/statusPath';
 import Card from '../../../components/Card';
 import Section from '../../../components/Section';
 import { useNow } from '../../../hooks/useNow';
@@ -14,7 +14,7 @@ const NEWS = {
   preparing: () => "It's being chopped and tossed",
   packed: ({ riderName }) => `Sealed, and waiting for ${riderName ?? 'a rider'}`,
   out_for_delivery: ({ riderName }) => `${riderName ?? 'Your rider'} is on the way`,
-  delivered: () => 'We hope you enjoyed it',
+  delivered: ({ deliveredTo }) => DELIVERED_TO[deliveredTo]?.told,
   skipped: () => 'You skipped before the cutoff',
   cancelled: cancelReasonInWords,
   failed: failReasonInWords,

@@ -1,0 +1,30 @@
+import { pinOf } from '../../functions/src/domain/address.js';
+import { dateOf } from '../../functions/src/domain/calendar.js';
+import { CITY_CENTRE } from '../../functions/src/domain/city.js';
+import { isPacked, isReady } from '../../functions/src/domain/drops.js';
+import { idsOf } from '../../functions/src/domain/prep.js';
+import { LOGINS } from '../logins.js';
+import { pointOnRoute } from '../route.js';
+import { callerWith, tokenOf } from '../seed/people.js';
+
+/**
+ * Sends the demo rider out, and puts him `share` of the way to the demo customer, or else to his
+ * first drop. The `point` is null when he has nothing to carry.
+ */
+export async function driveRider(ctx, { share }) {
+  const { store, now } = ctx;
+  const own = store.query('deliveries').where('riderId', '==', LOGINS.rider.uid);
+  const drops = (await store.find(own.where('date', '==', dateOf(now)))).filter(isReady);
+  if (!drops.length) return { point: null };
+  if (drops.some(isPacked)) {
+    await callerWith(ctx, tokenOf(LOGINS.rider))('startTrip', { deliveryIds: idsOf(drops) });
+  }
+
+  const goal = drops.find(({ userId }) => userId === LOGINS.customer.uid) ?? drops[0];
+  const point = pointOnRoute(pinOf(goal.address) ?? CITY_CENTRE, share);
+  const position = { ...point, at: Date.now(), otherDrops: drops.length - 1 };
+  await store.batch((batch) =>
+    drops.forEach(({ id }) => batch.set('riderLocations', id, { deliveryId: id, ...position })),
+  );
+  return { point, firstName: goal.firstName };
+}

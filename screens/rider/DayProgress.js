@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+import Bar from 'react-native-progress/Bar';
+import { useReducedMotion } from 'react-native-reanimated';
+import { bagOf } from '#domain/drops';
+import { counted } from '#domain/wording';
+import BowlBanner from '../../components/BowlBanner';
+import Card from '../../components/Card';
+import Stack from '../../components/Stack';
+import Text from '../../components/Text';
+import { useTheme } from '../../context/ThemeContext';
+
+/** What is left of the rider's day, beside the dish of their `next` drop. */
+export default function DayProgress({ drops, next, tally }) {
+  const { colors } = useTheme();
+  const animated = !useReducedMotion();
+  const done = tally && tally.delivered + tally.failed;
+  return (
+    <Card flush>
+      <BowlBanner type={next.type} photoUrl={next.dish?.photoUrl} style={styles.banner}>
+        <Stack gap={0}>
+          <Text type="display" maxFontSizeMultiplier={1.3}>
+            {counted(drops.length, 'drop')} left
+          </Text>
+          <Text type="smallStrong">{bagOf(drops).join(' · ')}</Text>
+        </Stack>
+        {tally?.total > 0 && (
+          <Stack gap={6} style={styles.progress}>
+            <Bar
+              aria-hidden
+              animated={animated}
+              progress={done / tally.total}
+              width={null}
+              height={8}
+              borderWidth={0}
+              color={colors[next.type]}
+              unfilledColor={colors.card}
+            />
+            <Text type="label" color={next.type}>
+              {done} of {tally.total} done
+            </Text>
+          </Stack>
+        )}
+      </BowlBanner>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { minHeight: 132, justifyContent: 'center' },
+  progress: { alignSelf: 'stretch', marginTop: 4, marginRight: 10 },
+});

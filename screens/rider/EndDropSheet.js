@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { bowlsInWords } from '#domain/booking/planWords';
+import { FAIL_REASONS } from '#domain/failReasons';
+import { DELIVERED_TO } from '#domain/statusPath';
+import Notice from '../../components/Notice';
+import OptionList from '../../components/OptionList';
+import Sheet from '../../components/Sheet';
+import { useToast } from '../../context/OverlayContext';
+import { useEndDrop } from '../../hooks/useDrops';
+import BigButton from './BigButton';
+
+const ICONS = {
+  desk: 'person',
+  reception: 'business',
+  security: 'shield-checkmark',
+  not_there: 'person-remove',
+  wrong_address: 'map',
+  refused: 'hand-left',
+  damaged: 'bandage',
+  too_late: 'time',
+  breakdown: 'rainy',
+};
+
+const optionsOf = (choices) =>
+  Object.entries(choices).map(([value, { label }]) => ({
+    value,
+    title: label,
+    icon: ICONS[value],
+  }));
+
+const ENDINGS = {
+  delivered: {
+    question: 'Where did you leave it?',
+    field: 'deliveredTo',
+    options: optionsOf(DELIVERED_TO),
+    usual: 'desk',
+    kind: 'action',
+    news: (name) => ({ message: `Delivered to ${name}` }),
+  },
+  failed: {
+    question: 'What went wrong?',
+    field: 'failReason',
+    options: optionsOf(FAIL_REASONS),
+    kind: 'danger',
+    news: (name) => ({ tone: 'info', message: `${name}'s drop is marked failed` }),
+  },
+};
+
+/** Asks how a drop ended before sending it, since neither ending can be undone. */
+export default function EndDropSheet({ drop, to, onEnded, onClose }) {
+  const { question, field, options, usual, kind, news } = ENDINGS[to];
+  const toast = useToast();
+  const end = useEndDrop();
+  const [choice, setChoice] = useState(usual);
+  const [unanswered, setUnanswered] = useState(false);
+
+  function onDone() {
+    toast(news(drop.firstName));
+    onEnded();
+  }
+
+  // With no answer it may well have been saved, so the rider is not told that it failed.
+  function onProblem({ canRetry }) {
+    if (canRetry) setUnanswered(true);
+    else onClose();
+    return canRetry;
+  }
+
+  const footer = (
+    <>
+      {unanswered && (
+        <Notice tone="warning" icon="cellular" message="No answer yet. It's safe to send again." />
+      )}
+      <BigButton
+        needsConnection
+        kind={kind}
+        label={unanswered ? 'Send again' : `Confirm ${to}`}
+        disabled={!choice}
+        busy={end.pending}
+        onPress={() => end.run({ to, deliveryId: drop.id, [field]: choice }, { onDone, onProblem })}
+      />
+    </>
+  );
+
+  return (
+    <Sheet
+      title={question}
+      subtitle={`${drop.firstName}, ${bowlsInWords(drop.qty, drop.type)}. This can't be undone.`}
+      footer={footer}
+      onClose={() => end.pending || onClose()}
+    >
+      <OptionList label={question} options={options} value={choice} onChange={setChoice} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,27 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { isOut } from '#domain/drops';
+import { useServices } from '../../context/PlatformContext';
+import { useDrops } from '../../hooks/useDrops';
+import { useLocationObstacle } from '../../hooks/useTracking';
+
+/** Shares the rider's position exactly while a drop is out, whoever sent it and across restarts. */
+export default function TripKeeper() {
+  const { tripSharing } = useServices();
+  const onTrip = useDrops().data?.some(isOut);
+  const obstacle = useLocationObstacle({ enabled: Boolean(onTrip) }).data;
+
+  useEffect(() => {
+    if (onTrip === false) tripSharing.stop();
+    if (!onTrip || obstacle !== null) return;
+    tripSharing.start();
+    // Android starts its service only while the app is in front, and may have ended it since.
+    const subscription = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && tripSharing.start(),
+    );
+    return () => subscription.remove();
+  }, [obstacle, onTrip, tripSharing]);
+
+  return null;
+}
