@@ -1,4 +1,5 @@
 import { addressesApi } from './addresses';
+import { announcementsApi } from './announcements';
 import { createClient } from './client';
 import { createServerClock } from './clock';
 import { closedDaysApi } from './closedDays';
@@ -7,6 +8,7 @@ import { creditNotesApi } from './creditNotes';
 import { customersApi } from './customers';
 import { deliveriesApi } from './deliveries';
 import { dropsApi } from './drops';
+import { inboxApi } from './inbox';
 import { invoicesApi } from './invoices';
 import { ledgerApi } from './ledger';
 import { menuApi } from './menu';
@@ -29,12 +31,14 @@ import { staffApi } from './staff';
 
 const RESOURCES = {
   addresses: addressesApi,
+  announcements: announcementsApi,
   coupons: couponsApi,
   closedDays: closedDaysApi,
   creditNotes: creditNotesApi,
   customers: customersApi,
   deliveries: deliveriesApi,
   drops: dropsApi,
+  inbox: inboxApi,
   invoices: invoicesApi,
   ledger: ledgerApi,
   menu: menuApi,

@@ -29,7 +29,7 @@ export function OverlayProvider({ children }) {
 
   return (
     <ControlsContext value={controls}>
-      <StateContext value={{ toast, dialog, topHost: hosts.at(-1) }}>{children}</StateContext>
+      <StateContext value={{ toast, dialog, hosts }}>{children}</StateContext>
     </ControlsContext>
   );
 }
@@ -40,16 +40,22 @@ export const useToast = () => useContext(ControlsContext).showToast;
 /** `await confirm({ title, message, yes, no?, danger?, icon? })` is true when the user agrees. */
 export const useConfirm = () => useContext(ControlsContext).confirm;
 
+/** True while no toast, question or sheet is over the screen. */
+export function useIsUncovered() {
+  const { toast, dialog, hosts } = useContext(StateContext);
+  return !toast && !dialog && hosts.length <= 1;
+}
+
 /** A sheet covers everything under it, so only the newest host is given anything to show. */
 export function useOverlayHost() {
   const id = useId();
   const { setHosts } = useContext(ControlsContext);
-  const { topHost, ...overlays } = useContext(StateContext);
+  const { hosts, ...overlays } = useContext(StateContext);
 
   useEffect(() => {
-    setHosts((hosts) => [...hosts, id]);
-    return () => setHosts((hosts) => hosts.filter((host) => host !== id));
+    setHosts((others) => [...others, id]);
+    return () => setHosts((all) => all.filter((host) => host !== id));
   }, [id, setHosts]);
 
-  return topHost === id ? overlays : {};
+  return hosts.at(-1) === id ? overlays : {};
 }

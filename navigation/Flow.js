@@ -32,7 +32,7 @@ const linkingOf = ({ tabs, screens }) => ({
  * Navigates one set of `routes`: optional `tabs`, and `screens` that stack over them. Each route is
  * `{ path, screen: () => Component }`, so that its code first runs on the first visit.
  */
-export default function Flow({ routes, initialState }) {
+export default function Flow({ routes, initialState, children }) {
   const { tabs, screens } = routes;
   const { colors, isDark } = useTheme();
   const linking = useMemo(() => linkingOf(routes), [routes]);
@@ -64,6 +64,7 @@ export default function Flow({ routes, initialState }) {
         )}
         {screensOf(Stack, screens)}
       </Stack.Navigator>
+      {children}
     </NavigationContainer>
   );
 }

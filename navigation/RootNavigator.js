@@ -5,6 +5,7 @@ import { useAccount } from '../context/AccountContext';
 import { useTheme } from '../context/ThemeContext';
 import { useClockSync } from '../hooks/useNow';
 import { useProfile, useRole } from '../hooks/useProfile';
+import MessageListener from '../screens/account/inbox/MessageListener';
 import OpeningScreen from '../screens/auth/OpeningScreen';
 import TripKeeper from '../screens/rider/TripKeeper';
 import { setupRoutes, signInRoutes } from './authRoutes';
@@ -25,7 +26,11 @@ function SignedIn() {
   if (profile === undefined) return <OpeningScreen />;
   if (profile === null) return <Flow key="setup" routes={setupRoutes} />;
   const initialState = isNew && role === 'customer' ? ADDRESS_FIRST : undefined;
-  return <Flow key={role} routes={ROUTES_BY_ROLE[role]} initialState={initialState} />;
+  return (
+    <Flow key={role} routes={ROUTES_BY_ROLE[role]} initialState={initialState}>
+      <MessageListener />
+    </Flow>
+  );
 }
 
 export default function RootNavigator() {

@@ -7,5 +7,7 @@ export const accountRoutes = {
       screen: () => require('../screens/account/settings/SettingsScreen').default,
     },
   },
-  screens: {},
+  screens: {
+    Inbox: { path: 'inbox', screen: () => require('../screens/account/inbox/InboxScreen').default },
+  },
 };

@@ -3,7 +3,7 @@ import { AppState, Linking } from 'react-native';
 /** Stands where a push vendor goes. Until one is plugged in, messages reach only the inbox. */
 export const unpluggedPush = {
   register: async () => 'unavailable',
-  unregister: async () => {},
+  unregister: () => {},
   onReceive: () => () => {},
 };
 

@@ -4,6 +4,7 @@ import { seedCatalogue } from './catalogue.js';
 import { seedFeedback } from './feedback.js';
 import { seedHistory } from './history.js';
 import { seedMenu } from './menu.js';
+import { seedMessages } from './messages.js';
 import { addPerson } from './people.js';
 import { wipe } from './wipe.js';
 
@@ -22,4 +23,5 @@ export async function seedDemoKitchen(backend, now = demoStart()) {
   for (const login of Object.values(LOGINS)) await addPerson(backend, login);
   await seedHistory(backend, now);
   await seedFeedback(backend, now);
+  await seedMessages(backend, now);
 }

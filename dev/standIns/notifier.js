@@ -21,7 +21,7 @@ export const pretendSystem = {
 
 export const notifier = {
   register: pretendSystem.permission,
-  unregister: async () => {},
+  unregister: () => {},
   onReceive: listenerFor('devPushTapped'),
   openSettings: () => DeviceEventEmitter.emit('devSettingsOpened'),
   watchSettings: listenerFor('devPermissionChanged'),

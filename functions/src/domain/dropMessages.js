@@ -1,9 +1,12 @@
 import { creditFateInWords } from './booking/words.js';
 import { BOWL_NAMES } from './bowls.js';
-import { dateOf } from './calendar.js';
+import { dateOf, DAY, HOUR, MINUTE } from './calendar.js';
 import { FAIL_REASONS } from './failReasons.js';
+import { aboutDelivery } from './inbox.js';
 import { DELIVERED_TO } from './statusPath.js';
 import { shortDate } from './wording.js';
+
+const FRESH_FOR = { out_for_delivery: 20 * MINUTE, delivered: 2 * HOUR, failed: DAY };
 
 const yours = ({ qty, type }) =>
   qty === 1 ? BOWL_NAMES[type].one : `${qty} ${BOWL_NAMES[type].many}`;
@@ -30,9 +33,13 @@ const WORDS = {
 
 /** What a customer is told when their delivery has just taken its status, or null. */
 export function dropMessageOf(drop, now) {
-  const { id, userId, status, date } = drop;
+  const { id, status, date } = drop;
   const isOldNews = status === 'delivered' && date < dateOf(now);
   if (!WORDS[status] || isOldNews) return null;
-  const link = `orders/${id}`;
-  return { ...WORDS[status](drop), key: `${status}_${id}`, userId, kind: 'delivery', link };
+  return {
+    ...WORDS[status](drop),
+    ...aboutDelivery(drop),
+    key: `${status}_${id}`,
+    staleAt: now + FRESH_FOR[status],
+  };
 }

@@ -5,26 +5,27 @@ import { bowlsInWords } from './booking/planWords.js';
 import { BOWL_NAMES, BOWL_TYPES, dishNameOf } from './bowls.js';
 import { dateOf, daysBetween } from './calendar.js';
 import { clashOf } from './clashes.js';
+import { aboutDelivery } from './inbox.js';
 import { renewalPrompt } from './prompts.js';
 import { counted, deadline, relativeDate, shortDate, timeRange } from './wording.js';
+
+export const REMINDER_TIME = '19:00';
 
 /** How many days before a pass ends its owner is warned, nearest first. */
 export const LAPSE_WARNINGS = [2, 7];
 
 export function cutoffReminder(delivery, customer, now) {
-  const { id, userId, type, date, qty, slot, address, dish, cutoffAt } = delivery;
+  const { id, type, date, qty, slot, address, dish, cutoffAt } = delivery;
   const day = relativeDate(date, dateOf(now));
   const clash = clashOf(dish, customer);
   const facts = clash
     ? `${dish.name}: ${clash}`
     : `${bowlsInWords(qty, type)} to ${address.label}, ${timeRange(slot)}`;
   return {
+    ...aboutDelivery(delivery),
     key: `reminder_${id}_${cutoffAt}`,
-    userId,
-    kind: 'delivery',
     title: `${day}: ${clash ? `your ${BOWL_NAMES[type].one} may not suit you` : dishNameOf(delivery)}`,
     body: `${facts}. Free to skip until ${deadline(cutoffAt, now)}.`,
-    link: `orders/${id}`,
     staleAt: cutoffAt,
   };
 }

@@ -1,4 +1,5 @@
 import { announcementInput } from '../domain/announcements.js';
+import { REMINDER_TIME } from '../domain/reminders.js';
 import { countAudience, finishAnnouncements, sendAnnouncement, takeStep } from './announcements.js';
 import { clearOldMessages, sendBundle, sendLeftovers } from './dispatch.js';
 import { retryPushes } from './push.js';
@@ -22,7 +23,7 @@ export const triggers = {
 
 export const jobs = {
   warnOfCredits: { schedule: 'every day 10:00', run: warnOfCredits },
-  remindOfCutoffs: { schedule: 'every day 19:00', run: remindOfCutoffs },
+  remindOfCutoffs: { schedule: `every day ${REMINDER_TIME}`, run: remindOfCutoffs },
   retryMessages: { schedule: 'every 2 minutes', run: retryMessages },
   clearOldMessages: { schedule: 'every day 03:30', run: clearOldMessages },
 };

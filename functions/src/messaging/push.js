@@ -32,9 +32,11 @@ export async function push({ store, providers }, entries) {
   }
   await pMap(entries, attempt, { concurrency: PUSHES_AT_ONCE });
   if (!settled.length) return;
-  await store.batch((batch) =>
-    settled.forEach((id) => batch.update('notifications', id, { pushAt: null })),
-  );
+  // An entry that was removed meanwhile must not get the rest sent again.
+  await store.transact(async (tx) => {
+    const { notifications } = await tx.peekEach({ notifications: settled });
+    notifications.forEach(({ id }) => tx.swap('notifications', id, { pushAt: null }));
+  });
 }
 
 const claimRetries = ({ store, now }, ids) =>

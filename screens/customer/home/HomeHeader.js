@@ -6,6 +6,7 @@ import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import { useAddresses } from '../../../hooks/useAddresses';
 import { useProfile } from '../../../hooks/useProfile';
+import Bell from './Bell';
 import SmallLink from './SmallLink';
 
 function placeInWords(addresses) {
@@ -37,6 +38,7 @@ export default function HomeHeader() {
           Hello, {firstNameOf(name)}
         </Text>
       </Stack>
+      <Bell />
     </Row>
   );
 }

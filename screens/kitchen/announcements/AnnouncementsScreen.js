@@ -1,5 +1,57 @@
-import Screen from '../../../components/Screen';
+import { useState } from 'react';
+import { ANNOUNCEMENTS_A_DAY } from '#domain/announcements';
+import { dateOf } from '#domain/calendar';
+import { relativeDate } from '#domain/wording';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import { groupedList } from '../../../components/groupedList';
+import ListScreen from '../../../components/ListScreen';
+import SkeletonCards from '../../../components/SkeletonCards';
+import { useAnnouncements, useAudience } from '../../../hooks/useAnnouncements';
+import { useToday } from '../../../hooks/useNow';
+import AudienceCard from './AudienceCard';
+import ComposeSheet from './ComposeSheet';
+import SentLine from './SentLine';
 
 export default function AnnouncementsScreen() {
-  return <Screen title="Announcements" />;
+  const sent = useAnnouncements();
+  const audience = useAudience();
+  const today = useToday();
+  const [composing, setComposing] = useState(false);
+
+  const readers = audience.data;
+  const ready = readers !== undefined && sent.data !== undefined;
+  const sentToday = sent.data?.filter(({ createdAt }) => dateOf(createdAt) === today) ?? [];
+  const leftToday = ANNOUNCEMENTS_A_DAY - sentToday.length;
+  const dayOf = ({ createdAt }) => relativeDate(dateOf(createdAt), today);
+
+  return (
+    <>
+      <ListScreen
+        title="Announcements"
+        queries={[sent, audience]}
+        skeleton={<SkeletonCards heights={[96, 120, 120]} />}
+        empty={
+          <EmptyState
+            icon="megaphone-outline"
+            title="Nothing announced yet"
+            message="Tell customers of a new bowl, a fruit in season or a coupon."
+          />
+        }
+        list={{
+          ...groupedList(ready ? sent : {}, dayOf, SentLine),
+          ListHeaderComponent: ready && <AudienceCard readers={readers} leftToday={leftToday} />,
+        }}
+        footer={
+          <Button
+            needsConnection
+            label="Write an announcement"
+            disabled={!ready || !readers || leftToday <= 0}
+            onPress={() => setComposing(true)}
+          />
+        }
+      />
+      {composing && <ComposeSheet onClose={() => setComposing(false)} />}
+    </>
+  );
 }

@@ -1,0 +1,23 @@
+import { doc, limit, orderBy, where, writeBatch } from 'firebase/firestore';
+import { ownedBy } from './client';
+
+const MARKS_PER_COMMIT = 400;
+
+const newest = (uid, count) => [ownedBy(uid), orderBy('createdAt', 'desc'), limit(count)];
+const unread = (uid, count) => [where('read', '==', false), ...newest(uid, count)];
+
+export const inboxApi = ({ readAll, update, watchAll }, { db }) => ({
+  watchLatest: (uid, count) => watchAll('notifications', ...newest(uid, count)),
+  watchUnread: (uid, count) => watchAll('notifications', ...unread(uid, count)),
+  markRead: (id) => update('notifications', id, { read: true }),
+
+  async markAllRead(uid) {
+    let page;
+    do {
+      page = await readAll('notifications', ...unread(uid, MARKS_PER_COMMIT));
+      const batch = writeBatch(db);
+      page.forEach(({ id }) => batch.update(doc(db, 'notifications', id), { read: true }));
+      await batch.commit();
+    } while (page.length === MARKS_PER_COMMIT);
+  },
+});

@@ -1,0 +1,67 @@
+import { dateOf } from '#domain/calendar';
+import { INBOX_DAYS } from '#domain/inbox';
+import { relativeDate } from '#domain/wording';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import { groupedList } from '../../../components/groupedList';
+import ListScreen from '../../../components/ListScreen';
+import SkeletonCards from '../../../components/SkeletonCards';
+import Text from '../../../components/Text';
+import { useInbox, useMarkAllRead, useUnreadCount } from '../../../hooks/useInbox';
+import { useMessageLinks } from '../../../hooks/useMessageLinks';
+import { useNow } from '../../../hooks/useNow';
+import InboxLine from './InboxLine';
+
+const END_OF_LIST = (
+  <Text type="small" color="soft" align="center" style={{ marginTop: 16 }}>
+    Messages are kept for {INBOX_DAYS} days.
+  </Text>
+);
+
+export default function InboxScreen({ navigation }) {
+  const inbox = useInbox();
+  const unread = useUnreadCount();
+  const markAllRead = useMarkAllRead();
+  const { open } = useMessageLinks();
+  const now = useNow();
+
+  const hasAny = inbox.data?.length > 0;
+  const dayOf = ({ createdAt }) => relativeDate(dateOf(createdAt), dateOf(now));
+  return (
+    <ListScreen
+      title="Inbox"
+      subtitle={hasAny && (unread ? `${unread} unread` : "You're all caught up")}
+      aside={
+        Boolean(unread) && (
+          <Button
+            compact
+            needsConnection
+            kind="outline"
+            label="Mark all read"
+            busy={markAllRead.pending}
+            onPress={markAllRead.run}
+            style={{ maxWidth: '50%' }}
+          />
+        )
+      }
+      queries={[inbox]}
+      skeleton={<SkeletonCards heights={[180, 92, 180]} />}
+      empty={
+        <EmptyState
+          icon="notifications-outline"
+          title="No messages yet"
+          message="Reminders to skip, news of your bowls and word on your passes will come here."
+          action={{
+            kind: 'soft',
+            label: 'Choose what you hear',
+            onPress: () => navigation.popTo('Tabs', { screen: 'Settings' }),
+          }}
+        />
+      }
+      list={{
+        ...groupedList(inbox, dayOf, InboxLine, { now, onOpen: open }),
+        ...(hasAny && !inbox.hasMore && { ListFooterComponent: END_OF_LIST }),
+      }}
+    />
+  );
+}
