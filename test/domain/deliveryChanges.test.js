@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { dishFields } from '#domain/booking/delivery';
 import {
   addExtraDelivery,
   cancelDelivery,
@@ -112,9 +113,9 @@ test('only an open extra can be cancelled', () => {
 test('a clashing dish set after the cutoff can be cancelled, as our fault, until it leaves', () => {
   const paper = scheduledPaperBook();
   const { cutoffAt } = paper.on(jan(8));
-  const dish = { allergens: ['milk'], jain: true };
+  const lateDish = dishFields({ id: 'paneer', allergens: ['milk'], jain: true }, cutoffAt + 1);
   function cancelWith(fields, avoid) {
-    Object.assign(paper.on(jan(8)), { dish, dishSetAt: cutoffAt + 1, status: 'packed', ...fields });
+    Object.assign(paper.on(jan(8)), { ...lateDish, status: 'packed', ...fields });
     return () => paper.act(cancelDelivery, jan(8), { person: { avoid, jainOnly: false } });
   }
   paper.goTo(jan(8), '11:00');

@@ -13,22 +13,28 @@ const BOOKS_PER_COMMIT = 50;
 const unlessLeaving = (book, world) =>
   (world.customer?.deletionRequestedAt ? closeBook : dailyRun)(book, world);
 
-// Every book wants the same few counters, so commits run one after another, many books to each.
+// Every book wants the same few counters, so commits take turns, with many books in each.
+// While one is under way, the books for the next are read.
 async function bookSchedules(ctx) {
   const { store } = ctx;
-  const change = { operation: unlessLeaving, needs: planningNeeds, slots: await readSlots(store) };
+  const slots = await readSlots(store);
   const totals = { done: 0, failed: 0, booked: 0 };
 
-  async function runFor(userIds) {
-    const scopes = userIds.map((userId) => ({ userId }));
+  async function runFor(userIds, turn) {
+    const change = {
+      scopes: userIds.map((userId) => ({ userId })),
+      slots: turn.then(() => slots),
+      operation: unlessLeaving,
+      needs: planningNeeds,
+    };
     try {
-      const reports = await store.transact((tx) => changeBooks(ctx, tx, { ...change, scopes }));
+      const reports = await store.transact((tx) => changeBooks(ctx, tx, change));
       totals.done += reports.length;
       totals.booked += sumOf(reports, ({ booked = 0 }) => booked);
     } catch (error) {
       if (userIds.length > 1) {
         // One bad book must hold up no other.
-        for (const userId of userIds) await runFor([userId]);
+        for (const userId of userIds) await runFor([userId], turn);
       } else {
         totals.failed += 1;
         logError(`bookSchedules could not finish ${userIds[0]}`, error);
@@ -36,11 +42,17 @@ async function bookSchedules(ctx) {
     }
   }
 
+  let underWay = Promise.resolve();
   const running = store.query('schedules').where('active', '==', true).select('userId');
   for await (const page of store.pages(running, SCHEDULES_PER_PAGE)) {
     const userIds = [...new Set(page.map(({ userId }) => userId))];
-    while (userIds.length) await runFor(userIds.splice(0, BOOKS_PER_COMMIT));
+    while (userIds.length) {
+      const next = runFor(userIds.splice(0, BOOKS_PER_COMMIT), underWay);
+      await underWay;
+      underWay = next;
+    }
   }
+  await underWay;
   return totals;
 }
 

@@ -107,11 +107,11 @@ function carryOver(draft, world, schedule, previous) {
 
   const kept = [];
   for (const delivery of scheduledFor(draft, schedule.type).filter((one) => isOpen(one, now))) {
-    const [dropped, reason] = [isDropped(delivery), reasonToKeep(delivery)];
-    if (!dropped && !reason) follow(delivery);
-    else if (delivery.status === 'skipped') continue;
-    else if (dropped) cancel(delivery, now, 'schedule_changed');
-    else kept.push({ date: delivery.date, reason });
+    const isSkipped = delivery.status === 'skipped';
+    const reason = reasonToKeep(delivery);
+    if (!isSkipped && isDropped(delivery)) cancel(delivery, now, 'schedule_changed');
+    else if (!reason) follow(delivery);
+    else if (!isSkipped) kept.push({ date: delivery.date, reason });
   }
   return kept;
 }
