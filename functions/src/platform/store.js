@@ -97,6 +97,14 @@ export function createStore(db) {
     return result;
   }
 
+  // If those who lost a race all reran at once, all but one would lose again.
+  let reruns = Promise.resolve();
+  function rerunInTurn(run) {
+    const result = reruns.then(run);
+    reruns = Promise.allSettled([result]);
+    return result;
+  }
+
   return {
     ...readsFrom(db, (query) => query.get()),
     ...writesTo((write) => write(db.batch()).commit()),
@@ -110,11 +118,10 @@ export function createStore(db) {
     },
 
     /** `work` may run more than once, so it must do nothing but read and write through its argument. */
-    transact: (work) =>
-      pRetry(
-        () => db.runTransaction((transaction) => runInTransaction(transaction, work)),
-        LOST_A_RACE,
-      ),
+    transact(work) {
+      const run = () => db.runTransaction((transaction) => runInTransaction(transaction, work));
+      return pRetry((attempt) => (attempt === 1 ? run() : rerunInTurn(run)), LOST_A_RACE);
+    },
 
     /** Yields a query's records a page at a time, so that a job's memory stays flat. */
     async *pages(query, size = 200) {
