@@ -6,14 +6,21 @@ import { RADIUS } from '../utils/theme';
 import Stack from './Stack';
 import Text from './Text';
 
-/** A problem report and its answer as two speech bubbles. `author` names whoever reported it. */
-export default function ReportThread({ report, author }) {
+/** A problem report and its answer as two speech bubbles. The reader's own is on the right. */
+export default function ReportThread({ report, forKitchen }) {
   const { topic, details, createdAt, status, reply, answeredBy, answeredAt, delivery } = report;
   const styles = useStyles();
   const now = useNow();
 
-  const bubble = (side, { lead, words, who, at }) => (
-    <Stack gap={2} style={[styles.bubble, styles[side]]}>
+  const bubble = ({ fromKitchen = false, lead, words, who, at }) => (
+    <Stack
+      gap={2}
+      style={[
+        styles.bubble,
+        fromKitchen === Boolean(forKitchen) ? styles.own : styles.theirs,
+        fromKitchen && styles.answer,
+      ]}
+    >
       {lead && <Text type="heading">{lead}</Text>}
       {Boolean(words) && <Text>{words}</Text>}
       <Text type="small" color="soft">
@@ -24,9 +31,15 @@ export default function ReportThread({ report, author }) {
 
   return (
     <Stack gap={8}>
-      {bubble('asked', { lead: REPORT_TOPICS[topic], words: details, who: author, at: createdAt })}
+      {bubble({
+        lead: REPORT_TOPICS[topic],
+        words: details,
+        who: forKitchen ? report.firstName : 'You',
+        at: createdAt,
+      })}
       {status !== 'open' &&
-        bubble('answered', {
+        bubble({
+          fromKitchen: true,
           lead: status === 'made_good' && `${counted(delivery.qty, 'credit')} made good`,
           words: reply,
           who: answeredBy,
@@ -37,7 +50,13 @@ export default function ReportThread({ report, author }) {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  bubble: { paddingHorizontal: 12, paddingVertical: 9, borderRadius: RADIUS.control },
-  asked: { marginRight: 24, borderBottomLeftRadius: 4, backgroundColor: colors.tint },
-  answered: { marginLeft: 24, borderBottomRightRadius: 4, backgroundColor: colors.saladTint },
+  bubble: {
+    paddingHorizontal: 12,
+    paddingVertical: 9,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.tint,
+  },
+  theirs: { marginRight: 24, borderBottomLeftRadius: 4 },
+  own: { marginLeft: 24, borderBottomRightRadius: 4 },
+  answer: { backgroundColor: colors.saladTint },
 }));

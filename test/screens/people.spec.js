@@ -1,4 +1,5 @@
 import { LOGINS } from '../../dev/logins.js';
+import { buyPass } from '../../dev/seed/purchases.js';
 import { addCustomer } from '../support/booking.js';
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
 import { capture } from '../support/capture.js';
@@ -59,7 +60,7 @@ test('the books', async ({ page, demo }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await page.goto('/sales');
-  await captureWith(page, 'Week by week', 'kitchen-sales');
+  await captureWith(page, 'Day by day', 'kitchen-sales');
   await button(page, /^Salad 20 refund/).click();
   await expect(page.frameLocator('iframe[title^="Credit note"]').getByRole('img')).toBeVisible();
   await capture(page, 'kitchen-credit-note');
@@ -67,6 +68,17 @@ test('the books', async ({ page, demo }) => {
   await button(page, 'Previous month').click();
   await button(page, 'Previous month').click();
   await captureWith(page, 'No sales in November 2026', 'kitchen-sales-empty');
+});
+
+test('a refund in the wallet', async ({ page, kitchen }) => {
+  const [asha, nirav] = [await addCustomer(kitchen), await addOperator(kitchen)];
+  const { passId } = await buyPass(kitchen, asha, 'salad-20');
+  await nirav.call('voidPass', { passId, refundPaise: '3380', reason: 'Moved to Surat' });
+  await openAs(page, asha, `/passes/${passId}`);
+  await captureWith(page, 'Pass refunded', 'customer-pass-refunded');
+  await page.goto('/wallet');
+  await openShelf(page, 'Invoices');
+  await captureWith(page, 'Salad 20 refund', 'customer-wallet-credit-note');
 });
 
 test('after a delivery', async ({ page, demo }) => {

@@ -34,7 +34,8 @@ test('a month runs from midnight to midnight in India, and a refund counts when 
       '2027-02-01,CN/26-27/000001,KT/26-27/000001,-947.62,-23.69,-23.69,-995.00',
     ],
   );
-  const weeksOf = ({ weeks }) => weeks.map(({ to, count }) => `${to.slice(8)}:${count}`).join(' ');
+  const periodsOf = ({ periods }) =>
+    periods.map(({ to, count }) => `${to.slice(8)}:${count}`).join(' ');
   const february = await nirav.call('getSales', { month: '2027-02' });
   assert.deepEqual(february.net, {
     totalPaise: 423500,
@@ -46,9 +47,14 @@ test('a month runs from midnight to midnight in India, and a refund counts when 
     february.passes.map(({ name }) => name),
     ['Salad 20', 'Salad 10'],
   );
-  assert.equal(weeksOf(february), '07:1 14:0 21:0 28:1');
+  assert.equal(periodsOf(february), '07:1 14:0 21:0 28:1');
   const january = await nirav.call('getSales', { month: '2027-01' });
-  assert.deepEqual([january.net.totalPaise, weeksOf(january)], [99500, '07:0 14:0 21:0 28:0 31:1']);
+  assert.deepEqual(
+    [january.net.totalPaise, periodsOf(january)],
+    [99500, '07:0 14:0 21:0 28:0 31:1'],
+  );
+  const march = await nirav.call('getSales', { month: '2027-03' });
+  assert.equal(periodsOf(march), '01:1 02:0 03:0 04:0 05:0 06:0 07:0');
 
   assert.deepEqual(await registerOf(nirav, '2026-12'), []);
   await assert.rejects(nirav.call('getSales', { month: '2027-13' }), { message: 'Pick a month' });

@@ -14,9 +14,9 @@ async function documentsOf(store, month) {
   return { invoices, creditNotes };
 }
 
-export async function getSales({ store }, { month }) {
+export async function getSales({ store, now }, { month }) {
   const documents = await documentsOf(store, month);
-  return { ...salesSummary(month, documents), creditNotes: documents.creditNotes };
+  return { ...salesSummary(month, documents, dateOf(now)), creditNotes: documents.creditNotes };
 }
 
 const isCreditNote = (document) => Boolean(document.invoice);

@@ -1,7 +1,7 @@
 // A month is 'YYYY-MM' in India.
 import * as v from 'valibot';
 import { sumOf } from './booking/book.js';
-import { addDays, dateOf } from './calendar.js';
+import { addDays, dateOf, datesFrom } from './calendar.js';
 import { form } from './fields.js';
 
 const WEEK_STARTS = ['01', '08', '15', '22', '29'];
@@ -23,16 +23,17 @@ const tally = (documents) => ({
   totalPaise: sumIn(documents, 'totalPaise'),
 });
 
-function byWeek(month, invoices) {
+/** The month's weeks, or its first seven days while it is no older than that. */
+function periodsOf(month, today) {
+  const firstDays = datesFrom(firstDayOf(month), 7);
+  if (firstDays.includes(today)) return firstDays.map((date) => ({ from: date, to: date }));
   const lastDay = addDays(firstDayOf(monthAfter(month)), -1);
-  return WEEK_STARTS.map((day) => `${month}-${day}`)
-    .filter((from) => from <= lastDay)
-    .map((from) => {
-      const to = from.endsWith(WEEK_STARTS.at(-1)) ? lastDay : addDays(from, 6);
-      const isInWeek = ({ issuedAt }) => from <= dateOf(issuedAt) && dateOf(issuedAt) <= to;
-      return { from, to, ...tally(invoices.filter(isInWeek)) };
-    });
+  const starts = WEEK_STARTS.map((day) => `${month}-${day}`).filter((from) => from <= lastDay);
+  return starts.map((from, i) => ({ from, to: starts[i + 1] ? addDays(from, 6) : lastDay }));
 }
+
+const issuedIn = ({ from, to }, documents) =>
+  documents.filter(({ issuedAt }) => from <= dateOf(issuedAt) && dateOf(issuedAt) <= to);
 
 function byPass(invoices) {
   const keyOf = ({ item }) => `${item.type} ${item.name}`;
@@ -45,12 +46,15 @@ function byPass(invoices) {
 }
 
 /** A credit note counts in the month it was issued, whenever its pass was sold. */
-export const salesSummary = (month, { invoices, creditNotes }) => ({
+export const salesSummary = (month, { invoices, creditNotes }, today) => ({
   sold: tally(invoices),
   refunded: tally(creditNotes),
   net: Object.fromEntries(
     FIGURES.map((figure) => [figure, sumIn(invoices, figure) - sumIn(creditNotes, figure)]),
   ),
-  weeks: byWeek(month, invoices),
+  periods: periodsOf(month, today).map((period) => ({
+    ...period,
+    ...tally(issuedIn(period, invoices)),
+  })),
   passes: byPass(invoices),
 });

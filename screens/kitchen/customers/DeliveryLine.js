@@ -1,13 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { addressInWords } from '#domain/address';
-import { hasSpentCredits, holdsPlace } from '#domain/booking/book';
+import { holdsPlace } from '#domain/booking/book';
 import { bowlsInWords } from '#domain/booking/planWords';
 import { dishNameOf } from '#domain/bowls';
 import { FAIL_REASONS } from '#domain/failReasons';
+import { wasDue } from '#domain/feedback';
 import { counted, shortDate } from '#domain/wording';
 import Badge from '../../../components/Badge';
 import BowlPicture from '../../../components/BowlPicture';
-import IconButton from '../../../components/IconButton';
+import Button from '../../../components/Button';
 import Row from '../../../components/Row';
 import Stack from '../../../components/Stack';
 import StatusBadge from '../../../components/StatusBadge';
@@ -16,9 +17,9 @@ import { useNow } from '../../../hooks/useNow';
 
 export default function DeliveryLine({ record: delivery, onMakeGood }) {
   const { type, date, slot, dish, qty, status, address, failReason, rating, madeGoodAt } = delivery;
-  const canMakeGood = hasSpentCredits(delivery, useNow()) && !madeGoodAt;
+  const canMakeGood = wasDue(delivery, useNow()) && !madeGoodAt;
   return (
-    <Row testID="customer-delivery" style={styles.line}>
+    <Row align="flex-start" style={styles.line}>
       <View style={!holdsPlace(delivery) && styles.faded}>
         <BowlPicture type={type} photoUrl={dish?.photoUrl} size={52} />
       </View>
@@ -37,16 +38,18 @@ export default function DeliveryLine({ record: delivery, onMakeGood }) {
           {Boolean(failReason) && <Badge tone="neutral" label={FAIL_REASONS[failReason].label} />}
           {Boolean(rating) && <Badge tone="warning" icon="star" label={counted(rating, 'star')} />}
           {Boolean(madeGoodAt) && <Badge icon="gift-outline" label="Made good" />}
+          {canMakeGood && (
+            <Button
+              compact
+              kind="quiet"
+              label="Make good"
+              aria-label={`Make good ${bowlsInWords(qty, type)} of ${shortDate(date)}`}
+              onPress={() => onMakeGood(delivery)}
+              style={styles.amend}
+            />
+          )}
         </Row>
       </Stack>
-      {canMakeGood && (
-        <IconButton
-          icon="gift-outline"
-          color="link"
-          label={`Make good ${bowlsInWords(qty, type)} of ${shortDate(date)}`}
-          onPress={() => onMakeGood(delivery)}
-        />
-      )}
     </Row>
   );
 }
@@ -54,5 +57,6 @@ export default function DeliveryLine({ record: delivery, onMakeGood }) {
 const styles = StyleSheet.create({
   line: { paddingVertical: 10 },
   faded: { opacity: 0.4 },
+  amend: { marginLeft: 'auto', marginRight: -9, marginVertical: -10 },
   badges: { marginTop: 2 },
 });

@@ -47,7 +47,7 @@ export default function PassDesk({ pass, deliveries, onExtend, onVoid }) {
                 icon="card-outline"
                 tone="neutral"
                 title={paid}
-                detail={`With ${counted(spent, 'credit')} spent, it can't be voided`}
+                detail="It has been used, so it can't be voided"
               />
             ) : (
               <ListRow

@@ -24,7 +24,7 @@ export default function AnswerSheet({ report, makeGood, onClose }) {
       submit={{ label: makeGood ? makeGoodLabel(delivery) : 'Send reply' }}
       onClose={onClose}
     >
-      <ReportThread report={report} author={firstName} />
+      <ReportThread report={report} forKitchen />
       {makeGood && <MakeGoodNotice delivery={delivery} firstName={firstName} />}
       <FormField
         form={form}

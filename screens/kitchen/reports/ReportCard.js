@@ -2,23 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { bowlsInWords } from '#domain/booking/planWords';
 import { dishNameOf } from '#domain/bowls';
-import { shortDate, timeRange } from '#domain/wording';
+import { shortDate } from '#domain/wording';
 import BowlPicture from '../../../components/BowlPicture';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
+import CardStrip from '../../../components/CardStrip';
 import ListRow from '../../../components/ListRow';
 import ReportBadge, { REPORT_LOOKS } from '../../../components/ReportBadge';
 import ReportThread from '../../../components/ReportThread';
 import Row from '../../../components/Row';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
-import { useTheme } from '../../../context/ThemeContext';
 
 export default function ReportCard({ report, onAnswer }) {
   const { userId, firstName, status, delivery } = report;
   const { type, date, slot, qty, dish, riderName } = delivery;
   const navigation = useNavigation();
-  const { ground } = useTheme().tones[REPORT_LOOKS[status].tone];
   const facts = [dishNameOf(delivery), bowlsInWords(qty, type), riderName && `with ${riderName}`];
   const answer = (makeGood) => ({
     compact: true,
@@ -28,12 +27,12 @@ export default function ReportCard({ report, onAnswer }) {
 
   return (
     <Card flush testID="report">
-      <Row gap={6} justify="space-between" wrap style={[styles.strip, { backgroundColor: ground }]}>
+      <CardStrip tone={REPORT_LOOKS[status].tone}>
         <Text type="label">
-          {shortDate(date)} · {timeRange(slot)}
+          {shortDate(date)} · {slot.label}
         </Text>
         <ReportBadge raised status={status} />
-      </Row>
+      </CardStrip>
       <Stack gap={0} style={styles.body}>
         <ListRow
           leading={<BowlPicture type={type} photoUrl={dish?.photoUrl} size={52} />}
@@ -42,7 +41,7 @@ export default function ReportCard({ report, onAnswer }) {
           onPress={() => navigation.navigate('Customer', { customerId: userId })}
         />
         <Stack>
-          <ReportThread report={report} author={firstName} />
+          <ReportThread report={report} forKitchen />
           {status === 'open' && (
             <Row wrap>
               <Button label="Reply" kind="outline" icon="chatbubble-outline" {...answer(false)} />
@@ -56,7 +55,6 @@ export default function ReportCard({ report, onAnswer }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { paddingHorizontal: 14, paddingVertical: 8 },
   body: { paddingHorizontal: 14, paddingBottom: 14 },
   answer: { flexGrow: 1, minWidth: '45%' },
 });

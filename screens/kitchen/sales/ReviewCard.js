@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { spentFrom } from '#domain/booking/book';
 import { phoneInWords } from '#domain/phone';
-import { counted, moment, rupees } from '#domain/wording';
+import { moment, rupees } from '#domain/wording';
 import Avatar from '../../../components/Avatar';
 import Card from '../../../components/Card';
+import CardStrip from '../../../components/CardStrip';
 import Divider from '../../../components/Divider';
 import ListRow from '../../../components/ListRow';
-import Row from '../../../components/Row';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import { useConfirm } from '../../../context/OverlayContext';
@@ -22,7 +22,7 @@ import { reviewInWords } from './reviewWords';
 export default function ReviewCard({ payment, onVoid }) {
   const { id: paymentId, userId: customerId, passId, gatewayOrderId, createdAt } = payment;
   const navigation = useNavigation();
-  const { colors, tones } = useTheme();
+  const { colors } = useTheme();
   const now = useNow();
   const confirm = useConfirm();
   const settle = useSettleReview();
@@ -39,17 +39,12 @@ export default function ReviewCard({ payment, onVoid }) {
 
   return (
     <Card flush testID="payment-review">
-      <Row
-        gap={6}
-        justify="space-between"
-        wrap
-        style={[styles.strip, { backgroundColor: tones.warning.ground }]}
-      >
+      <CardStrip tone="warning">
         <Text type="label" color="warning" role="heading" aria-level={2}>
           {title}
         </Text>
         <Text type="tag">{moment(createdAt, now)}</Text>
-      </Row>
+      </CardStrip>
       <Stack gap={0} style={styles.body}>
         {contact ? (
           <ListRow
@@ -77,7 +72,7 @@ export default function ReviewCard({ payment, onVoid }) {
             tone="warning"
             title={`Void it and refund ${rupees(pass.paidPaise)}`}
             detail={
-              spent > 0 ? `Not with ${counted(spent, 'credit')} spent` : 'They get a credit note'
+              spent > 0 ? "It has been used, so it can't be voided" : 'They get a credit note'
             }
             disabled={disabled || spent > 0}
             onPress={() => onVoid({ pass, contact, deliveries })}
@@ -101,7 +96,6 @@ export default function ReviewCard({ payment, onVoid }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { paddingHorizontal: 14, paddingVertical: 8 },
   body: { paddingHorizontal: 14, paddingVertical: 4 },
   reference: { marginTop: 4, marginBottom: 12 },
 });

@@ -1,13 +1,11 @@
 import { useState } from 'react';
-import { firstDayOf, monthAfter, monthBefore, monthOf } from '#domain/sales';
+import { firstDayOf, monthOf } from '#domain/sales';
 import { monthAndYear } from '#domain/wording';
 import CreditNoteLine from '../../../components/CreditNoteLine';
 import EmptyState from '../../../components/EmptyState';
 import FileButtons from '../../../components/FileButtons';
-import IconButton from '../../../components/IconButton';
 import ListCard from '../../../components/ListCard';
 import Loaded from '../../../components/Loaded';
-import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
 import SkeletonCards from '../../../components/SkeletonCards';
@@ -15,9 +13,10 @@ import Text from '../../../components/Text';
 import { useApis } from '../../../context/PlatformContext';
 import { useToday } from '../../../hooks/useNow';
 import { useSales } from '../../../hooks/useSales';
+import MonthStepper from './MonthStepper';
 import PassesSold from './PassesSold';
+import SalesChart from './SalesChart';
 import SalesTotals from './SalesTotals';
-import WeeklySales from './WeeklySales';
 
 export default function SalesScreen() {
   const thisMonth = monthOf(useToday());
@@ -28,44 +27,27 @@ export default function SalesScreen() {
   const name = monthAndYear(firstDayOf(month));
   const hasEntries = query.data?.sold.count > 0 || query.data?.refunded.count > 0;
 
-  const monthBar = (
-    <Row>
-      <IconButton
-        icon="chevron-back"
-        label="Previous month"
-        tinted
-        onPress={() => setPicked(monthBefore(month))}
-      />
-      <Text type="heading" align="center" aria-live="polite" grow>
-        {name}
-      </Text>
-      <IconButton
-        icon="chevron-forward"
-        label="Next month"
-        tinted
-        disabled={month >= thisMonth}
-        onPress={() => setPicked(monthAfter(month))}
-      />
-    </Row>
-  );
-
   const footer = hasEntries && (
     <>
       <Text type="small" color="soft" align="center">
-        The month&apos;s register as CSV, for your accountant
+        The accountant&apos;s register, as CSV
       </Text>
       <FileButtons needsConnection getFile={() => register(month)} />
     </>
   );
 
   return (
-    <Screen title="Sales" pinned={monthBar} footer={footer}>
+    <Screen
+      title="Sales"
+      pinned={<MonthStepper month={month} max={thisMonth} onChange={setPicked} />}
+      footer={footer}
+    >
       <Loaded queries={[query]} skeleton={<SkeletonCards heights={[250, 210, 160]} />}>
         {(sales) =>
           hasEntries ? (
             <>
               <SalesTotals sales={sales} />
-              {sales.sold.count > 0 && <WeeklySales weeks={sales.weeks} />}
+              {sales.sold.count > 0 && <SalesChart periods={sales.periods} />}
               {sales.sold.count > 0 && <PassesSold passes={sales.passes} sold={sales.sold} />}
               {sales.refunded.count > 0 && (
                 <Section title="Credit notes">

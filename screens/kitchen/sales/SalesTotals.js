@@ -22,7 +22,7 @@ export default function SalesTotals({ sales: { sold, refunded, net } }) {
   return (
     <Card flush testID="sales-totals">
       <Stack gap={0} style={[styles.part, styles.face, { backgroundColor: ground }]}>
-        <Icon name="stats-chart" size={84} color="salad" style={styles.emblem} />
+        <Icon name="wallet" size={84} color="salad" style={styles.emblem} />
         <Text type="label" color="salad">
           Net sales, with GST
         </Text>
@@ -50,5 +50,11 @@ export default function SalesTotals({ sales: { sold, refunded, net } }) {
 const styles = StyleSheet.create({
   part: { paddingHorizontal: GUTTER, paddingVertical: 14 },
   face: { overflow: 'hidden' },
-  emblem: { position: 'absolute', right: 12, bottom: -14, opacity: 0.22 },
+  emblem: {
+    position: 'absolute',
+    right: 12,
+    bottom: -14,
+    opacity: 0.22,
+    transform: [{ rotate: '-12deg' }],
+  },
 });

@@ -2,7 +2,7 @@ import { rupees } from '#domain/wording';
 
 const paidTwice = ({ product, amountPaise }) => ({
   title: 'Paid twice',
-  story: `An order and its retry both went through, at ${rupees(amountPaise)} for the second ${product.name} pass. Ask whether they want it.`,
+  story: `They paid ${rupees(amountPaise)} for a second ${product.name} while retrying. Ask whether they want it.`,
   ways: [
     {
       settledAs: 'kept',
