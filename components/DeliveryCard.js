@@ -13,6 +13,7 @@ import { useNow } from '../hooks/useNow';
 import Badge from './Badge';
 import BowlPicture from './BowlPicture';
 import Card from './Card';
+import CardStrip from './CardStrip';
 import ClashBadge from './ClashBadge';
 import DeliveryActions from './DeliveryActions';
 import Divider from './Divider';
@@ -34,19 +35,15 @@ export default function DeliveryCard({ delivery }) {
   const navigation = useNavigation();
   const now = useNow();
   const { tone, icon } = STATUS_LOOKS[status];
-  const { ink, ground } = useTheme().tones[status === 'scheduled' ? type : tone];
+  const stripTone = status === 'scheduled' ? type : tone;
+  const { ink } = useTheme().tones[stripTone];
   const hasActions = isUnfinished(delivery) || isOpen(delivery, now);
   const ending = endingOf(delivery);
 
   return (
     <Card flush testID="delivery-card">
       <Touchable onPress={() => navigation.navigate('Order', { deliveryId: id })}>
-        <Row
-          gap={6}
-          justify="space-between"
-          wrap
-          style={[styles.strip, { backgroundColor: ground }]}
-        >
+        <CardStrip tone={stripTone}>
           <Text type="label">{namedDate(date, dateOf(now))}</Text>
           <Row gap={5}>
             <Icon name={icon} size={15} color={ink} />
@@ -54,7 +51,7 @@ export default function DeliveryCard({ delivery }) {
               {STATUS_NAMES[status]}
             </Text>
           </Row>
-        </Row>
+        </CardStrip>
         <Row gap={12} style={styles.part}>
           <BowlPicture
             type={type}
@@ -91,7 +88,6 @@ export default function DeliveryCard({ delivery }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { paddingHorizontal: 14, paddingVertical: 8 },
   part: { paddingHorizontal: 14, paddingVertical: 10 },
   name: { alignSelf: 'stretch' },
   faded: { opacity: 0.4 },

@@ -52,6 +52,7 @@ async function skipSalad({ store }, person, date) {
 
 /** A first pass eaten to the end, a renewal, a shared lunch, a skip, and then fruit as well. */
 async function liveFiveWeeks({ backend, day, goTo, weekdays }, hetal) {
+  await backend.store.update('users', hetal.uid, { createdAt: instantOf(day(-37), '10:00') });
   goTo(-37, '10:05');
   const addressId = await saveAddress(hetal, HETAL_OFFICE);
   goTo(-37, '10:10');
