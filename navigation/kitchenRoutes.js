@@ -28,6 +28,10 @@ export const kitchenRoutes = {
     ...accountRoutes.tabs,
   },
   screens: {
+    PrepSheet: {
+      path: 'prep-sheet/:date',
+      screen: () => require('../screens/kitchen/prep/PrepSheetScreen').default,
+    },
     DishForm: {
       path: 'dish/:itemId?',
       screen: () => require('../screens/kitchen/menu/DishFormScreen').default,

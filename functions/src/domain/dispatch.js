@@ -55,6 +55,8 @@ export function nextStepOf(orders, now) {
   return { to: nextStatusOf({ status }), orders: ready.filter((order) => order.status === status) };
 }
 
+export const needsRider = (order) => isUnfinished(order) && !order.riderId;
+
 const pincodeOf = ({ orders }) => orders[0].address.pincode;
 
 /**

@@ -1,5 +1,88 @@
-import Screen from '../../../components/Screen';
+import { useEffect, useRef } from 'react';
+import EmptyState from '../../../components/EmptyState';
+import ListScreen from '../../../components/ListScreen';
+import SkeletonCards from '../../../components/SkeletonCards';
+import { useNow } from '../../../hooks/useNow';
+import AreaRow from './AreaRow';
+import BuildingRow from './BuildingRow';
+import CancelSheet from './CancelSheet';
+import DayControls from './DayControls';
+import DayOverview from './DayOverview';
+import EndSheet from './EndSheet';
+import OrderRow from './OrderRow';
+import OrderSheet from './OrderSheet';
+import OutcomeSheet from './OutcomeSheet';
+import RiderSheet from './RiderSheet';
+import SlotRow from './SlotRow';
+import { useOrderWork } from './useOrderWork';
+import { usePrepView } from './usePrepView';
+import WorkBar, { RoomForWorkBar } from './WorkBar';
 
-export default function PrepListScreen() {
-  return <Screen title="Prep list" />;
+const ROWS = { slot: SlotRow, area: AreaRow, building: BuildingRow, order: OrderRow };
+const SHEETS = {
+  order: OrderSheet,
+  riders: RiderSheet,
+  end: EndSheet,
+  cancel: CancelSheet,
+  outcome: OutcomeSheet,
+};
+
+const kindOf = ({ kind }) => kind;
+
+export default function PrepListScreen({ route, navigation }) {
+  const now = useNow();
+  const view = usePrepView(route.params);
+  const work = useOrderWork(view.clearTicks);
+  const list = useRef(null);
+  const { date, day, slotId, filter } = view;
+  const hasOrders = day.data?.length > 0;
+  const OpenSheet = SHEETS[work.sheet?.kind];
+
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [date, slotId]);
+
+  function renderRow({ item }) {
+    const Line = ROWS[item.kind];
+    return <Line row={item} view={view} work={work} />;
+  }
+
+  const empty = hasOrders ? (
+    <EmptyState
+      icon="checkmark-done"
+      tone="good"
+      title="None left here"
+      message={`No order is under “${filter.label}” now.`}
+      action={{ label: 'Show all', onPress: () => navigation.setParams({ show: undefined }) }}
+    />
+  ) : (
+    <EmptyState
+      icon="clipboard-outline"
+      title="Nothing to prepare"
+      message="No bowls are booked for this day. Pick another date above."
+    />
+  );
+
+  return (
+    <>
+      <ListScreen
+        title="Prep list"
+        aside={<DayControls date={date} slotId={slotId} canPrint={hasOrders} />}
+        queries={[day]}
+        skeleton={<SkeletonCards heights={[300, 44, 170]} />}
+        empty={empty}
+        list={{
+          ref: list,
+          data: view.rows,
+          renderItem: renderRow,
+          getItemType: kindOf,
+          ItemSeparatorComponent: null,
+          ListHeaderComponent: hasOrders ? <DayOverview view={view} now={now} /> : null,
+          ListFooterComponent: view.workable.length ? RoomForWorkBar : null,
+        }}
+      />
+      {view.workable.length > 0 && <WorkBar view={view} work={work} now={now} />}
+      {OpenSheet && <OpenSheet {...work.sheet} day={day.data ?? []} work={work} />}
+    </>
+  );
 }

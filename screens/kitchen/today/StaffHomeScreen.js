@@ -1,5 +1,39 @@
+import { weekdayOf } from '#domain/calendar';
+import { dayAndMonth, firstNameOf, weekdayName } from '#domain/wording';
+import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
+import SkeletonCards from '../../../components/SkeletonCards';
+import { useToday } from '../../../hooks/useNow';
+import { useDayOrders } from '../../../hooks/usePrep';
+import { useProfile } from '../../../hooks/useProfile';
+import SetupChecklist from '../manage/SetupChecklist';
+import Attention from './Attention';
+import BowlsAhead from './BowlsAhead';
+import SlotProgress from './SlotProgress';
+import TodayCard from './TodayCard';
 
 export default function StaffHomeScreen() {
-  return <Screen title="Staff home" />;
+  const today = useToday();
+  const { name } = useProfile();
+  return (
+    <Screen
+      title={`Hello, ${firstNameOf(name)}`}
+      subtitle={`${weekdayName(weekdayOf(today))} ${dayAndMonth(today)} in the kitchen`}
+    >
+      <SetupChecklist />
+      <Loaded
+        queries={[useDayOrders(today)]}
+        skeleton={<SkeletonCards heights={[244, 120, 220]} />}
+      >
+        {(orders) => (
+          <>
+            <TodayCard date={today} orders={orders} />
+            <Attention orders={orders} />
+            {orders.length > 0 && <SlotProgress orders={orders} />}
+            <BowlsAhead />
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
 }

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { dayAndMonth, namedDate } from '#domain/wording';
+import Button from '../../../components/Button';
+import DateSheet from '../../../components/DateSheet';
+import IconButton from '../../../components/IconButton';
+import Row from '../../../components/Row';
+import { useToday } from '../../../hooks/useNow';
+
+export default function DayControls({ date, slotId, canPrint }) {
+  const navigation = useNavigation();
+  const today = useToday();
+  const [picking, setPicking] = useState(false);
+
+  // Today is left unnamed, so that a list left open overnight turns to the new day.
+  const goTo = (picked) =>
+    navigation.setParams({
+      date: picked === today ? undefined : picked,
+      slotId: undefined,
+      show: undefined,
+    });
+
+  return (
+    <Row gap={8}>
+      <Button
+        compact
+        kind="outline"
+        icon="calendar-outline"
+        label={date === today ? 'Today' : dayAndMonth(date)}
+        aria-label={`Date: ${namedDate(date, today)}`}
+        onPress={() => setPicking(true)}
+      />
+      <IconButton
+        icon="print-outline"
+        label="Prep sheet and labels"
+        disabled={!canPrint}
+        onPress={() => navigation.navigate('PrepSheet', { date, slotId })}
+      />
+      {picking && (
+        <DateSheet
+          title="Pick a day"
+          value={date}
+          onChange={goTo}
+          onClose={() => setPicking(false)}
+        />
+      )}
+    </Row>
+  );
+}

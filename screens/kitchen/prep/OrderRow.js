@@ -1,0 +1,65 @@
+import { bowlsInWords } from '#domain/booking/planWords';
+import { FAIL_REASONS } from '#domain/failReasons';
+import { STATUS_NAMES } from '#domain/statuses';
+import Row from '../../../components/Row';
+import StatusBadge from '../../../components/StatusBadge';
+import Text from '../../../components/Text';
+import Touchable from '../../../components/Touchable';
+import { themedStyles } from '../../../context/ThemeContext';
+import { RADIUS } from '../../../utils/theme';
+import Tick from './Tick';
+
+export default function OrderRow({ row: { orders, isLast }, view, work }) {
+  const styles = useStyles();
+  const [{ firstName, address, type, qty, status, riderName, failReason }] = orders;
+  const bowls = bowlsInWords(qty, type);
+  const desk = address.floorDesk || address.label;
+  const note = FAIL_REASONS[failReason]?.label ?? riderName ?? 'No rider';
+  const isHeldUp = status === 'packed' && !riderName;
+
+  return (
+    <Row gap={0} align="stretch" style={[styles.row, isLast && styles.last]}>
+      <Tick label={`${firstName}, ${desk}`} orders={orders} view={view} />
+      <Touchable
+        aria-label={[firstName, bowls, desk, STATUS_NAMES[status], note].join(', ')}
+        onPress={() => work.open({ kind: 'order', orders })}
+        style={styles.order}
+      >
+        <Row gap={8}>
+          <Text type="heading" numberOfLines={2} grow>
+            {firstName}
+            {'  '}
+            <Text type="label" color={type}>
+              {bowls.replaceAll(' ', '\u00a0')}
+            </Text>
+          </Text>
+          <StatusBadge status={status} style={styles.aside} />
+        </Row>
+        <Row gap={8}>
+          <Text type="small" color="soft" numberOfLines={1} grow>
+            {desk}
+          </Text>
+          <Text type="smallStrong" color={isHeldUp ? 'danger' : 'soft'} style={styles.aside}>
+            {note}
+          </Text>
+        </Row>
+      </Touchable>
+    </Row>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: {
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  last: {
+    marginBottom: 4,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+  order: { flex: 1, gap: 2, paddingVertical: 10, paddingRight: 14 },
+  aside: { maxWidth: '50%' },
+}));

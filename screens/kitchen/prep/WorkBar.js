@@ -1,0 +1,65 @@
+import { PixelRatio, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Button from '../../../components/Button';
+import Row from '../../../components/Row';
+import Stack from '../../../components/Stack';
+import Text from '../../../components/Text';
+import { themedStyles } from '../../../context/ThemeContext';
+import { COLUMN, GUTTER, RADIUS, TAB_BAR } from '../../../utils/theme';
+import NextStep from './NextStep';
+
+const TALLEST = 120;
+
+export const RoomForWorkBar = () => (
+  <View style={{ height: TALLEST * PixelRatio.getFontScale() }} />
+);
+
+/** Floats over the tab bar, and acts on the ticked orders, or with none ticked on all in view. */
+export default function WorkBar({ view, work, now }) {
+  const styles = useStyles();
+  const bottom = useSafeAreaInsets().bottom + TAB_BAR.height + TAB_BAR.margin + 8;
+  const byHand = view.ticked.length > 0;
+  const orders = byHand ? view.ticked : view.workable;
+  const chooseRiders = () => work.open({ kind: 'riders', orders, byHand });
+
+  return (
+    <View style={[styles.place, { bottom }]}>
+      <Stack gap={0} role="toolbar" aria-label="Move and assign" style={styles.bar}>
+        {byHand && (
+          <Row gap={0} wrap style={styles.selection}>
+            <Text type="label" aria-live="polite" style={styles.count}>
+              {orders.length} selected
+            </Text>
+            <Button
+              compact
+              needsConnection
+              kind="quiet"
+              label={orders.length === 1 ? 'Cancel order' : 'Cancel orders'}
+              onPress={() => work.open({ kind: 'cancel', orders })}
+            />
+            <Button compact kind="quiet" label="Clear" onPress={view.clearTicks} />
+          </Row>
+        )}
+        <Row gap={8} align="stretch">
+          <Button compact kind="soft" icon="bicycle" label="Riders" onPress={chooseRiders} />
+          <NextStep {...{ orders, byHand, work, now }} onNoRider={chooseRiders} />
+        </Row>
+      </Stack>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, shadows }) => ({
+  place: { position: 'absolute', left: GUTTER, right: GUTTER, pointerEvents: 'box-none' },
+  bar: {
+    ...COLUMN,
+    padding: 7,
+    borderRadius: RADIUS.card,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+    boxShadow: shadows.floating,
+  },
+  selection: { marginTop: -6 },
+  count: { flexGrow: 1, marginLeft: 8 },
+}));
