@@ -54,12 +54,9 @@ async function actionsFor(store, customerId) {
   const own = store.query('staffActions').where('customerId', '==', customerId);
   const actions = await store.find(own.orderBy('at', 'desc').limit(LATEST_ACTIONS));
   const { users } = await store.getEach({ users: actions.flatMap(({ staffId }) => staffId ?? []) });
-  return actions.map(({ id, action, summary, staffId, at }) => ({
-    id,
-    action,
-    summary,
-    at,
-    staffName: users.find((user) => user.id === staffId)?.name ?? null,
+  return actions.map((action) => ({
+    ...action,
+    staffName: users.find(({ id }) => id === action.staffId)?.name ?? null,
   }));
 }
 

@@ -14,7 +14,7 @@ import Stack from '../../../components/Stack';
 import { useCustomer, useCustomerDeliveries } from '../../../hooks/useCustomers';
 import { useNow } from '../../../hooks/useNow';
 import { GAP } from '../../../utils/theme';
-import ActionLine from './ActionLine';
+import ActionLine from '../staff/ActionLine';
 import ContactCard from './ContactCard';
 import DeliveryLine from './DeliveryLine';
 import MakeGoodSheet from './MakeGoodSheet';
