@@ -70,7 +70,6 @@ test('the area, the business and the staff', async ({ page, demo: _seeded }) => 
   await captureWith(page, 'Add to staff', 'staff-add');
   await button(page, 'Add to staff').click();
   await captureWith(page, 'This is a customer', 'staff-add-customer');
-  await button(page, 'Not now').click();
   await field(page, 'Mobile number').fill('98250 12345');
   await button(page, 'Add to staff').click();
   await captureWith(page, "Hasn't signed in yet", 'staff');

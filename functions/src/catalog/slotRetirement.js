@@ -21,17 +21,21 @@ async function isInUse(ctx, slotId) {
   return (await ctx.store.count(running)) > 0 || (await openDeliveriesIn(ctx, slotId)).length > 0;
 }
 
+// Under the lock nobody can be moved into a slot that another operator has just retired.
+async function lockReplacement(tx, { slotId, replacementId }) {
+  const replacement = await tx.get('timeSlots', replacementId);
+  if (replacement?.active && replacementId !== slotId) return replacement;
+  throw new Refusal('bad-input', 'Choose another slot that is on offer.', {
+    field: 'replacementId',
+  });
+}
+
 /** Takes the slot off offer, and gives its replacement or null. */
 const withdraw = (ctx, { slotId, replacementId }) =>
   ctx.store.transact(async (tx) => {
     const slot = await tx.get('timeSlots', slotId);
     if (!slot) throw new Refusal('not-found', "That time slot doesn't exist.");
-    const replacement = replacementId && (await tx.get('timeSlots', replacementId));
-    if (replacementId && (replacementId === slotId || !replacement?.active)) {
-      throw new Refusal('bad-input', 'Choose another slot that is on offer.', {
-        field: 'replacementId',
-      });
-    }
+    const replacement = replacementId && (await lockReplacement(tx, { slotId, replacementId }));
     if (!replacement && (await isInUse(ctx, slotId))) {
       throw new Refusal('in-use', 'Customers use this slot. Choose another for them.');
     }
@@ -65,7 +69,9 @@ export const retireSlot = {
     const replacement = await withdraw(ctx, input);
     const userIds = replacement ? await nextToMove(ctx, slotId, replacement) : [];
     for (const userId of userIds) {
-      await ctx.store.transact((tx) => moveOffSlot(ctx, tx, { userId, slotId, replacement }));
+      await ctx.store.transact(async (tx) =>
+        moveOffSlot(ctx, tx, { userId, slotId, replacement: await lockReplacement(tx, input) }),
+      );
     }
     const finished = userIds.length === 0;
     if (finished) await ctx.store.update('timeSlots', slotId, { movingToId: null });

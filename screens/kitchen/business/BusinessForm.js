@@ -20,7 +20,7 @@ const asTyped = (business) => ({
 export default function BusinessForm({ title, business }) {
   const form = useEditor({
     schema: businessInput,
-    initial: asTyped(business ?? USUAL),
+    initial: asTyped({ ...USUAL, ...business }),
     action: useSaveBusiness(),
     savedMessage: 'Business details saved',
   });
@@ -75,8 +75,7 @@ export default function BusinessForm({ title, business }) {
           form={form}
           name="gstPercent"
           next="supportPhone"
-          label="GST rate"
-          prefix="%"
+          label="GST rate in %"
           inputMode="decimal"
         />
       </FieldPair>

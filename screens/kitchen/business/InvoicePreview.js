@@ -15,7 +15,7 @@ const EXAMPLE_PAISE = 100_000;
 export default function InvoicePreview({ business }) {
   const styles = useStyles();
   const { name, address, gstin, fssai, sac, gstPercent = 0 } = business;
-  const { cgstPaise, sgstPaise } = taxIn(EXAMPLE_PAISE, gstPercent);
+  const { gstPaise } = taxIn(EXAMPLE_PAISE, gstPercent);
   return (
     <Card flush testID="preview">
       <Row gap={12} align="flex-start" style={styles.head}>
@@ -43,8 +43,7 @@ export default function InvoicePreview({ business }) {
       </Stack>
       <Divider />
       <Text type="small" color="soft" style={styles.numbers}>
-        A {rupees(EXAMPLE_PAISE)} pass includes {rupees(cgstPaise)} CGST and {rupees(sgstPaise)}{' '}
-        SGST.
+        GST in a {rupees(EXAMPLE_PAISE)} pass comes to {rupees(gstPaise)}.
       </Text>
     </Card>
   );

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import Bar from 'react-native-progress/Bar';
 import { couponStateOf, discountInWords } from '#domain/couponTerms';
 import { fullDate, rupees } from '#domain/wording';
 import Card from '../../../components/Card';
@@ -8,6 +7,7 @@ import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import { useTheme } from '../../../context/ThemeContext';
 import { useToday } from '../../../hooks/useNow';
+import Meter from '../manage/Meter';
 
 const TONES = { live: 'good', claimed: 'warning', ended: 'neutral' };
 
@@ -18,7 +18,7 @@ const termsOf = ({ perUserLimit, minPaise }) =>
   ].join(' · ');
 
 export default function CouponCard({ coupon, ...card }) {
-  const { colors, tones } = useTheme();
+  const { tones } = useTheme();
   const { code, used, held, maxUses, validTo } = coupon;
   const state = couponStateOf(coupon, useToday());
   const { ink, ground } = tones[TONES[state]];
@@ -43,17 +43,7 @@ export default function CouponCard({ coupon, ...card }) {
         <Text type="small" color="soft">
           {termsOf(coupon)}
         </Text>
-        <View aria-hidden style={styles.uses}>
-          <Bar
-            width={null}
-            height={8}
-            borderWidth={0}
-            animated={false}
-            progress={(used + held) / maxUses}
-            color={ink}
-            unfilledColor={colors.line}
-          />
-        </View>
+        <Meter share={(used + held) / maxUses} color={ink} height={8} style={styles.uses} />
         <Row gap={0} justify="space-between" wrap style={styles.foot}>
           <Text type="smallStrong">
             {used} of {maxUses} used{held > 0 && `, ${held} at checkout`}
@@ -69,7 +59,7 @@ export default function CouponCard({ coupon, ...card }) {
 
 const styles = StyleSheet.create({
   coupon: { flexDirection: 'row' },
-  stub: { minWidth: 96, paddingHorizontal: 8, alignItems: 'center', justifyContent: 'center' },
+  stub: { minWidth: 98, paddingHorizontal: 8, alignItems: 'center', justifyContent: 'center' },
   face: { padding: 14 },
   uses: { marginTop: 6, marginBottom: 3 },
   foot: { columnGap: 8 },

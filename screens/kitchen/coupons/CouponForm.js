@@ -82,8 +82,8 @@ export default function CouponForm({ title, coupon }) {
           form={form}
           name="value"
           next="minPaise"
-          label="Discount"
-          prefix={kind === 'flat' ? '₹' : '%'}
+          label={kind === 'flat' ? 'Discount' : 'Discount in %'}
+          prefix={kind === 'flat' && '₹'}
           inputMode="decimal"
         />
         <FormField

@@ -15,6 +15,7 @@ import { useStaff, useStaffActions } from '../../../hooks/useStaff';
 
 const calm = (line) => ({ line });
 const urgent = (line) => ({ line, urgent: true });
+const unbroken = (words) => words.replaceAll(' ', '\u00a0').replace('–', '–\u2060');
 
 const waiting = (none) => (list) =>
   list.length ? urgent(`${list.length} waiting for you`) : calm(none);
@@ -22,17 +23,19 @@ const waiting = (none) => (list) =>
 function productsLine(onSale) {
   if (!onSale.length) return urgent('Nothing on sale');
   const cheapest = Math.min(...onSale.map(({ pricePaise }) => pricePaise));
-  return calm(`${onSale.length} on sale, from ${rupees(cheapest)}`);
+  return calm(`${onSale.length} on sale, ${unbroken(`from ${rupees(cheapest)}`)}`);
 }
 
 function slotsLine(slots) {
   const offered = slots.filter(({ active }) => active);
   if (!offered.length) return urgent('None on offer');
+  if (slots.some(({ movingToId }) => movingToId)) return urgent('A move to finish');
   const end = offered
     .map((slot) => slot.end)
     .sort()
     .at(-1);
-  return calm(`${counted(offered.length, 'slot')}, ${timeRange({ start: offered[0].start, end })}`);
+  const hours = timeRange({ start: offered[0].start, end });
+  return calm(`${counted(offered.length, 'slot')}, ${unbroken(hours)}`);
 }
 
 function couponsLine(coupons, today) {
@@ -85,7 +88,9 @@ export function useSummaries() {
     Reports: told(useOpenReports(), waiting('All answered')),
     PaymentReviews: told(usePaymentReviews(), waiting('All settled')),
     Announcements: told(figures, ({ takingOffers }) =>
-      calm(`Reaches ${counted(takingOffers, 'customer')}`),
+      calm(
+        takingOffers ? `Reaches ${counted(takingOffers, 'customer')}` : 'Nobody has opted in yet',
+      ),
     ),
     DishForm: told(useMenuItems(), (items) =>
       calm(`${counted(items.length, 'dish', 'dishes')} so far`),

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle } from 'react-native-svg';
+import Svg, { Circle, G, Polyline } from 'react-native-svg';
 import { areaOf, CITY_PINCODES } from '#domain/pincodeDirectory';
 import Card from '../../../components/Card';
 import Stack from '../../../components/Stack';
@@ -7,12 +7,26 @@ import Text from '../../../components/Text';
 import { useTheme } from '../../../context/ThemeContext';
 
 const UNITS_PER_DEGREE = 1000;
-const HALO = 17;
-const DOTS = CITY_PINCODES.map(areaOf).map(({ pincode, lat, lng }) => ({
-  pincode,
+const HALO = 22;
+const pointOf = ({ lat, lng }) => ({
   cx: (lng % 1) * UNITS_PER_DEGREE,
   cy: -lat * UNITS_PER_DEGREE,
-}));
+});
+const DOTS = CITY_PINCODES.map((pincode) => ({ pincode, ...pointOf(areaOf(pincode)) }));
+
+// The Sabarmati, roughly: it tells the east of the city from the west.
+const RIVER = [
+  [23.12, 72.645],
+  [23.095, 72.615],
+  [23.07, 72.598],
+  [23.055, 72.58],
+  [23.025, 72.576],
+  [22.995, 72.565],
+  [22.975, 72.54],
+  [22.946, 72.53],
+]
+  .map(([lat, lng]) => Object.values(pointOf({ lat, lng })))
+  .join(' ');
 
 function spanOf(axis) {
   const positions = DOTS.map((dot) => dot[axis]);
@@ -36,9 +50,20 @@ export default function Coverage({ served }) {
       </Stack>
       <View aria-hidden style={styles.city}>
         <Svg width="100%" height="100%" viewBox={`${X.from} ${Y.from} ${X.length} ${Y.length}`}>
-          {lit.map(({ pincode, ...at }) => (
-            <Circle key={pincode} {...at} r={HALO} fill={colors.salad} opacity={0.16} />
-          ))}
+          <G opacity={0.2}>
+            {lit.map(({ pincode, ...at }) => (
+              <Circle key={pincode} {...at} r={HALO} fill={colors.salad} />
+            ))}
+          </G>
+          <Polyline
+            points={RIVER}
+            fill="none"
+            stroke={colors.carbs}
+            strokeWidth={4}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+            opacity={0.6}
+          />
           {DOTS.map(({ pincode, ...at }) => (
             <Circle
               key={pincode}

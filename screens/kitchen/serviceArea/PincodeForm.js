@@ -51,7 +51,7 @@ export default function PincodeForm({ served, onAdded }) {
                 key={pincode}
                 tone="good"
                 icon="add"
-                label={`${pincode} ${areaOf(pincode).names[0] ?? ''}`}
+                label={`${pincode} ${areaOf(pincode).names[0] ?? ''}`.trim()}
               />
             ) : (
               <Badge key={pincode} tone="neutral" label={`${pincode} already served`} />

@@ -31,7 +31,8 @@ export default function RetiredSlotCard({ slot, onFinish }) {
       {slot.movingToId && (
         <Notice
           tone="warning"
-          message="Some customers haven't been moved yet. Their schedules book nothing until they are."
+          title="Some customers are still to move"
+          message="Until they do, their schedules book nothing new."
         >
           <Button compact kind="outline" label="Finish moving them" onPress={onFinish} />
         </Notice>

@@ -1,28 +1,27 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { roleGrantInput, STAFF_ROLES } from '#domain/staff';
-import Button from '../../../components/Button';
+import { roleGrantInput } from '#domain/staff';
 import FormField from '../../../components/FormField';
-import Sheet from '../../../components/Sheet';
-import { useConfirm, useToast } from '../../../context/OverlayContext';
-import { DISCARD_QUESTION } from '../../../hooks/useLeaveGuard';
+import FormSheet from '../../../components/FormSheet';
+import Notice from '../../../components/Notice';
+import { useToast } from '../../../context/OverlayContext';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { useGrantRole } from '../../../hooks/useStaff';
 import RoleChoice from './RoleChoice';
 
-const BLANK = { phone: '', role: 'rider' };
+const BLANK = { phone: '', role: 'rider', evenIfCustomer: false };
 
 export default function AddStaffSheet({ onClose }) {
   const toast = useToast();
-  const confirm = useConfirm();
-  const grant = useGrantRole();
+  const [warning, setWarning] = useState(null);
   const form = useServerForm({
     schema: roleGrantInput,
     defaultValues: BLANK,
-    action: grant,
+    action: useGrantRole(),
     onDone,
     onProblem,
   });
-  const { phone, role } = useWatch({ control: form.control });
+  const { role, evenIfCustomer } = useWatch({ control: form.control });
 
   function onDone({ message }) {
     onClose();
@@ -31,30 +30,25 @@ export default function AddStaffSheet({ onClose }) {
 
   function onProblem({ reason, message }) {
     if (reason !== 'is-customer') return false;
-    const question = {
-      title: 'This is a customer',
-      message,
-      yes: `Make them ${STAFF_ROLES[role].one}`,
-      icon: 'person',
-    };
-    confirm(question).then(
-      (agreed) => agreed && grant.run({ phone, role, evenIfCustomer: true }, { onDone }),
-    );
+    setWarning(message);
+    form.setValue('evenIfCustomer', true);
     return true;
   }
 
-  async function close() {
-    if (!phone || (await confirm(DISCARD_QUESTION))) onClose();
+  // A warning about one number says nothing of the next.
+  function changePhone(typed) {
+    form.setValue('evenIfCustomer', false);
+    form.setValue('phone', typed, { shouldDirty: true });
+    form.clearErrors('phone');
   }
 
   return (
-    <Sheet
+    <FormSheet
       title="Add someone"
-      subtitle="They sign in to Katori with this number."
-      onClose={close}
-      footer={
-        <Button needsConnection label="Add to staff" busy={form.pending} onPress={form.submit} />
-      }
+      subtitle="They sign in with this number."
+      form={form}
+      submit={{ label: evenIfCustomer ? 'Add them anyway' : 'Add to staff' }}
+      onClose={onClose}
     >
       <FormField
         form={form}
@@ -63,8 +57,11 @@ export default function AddStaffSheet({ onClose }) {
         prefix="+91"
         inputMode="tel"
         autoComplete="off"
+        readOnly={form.pending}
+        onChangeText={changePhone}
       />
+      {evenIfCustomer && <Notice tone="warning" title="This is a customer" message={warning} />}
       <RoleChoice value={role} onChange={(picked) => form.setValue('role', picked)} />
-    </Sheet>
+    </FormSheet>
   );
 }
