@@ -72,7 +72,15 @@ test('the kitchen role needs the claim and the profile to agree', async () => {
 });
 
 test("the server's own collections and unknown paths are closed", async () => {
-  for (const collection of ['outbox', 'dailyCaps', 'photos', 'devState', 'somethingNew']) {
+  for (const collection of [
+    'outbox',
+    'staffActions',
+    'staffInvites',
+    'dailyCaps',
+    'photos',
+    'devState',
+    'somethingNew',
+  ]) {
     await put({ [`${collection}/one`]: { userId: 'owner' } });
     for (const db of [as.owner, as.kitchen]) await assertFails(db.doc(`${collection}/one`).get());
     await assertOnlyServerWrites(collection);
