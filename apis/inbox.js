@@ -1,7 +1,18 @@
-import { doc, limit, orderBy, where, writeBatch } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  getCountFromServer,
+  limit,
+  orderBy,
+  query,
+  where,
+  writeBatch,
+} from 'firebase/firestore';
 import { ownedBy } from './client';
 
 const MARKS_PER_COMMIT = 400;
+// Firestore charges one read for a count of up to this many.
+const MOST_COUNTED = 1000;
 
 const newest = (uid, count) => [ownedBy(uid), orderBy('createdAt', 'desc'), limit(count)];
 const unread = (uid, count) => [where('read', '==', false), ...newest(uid, count)];
@@ -10,6 +21,11 @@ export const inboxApi = ({ readAll, update, watchAll }, { db }) => ({
   watchLatest: (uid, count) => watchAll('notifications', ...newest(uid, count)),
   watchUnread: (uid, count) => watchAll('notifications', ...unread(uid, count)),
   markRead: (id) => update('notifications', id, { read: true }),
+
+  async countUnread(uid) {
+    const all = query(collection(db, 'notifications'), ...unread(uid, MOST_COUNTED));
+    return (await getCountFromServer(all)).data().count;
+  },
 
   async markAllRead(uid) {
     let page;

@@ -5,7 +5,7 @@ import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-/** A round button. `label` is what a screen reader says, and `count`, such as 3 or "5+", is a badge. */
+/** A round button. `label` is what a screen reader says, and `count` adds a badge. */
 export default function IconButton({ icon, label, color, count = 0, tinted, style, ...props }) {
   const styles = useStyles();
   return (
@@ -15,7 +15,7 @@ export default function IconButton({ icon, label, color, count = 0, tinted, styl
       {...props}
     >
       <Icon name={icon} color={color} />
-      {Boolean(count) && (
+      {count > 0 && (
         <View style={styles.badge}>
           <Text type="tag" color="onAction" maxFontSizeMultiplier={1}>
             {count > 9 ? '9+' : count}

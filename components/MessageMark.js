@@ -16,7 +16,7 @@ export default function MessageMark({ message }) {
     <View aria-hidden>
       <BowlPicture {...message.bowl} size={SIZE} />
       <View style={styles.pin}>
-        <IconDisc name={icon} tone={tone} size={24} />
+        <IconDisc name={icon} tone={tone} size={26} />
       </View>
     </View>
   );

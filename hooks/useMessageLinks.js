@@ -6,7 +6,7 @@ import {
   StackActions,
 } from '@react-navigation/native';
 import { useContext } from 'react';
-import { useApis } from '../context/PlatformContext';
+import { useMarkRead } from './useInbox';
 
 export const isSameRoute = (wanted, { name, params }) =>
   wanted.name === name &&
@@ -16,7 +16,7 @@ export const isSameRoute = (wanted, { name, params }) =>
 export function useMessageLinks() {
   const navigation = useContext(NavigationContainerRefContext);
   const { config } = useContext(LinkingContext).options;
-  const { inbox } = useApis();
+  const markRead = useMarkRead();
 
   // The screen may be another role's, or a newer release's.
   function routeOf({ link }) {
@@ -25,8 +25,7 @@ export function useMessageLinks() {
   }
 
   function open(message) {
-    // A mark that fails only leaves the message unread.
-    if (!message.read) inbox.markRead(message.id).catch(() => {});
+    if (!message.read) markRead(message.id);
     const route = routeOf(message);
     if (isSameRoute(route, navigation.getCurrentRoute())) return;
     const { name, params } = route;

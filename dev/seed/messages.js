@@ -19,7 +19,7 @@ function newsOf(delivery, customer) {
   const remindedAt = evening < cutoffAt ? evening : evening - DAY;
   const { deliveredAt } = statusTimes;
   return [
-    [remindedAt, cutoffReminder(delivery, customer, remindedAt)],
+    [remindedAt, cutoffReminder(delivery, customer)],
     ...(deliveredAt ? [[deliveredAt, dropMessageOf(delivery, deliveredAt)]] : []),
   ];
 }

@@ -35,9 +35,9 @@ test('the evening reminder leads to Skip, and later news waits for Undo', async 
   await openListening(page, kitchen, asha);
 
   await kitchen.runJobs('remindOfCutoffs');
-  await expect(toast(page)).toContainText("Tomorrow: Chef's pick");
+  await expect(toast(page)).toContainText("Chef's pick on Friday");
   await bell(page).click();
-  await expect(messages(page).first()).toContainText('Free to skip until 12:30 am tonight');
+  await expect(messages(page).first()).toContainText('Free to skip until 12:30 am on Friday');
   await messages(page).first().click();
   await button(page, 'Skip Fri 8 Jan').click();
   await expect(button(toast(page), 'Undo')).toBeVisible();
@@ -86,11 +86,13 @@ test('a long inbox pages, and is marked read beyond what has loaded', async ({ p
   const titles = Array.from({ length: 30 }, (_, i) => `Note ${i + 1}`);
   await tell(kitchen, asha, titles, { at: THURSDAY, link: 'no/such/screen' });
   await openAs(page, asha);
-  await expect(bell(page)).toHaveAccessibleName('Notifications, 5+ unread');
+  await expect(bell(page)).toHaveAccessibleName('Notifications, 30 unread');
   await bell(page).click();
   await expect(messages(page)).toHaveCount(25);
   await messages(page).first().click();
   await expect(page.getByRole('img', { name: 'Unread' })).toHaveCount(24);
+  await messages(page).nth(3).click();
+  await expect(shown(page, '28 unread')).toBeVisible();
 
   await button(page, 'Mark all read').click();
   await expect(shown(page, "You're all caught up")).toBeVisible();

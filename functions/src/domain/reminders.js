@@ -3,20 +3,23 @@ import { isLive, lastDateOf, livePasses } from './booking/book.js';
 import { forecastOf } from './booking/forecast.js';
 import { bowlsInWords } from './booking/planWords.js';
 import { BOWL_NAMES, BOWL_TYPES, dishNameOf } from './bowls.js';
-import { dateOf, daysBetween } from './calendar.js';
+import { dateOf, daysBetween, timeOf, weekdayOf } from './calendar.js';
 import { clashOf } from './clashes.js';
 import { aboutDelivery } from './inbox.js';
 import { renewalPrompt } from './prompts.js';
-import { counted, deadline, relativeDate, shortDate, timeRange } from './wording.js';
+import { clockTime, counted, shortDate, timeRange, weekdayName } from './wording.js';
 
 export const REMINDER_TIME = '19:00';
 
 /** How many days before a pass ends its owner is warned, nearest first. */
 export const LAPSE_WARNINGS = [2, 7];
 
-export function cutoffReminder(delivery, customer, now) {
+// Never "tomorrow", which would mislead whoever reads it the next morning.
+const dayOf = (date) => weekdayName(weekdayOf(date));
+
+export function cutoffReminder(delivery, customer) {
   const { id, type, date, qty, slot, address, dish, cutoffAt } = delivery;
-  const day = relativeDate(date, dateOf(now));
+  const deadline = `${clockTime(timeOf(cutoffAt))} on ${dayOf(dateOf(cutoffAt))}`;
   const clash = clashOf(dish, customer);
   const facts = clash
     ? `${dish.name}: ${clash}`
@@ -24,8 +27,10 @@ export function cutoffReminder(delivery, customer, now) {
   return {
     ...aboutDelivery(delivery),
     key: `reminder_${id}_${cutoffAt}`,
-    title: `${day}: ${clash ? `your ${BOWL_NAMES[type].one} may not suit you` : dishNameOf(delivery)}`,
-    body: `${facts}. Free to skip until ${deadline(cutoffAt, now)}.`,
+    title: clash
+      ? `${dayOf(date)}'s ${BOWL_NAMES[type].one} may not suit you`
+      : `${dishNameOf(delivery)} on ${dayOf(date)}`,
+    body: `${facts}. Free to skip until ${deadline}.`,
     staleAt: cutoffAt,
   };
 }

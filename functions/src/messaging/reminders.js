@@ -1,8 +1,8 @@
 import { readBooks } from '../booking/books.js';
 import { readSlots } from '../booking/world.js';
+import { MAX_QTY } from '../domain/booking/inputs.js';
 import { addDays, dateOf, DAY, endOfDate } from '../domain/calendar.js';
 import { creditWarnings, cutoffReminder, LAPSE_WARNINGS } from '../domain/reminders.js';
-import { MAX_QTY } from '../domain/booking/inputs.js';
 import { queueMessage } from '../platform/outbox.js';
 
 const queueAll = ({ store, now }, messages) =>
@@ -19,7 +19,7 @@ export async function remindOfCutoffs(ctx) {
     const userIds = page.map(({ userId }) => userId);
     const customers = await store.getMany('users', userIds);
     const reminders = page.flatMap((delivery, i) =>
-      customers[i] ? [cutoffReminder(delivery, customers[i], now)] : [],
+      customers[i] ? [cutoffReminder(delivery, customers[i])] : [],
     );
     await queueAll(ctx, reminders);
   }

@@ -20,11 +20,13 @@ const END_OF_LIST = (
 
 export default function InboxScreen({ navigation }) {
   const inbox = useInbox();
-  const unread = useUnreadCount();
+  const counted = useUnreadCount();
   const markAllRead = useMarkAllRead();
   const { open } = useMessageLinks();
   const now = useNow();
 
+  // Offline, the saved page knows of more than the count does.
+  const unread = Math.max(counted, inbox.data?.filter(({ read }) => !read).length ?? 0);
   const hasAny = inbox.data?.length > 0;
   const dayOf = ({ createdAt }) => relativeDate(dateOf(createdAt), dateOf(now));
   return (

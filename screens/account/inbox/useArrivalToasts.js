@@ -57,7 +57,7 @@ export function useArrivalToasts() {
     messages.forEach(({ id }) => handled.current.add(id));
     if (!latest) return;
     const onPress = () => (more.length ? navigation.navigate('Inbox') : open(latest));
-    const message = more.length ? `${latest.title} (+${more.length} more)` : latest.title;
+    const message = more.length ? `${latest.title}, and more news` : latest.title;
     toast({ tone: 'info', message, action: { label: 'View', onPress } });
   });
 
