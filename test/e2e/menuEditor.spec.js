@@ -119,8 +119,11 @@ test('closing a day gives a make-good pass and takes the date out of the picker'
   await expect(shown(home, 'Salad make-good')).toBeVisible();
 
   await home.goto('/extra');
-  await expect(choice(home, /^Fri 8 Jan/)).toBeDisabled();
+  await expect(choice(home, 'Sat 9 Jan')).toBeVisible();
+  await expect(choice(home, 'Fri 8 Jan')).toBeHidden();
+  await button(home, 'Another day').click();
+  await expect(choice(home, 'Fri 8 Jan, Closed')).toBeDisabled();
   await button(page, 'Reopen Fri 8 Jan').click();
   await button(page, 'Reopen').click();
-  await expect(choice(home, /^Fri 8 Jan/)).toBeEnabled();
+  await expect(choice(home.getByRole('dialog'), 'Fri 8 Jan')).toBeEnabled();
 });

@@ -1,11 +1,10 @@
 import { useWatch } from 'react-hook-form';
 import { closeDayInput } from '#domain/closedDays';
 import { shortDate } from '#domain/wording';
-import Button from '../../../components/Button';
 import ChipGroup from '../../../components/ChipGroup';
 import FormField from '../../../components/FormField';
+import FormSheet from '../../../components/FormSheet';
 import Loaded from '../../../components/Loaded';
-import Sheet from '../../../components/Sheet';
 import Skeleton from '../../../components/Skeleton';
 import { useToast } from '../../../context/OverlayContext';
 import { useCloseDay, useEffectOfClosing } from '../../../hooks/useClosing';
@@ -36,21 +35,17 @@ export default function CloseDaySheet({ date, onClose }) {
   const reason = useWatch({ control: form.control, name: 'reason' });
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={`Close ${shortDate(date)}?`}
+      submit={{
+        label: effect.data?.deliveries ? 'Close and refund' : 'Close the day',
+        disabled: !effect.data,
+      }}
       onClose={onClose}
-      footer={
-        <Button
-          needsConnection
-          label={effect.data?.deliveries ? 'Close and refund' : 'Close the day'}
-          disabled={!effect.data}
-          busy={form.pending}
-          onPress={form.submit}
-        />
-      }
     >
       <Loaded queries={[effect]} skeleton={<Skeleton height={84} />}>
-        {(figures) => <ClosingEffect {...figures} />}
+        {(figures) => <ClosingEffect {...figures} underWay={form.pending} />}
       </Loaded>
       <FormField
         form={form}
@@ -66,6 +61,6 @@ export default function CloseDaySheet({ date, onClose }) {
         value={reason}
         onChange={(usual) => form.setValue('reason', usual, { shouldValidate: true })}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

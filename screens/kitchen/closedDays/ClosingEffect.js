@@ -1,7 +1,11 @@
 import { counted } from '#domain/wording';
 import Notice from '../../../components/Notice';
 
-export default function ClosingEffect({ deliveries, customers, credits, sent }) {
+export default function ClosingEffect({ deliveries, customers, credits, sent, underWay }) {
+  if (underWay) {
+    const left = deliveries > 0 && `${deliveries} still to refund.`;
+    return <Notice icon="hourglass" title="Closing the day" message={left} />;
+  }
   return (
     <>
       {deliveries ? (

@@ -59,7 +59,7 @@ export default function DishForm({ menu, item, start, onLeave }) {
   return (
     <Screen
       title={item ? 'Edit dish' : 'New dish'}
-      subtitle={item ? 'Bowls already prepared stay as they were.' : 'Every dish is vegetarian.'}
+      subtitle={item ? 'Past orders stay as they were.' : 'Every dish is vegetarian.'}
       footer={
         <Button
           needsConnection

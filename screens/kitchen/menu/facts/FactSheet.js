@@ -1,9 +1,8 @@
 import { fruitFactInput } from '#domain/menuEditing/inputs';
 import Button from '../../../../components/Button';
 import FormField from '../../../../components/FormField';
-import Sheet from '../../../../components/Sheet';
+import FormSheet from '../../../../components/FormSheet';
 import { useConfirm, useToast } from '../../../../context/OverlayContext';
-import { DISCARD_QUESTION } from '../../../../hooks/useLeaveGuard';
 import { useDeleteFruitFact, useSaveFruitFact } from '../../../../hooks/useMenuEditor';
 import { useRequestId } from '../../../../hooks/useRequestId';
 import { useServerForm } from '../../../../hooks/useServerForm';
@@ -20,15 +19,10 @@ export default function FactSheet({ fact, onClose }) {
     action: useSaveFruitFact(),
     onDone: finish,
   });
-  const { isDirty } = form.formState;
 
   function finish({ message }) {
     onClose();
     toast({ tone: 'good', message });
-  }
-
-  async function leave() {
-    if (!isDirty || (await confirm(DISCARD_QUESTION))) onClose();
   }
 
   async function remove() {
@@ -44,12 +38,11 @@ export default function FactSheet({ fact, onClose }) {
   }
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={fact.id ? 'Edit fruit fact' : 'New fruit fact'}
-      onClose={leave}
-      footer={
-        <Button label="Save fact" needsConnection busy={form.pending} onPress={form.submit} />
-      }
+      submit={{ label: 'Save fact' }}
+      onClose={onClose}
     >
       <FormField form={form} name="name" next="season" label="Fruit" placeholder="Mango" />
       <FormField
@@ -72,6 +65,6 @@ export default function FactSheet({ fact, onClose }) {
           onPress={remove}
         />
       )}
-    </Sheet>
+    </FormSheet>
   );
 }

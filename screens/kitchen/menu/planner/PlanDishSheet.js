@@ -43,7 +43,9 @@ export default function PlanDishSheet({ menu, bowl: { date, type, item, booked }
   return (
     <Sheet
       title={`${title} on ${shortDate(date)}`}
-      subtitle={booked > 0 && `${counted(booked, 'bowl')} booked`}
+      subtitle={[item && `Now ${item.name}`, booked && `${counted(booked, 'bowl')} booked`]
+        .filter(Boolean)
+        .join(' · ')}
       onClose={onClose}
       footer={
         items.length ? (
@@ -64,7 +66,7 @@ export default function PlanDishSheet({ menu, bowl: { date, type, item, booked }
         <Row gap={8} align="stretch">
           <Button compact grow kind="soft" icon="add" label="New dish" onPress={addDish} />
           {item && (
-            <Button compact grow kind="soft" icon="close" label="No dish" {...saving(null)} />
+            <Button compact grow kind="soft" icon="close" label="Take it off" {...saving(null)} />
           )}
         </Row>
       ) : (

@@ -23,7 +23,7 @@ export default function WeekPlanner({ menu, monday, onWeek }) {
         <Notice
           tone="warning"
           title={`${counted(plan.waiting, 'booked bowl has', 'booked bowls have')} no dish`}
-          message="Customers see “Chef's pick” until you choose one."
+          message="Customers see “Chef's pick” for now."
         />
       )}
       {bookings.isError && (
