@@ -78,6 +78,7 @@ test("the server's own collections and unknown paths are closed", async () => {
     'staffInvites',
     'dailyCaps',
     'photos',
+    'menuChanges',
     'devState',
     'somethingNew',
   ]) {

@@ -4,6 +4,7 @@ import { forecastOf } from '#domain/booking/forecast';
 import { preview } from '#domain/booking/preview';
 import { pauseSchedule } from '#domain/booking/scheduleChanges';
 import { pauseNotesInWords, returnInWords, spanInWords } from '#domain/booking/scheduleWords';
+import { dateProblem } from '#domain/booking/suggestions';
 import { forecastInWords } from '#domain/booking/words';
 import { dateOf } from '#domain/calendar';
 import Button from '../../../components/Button';
@@ -55,6 +56,7 @@ export default function PauseSheet({ book, world, type, pause, onClose }) {
     >
       <DatePicker
         min={dateOf(world.now)}
+        whyNot={(date) => dateProblem(world, date) === 'closed' && 'Closed'}
         rangeFrom={span.from}
         value={span.to}
         onChange={(date) => setEnds(ends.length === 1 ? [ends[0], date].sort() : [date])}
