@@ -83,6 +83,8 @@ service cloud.firestore {
     match /invoices/{id} { allow read: if isOwner(); }
     match /invoiceFiles/{id} { allow read: if isOwner(); }
     match /creditNotes/{id} { allow read: if isOwner(); }
+    match /dataRequests/{id} { allow read: if isOwner(); }
+    match /exportParts/{id} { allow get: if isOwner(); }
 
     match /notifications/{id} {
       allow read: if isOwner();

@@ -1,0 +1,22 @@
+// Ways to find a person's records. Each takes `(store, collection, uid)` and yields pages of them.
+
+/** `onlyFields` spares reading the rest of a large record. */
+export const withField = (field, onlyFields) => (store, collection, uid) => {
+  const query = store.query(collection).where(field, '==', uid);
+  return store.pages(onlyFields ? query.select(...onlyFields) : query);
+};
+
+async function* withIds(store, collection, ids) {
+  yield (await store.getMany(collection, ids)).filter(Boolean);
+}
+
+export const withOwnId = (store, collection, uid) => withIds(store, collection, [uid]);
+
+/** Records kept under the id of a delivery that is on the road, and has the person in `field`. */
+export const onDropsWith = (field) =>
+  async function* (store, collection, uid) {
+    const theirs = store.query('deliveries').where(field, '==', uid);
+    const drops = await store.find(theirs.where('status', '==', 'out_for_delivery').select());
+    const ids = drops.map(({ id }) => id);
+    yield* withIds(store, collection, ids);
+  };
