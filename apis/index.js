@@ -18,6 +18,7 @@ import { passesApi } from './passes';
 import { paymentsApi } from './payments';
 import { photosApi } from './photos';
 import { prepApi } from './prep';
+import { privacyApi } from './privacy';
 import { productsApi } from './products';
 import { profileApi } from './profile';
 import { ratingsApi } from './ratings';
@@ -48,6 +49,7 @@ const RESOURCES = {
   payments: paymentsApi,
   photos: photosApi,
   prep: prepApi,
+  privacy: privacyApi,
   products: productsApi,
   profile: profileApi,
   ratings: ratingsApi,

@@ -1,3 +1,4 @@
+import { setBackgroundColorAsync } from 'expo-system-ui';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { THEMES } from '../utils/theme';
@@ -6,40 +7,47 @@ import { useServices } from './PlatformContext';
 const STORAGE_KEY = 'katori.theme';
 
 const ThemeContext = createContext(THEMES.light);
-const ChoiceContext = createContext(null);
+const SettingContext = createContext(null);
 
 export function ThemeProvider({ children }) {
-  const { storage } = useServices();
+  const { storage, setColorScheme } = useServices();
   const systemScheme = useColorScheme();
-  const [choice, setChoice] = useState(null);
+  const [setting, setSetting] = useState(null);
+  const settingState = useMemo(() => [setting, setSetting], [setting]);
+  const theme = setting && (THEMES[setting.choice] ?? THEMES[systemScheme] ?? THEMES.light);
 
   useEffect(() => {
-    storage.getItem(STORAGE_KEY).then((saved) => setChoice(saved ?? 'system'));
+    storage
+      .getItem(STORAGE_KEY)
+      .then((saved) => setSetting(JSON.parse(saved) ?? { choice: 'system' }));
   }, [storage]);
 
-  const chooser = useMemo(() => {
-    function choose(next) {
-      setChoice(next);
-      return storage.setItem(STORAGE_KEY, next);
-    }
-    return { choice, choose };
-  }, [choice, storage]);
+  useEffect(() => {
+    if (!setting) return;
+    storage.setItem(STORAGE_KEY, JSON.stringify(setting));
+    setColorScheme(setting.choice);
+  }, [setColorScheme, setting, storage]);
+
+  useEffect(() => {
+    if (theme) setBackgroundColorAsync(theme.colors.pageBottom);
+  }, [theme]);
 
   // Nothing is drawn until the choice is known, so the wrong theme never flashes.
-  if (!choice) return null;
+  if (!theme) return null;
   return (
-    <ChoiceContext value={chooser}>
-      <ThemeContext value={THEMES[choice] ?? THEMES[systemScheme] ?? THEMES.light}>
-        {children}
-      </ThemeContext>
-    </ChoiceContext>
+    <SettingContext value={settingState}>
+      <ThemeContext value={theme}>{children}</ThemeContext>
+    </SettingContext>
   );
 }
 
 export const useTheme = () => useContext(ThemeContext);
 
-/** `choice` is 'system', 'light' or 'dark'. */
-export const useThemeChoice = () => useContext(ChoiceContext);
+/**
+ * This phone's `[{ choice, unsentBy? }, set]`. `choice` is 'system', 'light' or 'dark', and
+ * `unsentBy` is the user whose profile has yet to hear of it.
+ */
+export const useThemeSetting = () => useContext(SettingContext);
 
 /** Gives a hook for styles that depend on the theme. Each theme's sheet is built once. */
 export function themedStyles(describe) {

@@ -3,6 +3,7 @@ import app from '../app.config.js';
 export default {
   name: 'Katori',
   slug: 'katori',
+  version: app.version,
   scheme: 'katori',
   userInterfaceStyle: 'automatic',
   platforms: ['android', 'ios', 'web'],

@@ -5,9 +5,12 @@ import { useAccount } from '../context/AccountContext';
 import { useTheme } from '../context/ThemeContext';
 import { useClockSync } from '../hooks/useNow';
 import { useProfile, useRole } from '../hooks/useProfile';
+import { useThemeSync } from '../hooks/useThemeChoice';
+import Farewell from '../screens/account/deletion/Farewell';
 import MessageListener from '../screens/account/inbox/MessageListener';
 import OpeningScreen from '../screens/auth/OpeningScreen';
 import TripKeeper from '../screens/rider/TripKeeper';
+import { leavingRoutes } from './accountRoutes';
 import { setupRoutes, signInRoutes } from './authRoutes';
 import { customerRoutes } from './customerRoutes';
 import Flow from './Flow';
@@ -22,9 +25,19 @@ function SignedIn() {
   const role = useRole();
   const [isNew, setIsNew] = useState(false);
   if (profile === null && !isNew) setIsNew(true);
+  const [wasStaying, setWasStaying] = useState(false);
+  if (profile && !profile.deletionRequestedAt && !wasStaying) setWasStaying(true);
+  useThemeSync();
 
   if (profile === undefined) return <OpeningScreen />;
   if (profile === null) return <Flow key="setup" routes={setupRoutes} />;
+  if (profile.deletionRequestedAt) {
+    return wasStaying ? (
+      <Farewell askedAt={profile.deletionRequestedAt} />
+    ) : (
+      <Flow key="leaving" routes={leavingRoutes} />
+    );
+  }
   const initialState = isNew && role === 'customer' ? ADDRESS_FIRST : undefined;
   return (
     <Flow key={role} routes={ROUTES_BY_ROLE[role]} initialState={initialState}>

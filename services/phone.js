@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 // eslint-disable-next-line import/named -- only Firebase's React Native build exports it
 import { getReactNativePersistence } from 'firebase/auth';
+import { setColorScheme } from './colorScheme';
 import { openDirections } from './directions';
 import { files } from './files';
 import { googleSignIn } from './googleSignIn';
@@ -22,6 +23,7 @@ export const phoneServices = {
   openDirections,
   PdfView,
   photoPicker,
+  setColorScheme,
   signInStorage: AsyncStorage,
   storage: AsyncStorage,
   tracker,

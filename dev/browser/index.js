@@ -22,6 +22,9 @@ export const browserServices = {
   openDirections,
   PdfView: PdfFrame,
   photoPicker,
+  setColorScheme(choice) {
+    document.documentElement.style.colorScheme = choice === 'system' ? 'light dark' : choice;
+  },
   signInStorage: {
     getItem: async (key) => sessionStorage.getItem(key),
     setItem: async (key, value) => sessionStorage.setItem(key, value),

@@ -5,7 +5,7 @@ import { addDays, dateOf, instantOf } from './calendar.js';
 import { form, id, line, optional, wholeNumber } from './fields.js';
 import { isUnfinished } from './statuses.js';
 
-const REPORT_DAYS = 2;
+export const REPORT_DAYS = 2;
 
 export const STAR_NAMES = ['Poor', 'Not great', 'Fine', 'Good', 'Loved it'];
 

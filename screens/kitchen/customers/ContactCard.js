@@ -1,4 +1,3 @@
-import { Linking } from 'react-native';
 import { dateOf } from '#domain/calendar';
 import { phoneInWords } from '#domain/phone';
 import { firstNameOf, fullDate } from '#domain/wording';
@@ -9,15 +8,11 @@ import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
-import { useToast } from '../../../context/OverlayContext';
+import { useReach } from '../../../hooks/useReach';
 
 export default function ContactCard({ contact }) {
   const { name, phone, email, createdAt, deletionRequestedAt } = contact;
-  const toast = useToast();
-  const call = () =>
-    Linking.openURL(`tel:${phone}`).catch(() =>
-      toast({ tone: 'warning', message: "This device can't make calls." }),
-    );
+  const { call } = useReach();
 
   return (
     <Card>
@@ -45,7 +40,7 @@ export default function ContactCard({ contact }) {
             icon="call"
             color="link"
             label={`Call ${firstNameOf(name)}`}
-            onPress={call}
+            onPress={() => call(phone)}
           />
         )}
       </Row>

@@ -11,7 +11,7 @@ import { addPass, issueCredits, requirePass } from './pass.js';
 import { creditsAre } from './planWords.js';
 import { cancelReasonInWords } from './words.js';
 
-const GRACE_DAYS = 7;
+export const GRACE_DAYS = 7;
 
 function makeGoodPassFor(draft, now, original) {
   const { type } = original;

@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import ListCard from '../../../components/ListCard';
+import Screen from '../../../components/Screen';
+import Section from '../../../components/Section';
+import { useRole } from '../../../hooks/useProfile';
+import SupportCard from './SupportCard';
+import Topic from './Topic';
+import { CREDIT_TOPICS, RIDER_TOPICS } from './topics';
+
+const BY_ROLE = {
+  customer: { title: 'How credits work', topics: CREDIT_TOPICS },
+  kitchen: { title: 'What we tell customers', topics: CREDIT_TOPICS },
+  rider: { title: 'On the road', topics: RIDER_TOPICS },
+};
+
+export default function HelpScreen() {
+  const { title, topics } = BY_ROLE[useRole()];
+  const [opened, setOpened] = useState(topics[0]);
+  return (
+    <Screen title="Help">
+      <SupportCard />
+      <Section title={title}>
+        <ListCard>
+          {topics.map((topic) => (
+            <Topic
+              key={topic.question}
+              topic={topic}
+              open={topic === opened}
+              onPress={() => setOpened(topic === opened ? null : topic)}
+            />
+          ))}
+        </ListCard>
+      </Section>
+    </Screen>
+  );
+}

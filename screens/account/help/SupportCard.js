@@ -1,0 +1,50 @@
+import { StyleSheet } from 'react-native';
+import { phoneInWords } from '#domain/phone';
+import BowlBanner from '../../../components/BowlBanner';
+import Card from '../../../components/Card';
+import Divider from '../../../components/Divider';
+import ListRow from '../../../components/ListRow';
+import Skeleton from '../../../components/Skeleton';
+import Stack from '../../../components/Stack';
+import Text from '../../../components/Text';
+import { useReach } from '../../../hooks/useReach';
+import { useSettings } from '../../../hooks/useSettings';
+import { GUTTER } from '../../../utils/theme';
+
+/** Left out while the kitchen has given no way to reach it. */
+export default function SupportCard() {
+  const { data, isLoading } = useSettings('business');
+  const { supportPhone: phone, supportEmail: email } = data ?? {};
+  const { call, mail } = useReach();
+  if (isLoading) return <Skeleton height={306} />;
+  if (!phone && !email) return null;
+
+  return (
+    <Card flush>
+      <BowlBanner type="fruit">
+        <Text type="title" role="heading" aria-level={2}>
+          Talk to the kitchen
+        </Text>
+        <Text type="small">The people who make the bowls also answer for them.</Text>
+      </BowlBanner>
+      <Stack gap={0} style={styles.ways}>
+        {Boolean(phone) && (
+          <ListRow
+            icon="call"
+            title="Call"
+            detail={phoneInWords(phone)}
+            onPress={() => call(phone)}
+          />
+        )}
+        {Boolean(phone && email) && <Divider />}
+        {Boolean(email) && (
+          <ListRow icon="mail" title="E-mail" detail={email} onPress={() => mail(email)} />
+        )}
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  ways: { paddingHorizontal: GUTTER, paddingVertical: 4 },
+});
