@@ -63,7 +63,10 @@ test('the list follows a skip, waits for the cutoff, and says what it left', asy
   await button(page, 'Send out').click();
   const report = page.getByRole('dialog', { name: "2 orders didn't change" });
   await expect(report).toContainText(/1 order sent out.*Needs a rider.*Bhavna/);
-  await button(report, 'Done').click();
+  await button(report, 'Assign riders').click();
+  await checkbox(page, /^Kajal Parmar Morning: 1 drop/).click();
+  await button(page, 'Give 2 drops to Kajal').click();
+  await expect(button(page, 'Send out · 2')).toBeVisible();
 
   await button(page, 'Prep sheet and labels').click();
   await expect(shown(page, 'Tap the page to zoom')).toBeVisible();

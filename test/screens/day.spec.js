@@ -37,7 +37,7 @@ test('a quiet day, and a busy one that needs attention', async ({ page, kitchen 
   await capture(page, 'kitchen-prep-empty');
 
   for (const [day, count] of Object.entries({ 6: 3, 8: 96, 9: 40, 11: 84, 12: 60, 18: 12 })) {
-    await fillDay(kitchen, jan(day), count);
+    await fillDay(kitchen, jan(Number(day)), count);
   }
   const orders = await fillDay(kitchen, jan(7), 150);
   const [morning, lunch] = ['morning', 'lunch'].map((id) => orders.filter((o) => o.slotId === id));
@@ -61,8 +61,7 @@ test('a quiet day, and a busy one that needs attention', async ({ page, kitchen 
   await expect(shown(page, 'Needs a rider')).toBeVisible();
   await capture(page, 'kitchen-prep-not-moved');
 
-  await button(page, 'Done').click();
-  await button(page, 'Riders').click();
+  await button(page, 'Assign riders').click();
   await page.getByRole('checkbox', { name: /^Kajal/ }).click();
   await capture(page, 'kitchen-prep-riders');
 

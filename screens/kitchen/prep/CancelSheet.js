@@ -1,10 +1,9 @@
 import { cancelInput } from '#domain/dispatch';
 import { countOf, idsOf } from '#domain/prep';
 import { counted } from '#domain/wording';
-import Button from '../../../components/Button';
 import FormField from '../../../components/FormField';
+import FormSheet from '../../../components/FormSheet';
 import Notice from '../../../components/Notice';
-import Sheet from '../../../components/Sheet';
 import { useCancelOrders } from '../../../hooks/usePrep';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { whoseInWords } from './steps';
@@ -20,19 +19,12 @@ export default function CancelSheet({ orders, work }) {
   const credits = counted(countOf(orders).bowls, 'credit comes', 'credits come');
 
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={`Cancel ${whoseInWords(orders)}?`}
       subtitle="This can't be undone."
       onClose={work.close}
-      footer={
-        <Button
-          needsConnection
-          kind="danger"
-          label="Cancel and make good"
-          busy={form.pending}
-          onPress={form.submit}
-        />
-      }
+      submit={{ kind: 'danger', label: 'Cancel and make good' }}
     >
       {tooMany ? (
         <Notice
@@ -49,6 +41,6 @@ export default function CancelSheet({ orders, work }) {
         label="Reason, for the customer (optional)"
         placeholder="We ran out of paneer"
       />
-    </Sheet>
+    </FormSheet>
   );
 }

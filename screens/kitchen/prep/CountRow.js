@@ -27,7 +27,7 @@ export default function CountRow({ title, detail, isFinal, dishes, chosen, onPre
           color={chosen ? 'action' : 'hint'}
         />
         <Stack gap={0} grow>
-          <Row gap={0} align="baseline" wrap style={styles.name}>
+          <Row gap={6} align="baseline" wrap>
             <Text type="label">{title}</Text>
             <Text type="tag" color={isFinal ? 'salad' : 'warning'}>
               {state}
@@ -51,5 +51,4 @@ export default function CountRow({ title, detail, isFinal, dishes, chosen, onPre
 
 const useStyles = themedStyles(({ colors }) => ({
   row: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.line },
-  name: { columnGap: 6 },
 }));

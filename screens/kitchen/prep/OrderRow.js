@@ -56,7 +56,7 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   last: {
-    marginBottom: 4,
+    marginBottom: 8,
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },

@@ -14,12 +14,15 @@ const MOST_NAMED = 20;
 export default function OutcomeSheet({ orders, outcome, summary, work }) {
   const already = outcome.already.map((deliveryId) => ({ deliveryId, message: 'Already done' }));
   const unmoved = [...outcome.stuck, ...already];
+  const orderOf = ({ deliveryId }) => orders.find(({ id }) => id === deliveryId);
+  const riderless = outcome.stuck.filter(({ reason }) => reason === 'no-rider');
+  const assign = () => work.open({ kind: 'riders', orders: riderless.map(orderOf) });
 
-  function renderOrder({ deliveryId }) {
-    const { firstName, address } = orders.find(({ id }) => id === deliveryId);
+  function renderOrder(entry) {
+    const { id, firstName, address } = orderOf(entry);
     return (
       <ListRow
-        key={deliveryId}
+        key={id}
         leading={<Avatar name={firstName} size={36} />}
         title={firstName}
         detail={`${address.line1}, ${address.area}`}
@@ -31,7 +34,13 @@ export default function OutcomeSheet({ orders, outcome, summary, work }) {
     <Sheet
       title={`${counted(unmoved.length, 'order')} didn't change`}
       onClose={work.close}
-      footer={<Button kind="soft" label="Done" onPress={work.close} />}
+      footer={
+        riderless.length ? (
+          <Button label="Assign riders" onPress={assign} />
+        ) : (
+          <Button kind="soft" label="Done" onPress={work.close} />
+        )
+      }
     >
       {outcome.moved.length > 0 && <Notice tone="good" message={summary} />}
       {groupsOf(unmoved, ({ message }) => message).map((group) => (

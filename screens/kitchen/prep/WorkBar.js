@@ -1,10 +1,11 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { PixelRatio, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Button from '../../../components/Button';
 import Row from '../../../components/Row';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
-import { themedStyles } from '../../../context/ThemeContext';
+import { themedStyles, useTheme } from '../../../context/ThemeContext';
 import { COLUMN, GUTTER, RADIUS, TAB_BAR } from '../../../utils/theme';
 import NextStep from './NextStep';
 
@@ -18,12 +19,18 @@ export const RoomForWorkBar = () => (
 export default function WorkBar({ view, work, now }) {
   const styles = useStyles();
   const bottom = useSafeAreaInsets().bottom + TAB_BAR.height + TAB_BAR.margin + 8;
+  const { pageBottom } = useTheme().colors;
   const byHand = view.ticked.length > 0;
   const orders = byHand ? view.ticked : view.workable;
   const chooseRiders = () => work.open({ kind: 'riders', orders, byHand });
 
   return (
-    <View style={[styles.place, { bottom }]}>
+    <View style={[styles.place, { paddingBottom: bottom }]}>
+      <LinearGradient
+        colors={[`${pageBottom}00`, pageBottom]}
+        locations={[0, 0.3]}
+        style={styles.fade}
+      />
       <Stack gap={0} role="toolbar" aria-label="Move and assign" style={styles.bar}>
         {byHand && (
           <Row gap={0} wrap style={styles.selection}>
@@ -50,7 +57,8 @@ export default function WorkBar({ view, work, now }) {
 }
 
 const useStyles = themedStyles(({ colors, shadows }) => ({
-  place: { position: 'absolute', left: GUTTER, right: GUTTER, pointerEvents: 'box-none' },
+  place: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingHorizontal: GUTTER },
+  fade: { position: 'absolute', top: -28, right: 0, bottom: 0, left: 0, pointerEvents: 'none' },
   bar: {
     ...COLUMN,
     padding: 7,

@@ -10,6 +10,7 @@ import Card from '../../../components/Card';
 import Divider from '../../../components/Divider';
 import ListRow from '../../../components/ListRow';
 import Loaded from '../../../components/Loaded';
+import Notice from '../../../components/Notice';
 import Section from '../../../components/Section';
 import Skeleton from '../../../components/Skeleton';
 import Stack from '../../../components/Stack';
@@ -17,7 +18,7 @@ import { useToday } from '../../../hooks/useNow';
 import { useBowlsAhead } from '../../../hooks/usePrep';
 import { GUTTER } from '../../../utils/theme';
 
-const BAR_WIDTH = 47;
+const BAR_WIDTH = 53;
 
 const bowlsOn = (day) => sumOf(BOWL_TYPES, (type) => day[type]);
 
@@ -36,6 +37,11 @@ export default function BowlsAhead() {
   const [picked, setPicked] = useState(null);
 
   function renderChart(days) {
+    if (!days.some(bowlsOn)) {
+      return (
+        <Notice icon="bar-chart-outline" message="Bowls are charted here as customers book them." />
+      );
+    }
     const day = days.find(({ date }) => date === picked) ?? days.find(({ date }) => date > today);
     const minWidth = days.length * BAR_WIDTH * PixelRatio.getFontScale();
     return (

@@ -22,7 +22,7 @@ export default function SlotProgress({ orders }) {
             style={styles.slot}
           >
             <Row gap={6}>
-              <Row gap={0} align="baseline" wrap grow style={styles.name}>
+              <Row gap={6} align="baseline" wrap grow>
                 <Text type="heading">{slot.label}</Text>
                 <Text type="small" color="soft">
                   {timeRange(slot)}
@@ -41,5 +41,4 @@ export default function SlotProgress({ orders }) {
 
 const styles = StyleSheet.create({
   slot: { gap: 8, paddingVertical: 12 },
-  name: { columnGap: 8 },
 });

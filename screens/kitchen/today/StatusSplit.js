@@ -6,22 +6,22 @@ import { useTheme } from '../../../context/ThemeContext';
 import { RADIUS } from '../../../utils/theme';
 
 // Furthest along first, so that the bar fills from the left as the slot goes out.
-const COLORS = {
-  delivered: 'salad',
-  failed: 'danger',
-  out_for_delivery: 'carbs',
-  packed: 'action',
-  preparing: 'fat',
-  scheduled: 'hint',
-};
+const paletteOf = (colors) => ({
+  delivered: colors.salad,
+  failed: colors.danger,
+  out_for_delivery: colors.carbs,
+  packed: colors.fat,
+  preparing: `${colors.fat}73`,
+  scheduled: `${colors.hint}73`,
+});
 
 /** A bar cut by how many of `orders` have each status, with its key. */
 export default function StatusSplit({ orders }) {
   const { colors } = useTheme();
-  const parts = Object.entries(COLORS)
-    .map(([status, color]) => ({
+  const parts = Object.entries(paletteOf(colors))
+    .map(([status, backgroundColor]) => ({
       status,
-      backgroundColor: colors[color],
+      backgroundColor,
       count: orders.filter((order) => order.status === status).length,
     }))
     .filter(({ count }) => count > 0);
@@ -33,9 +33,9 @@ export default function StatusSplit({ orders }) {
           <View key={status} style={[styles.mark, { flexGrow: count, backgroundColor }]} />
         ))}
       </Row>
-      <Row gap={2} wrap style={styles.key}>
+      <Row gap={2} wrap>
         {parts.map(({ status, backgroundColor, count }) => (
-          <Row key={status} gap={5}>
+          <Row key={status} gap={5} style={styles.key}>
             <View style={[styles.mark, { backgroundColor }]} />
             <Text type="small" color="soft">
               {count} {STATUS_NAMES[status].toLowerCase()}
@@ -49,5 +49,5 @@ export default function StatusSplit({ orders }) {
 
 const styles = StyleSheet.create({
   mark: { width: 8, height: 8, borderRadius: RADIUS.pill },
-  key: { columnGap: 12 },
+  key: { marginRight: 10 },
 });

@@ -31,6 +31,7 @@ async function print({ store, now }, { date, slotId }) {
 export const printPrepSheet = {
   access: ['kitchen'],
   input: prepSheetInput,
-  options: PDF_FUNCTION,
+  // A large day takes most of an instance's memory.
+  options: { ...PDF_FUNCTION, concurrency: 1 },
   run: print,
 };
