@@ -18,14 +18,27 @@ const toRecord = (snapshot) =>
   snapshot.exists() ? { ...mapLeaves(snapshot.data(), toMillis), id: snapshot.id } : null;
 const toRecords = (snapshot) => snapshot.docs.map(toRecord);
 
+/** Follows one listener's snapshots, converting only the documents that changed. */
+function changesToRecords() {
+  const known = new Map();
+  return (snapshot) => {
+    for (const { type, doc: changed } of snapshot.docChanges()) {
+      if (type === 'removed') known.delete(changed.id);
+      else known.set(changed.id, toRecord(changed));
+    }
+    return snapshot.docs.map(({ id }) => known.get(id));
+  };
+}
+
 // Offline, Firestore answers from its empty cache as if nothing existed. Only the server is believed.
-const watcher = (target, convert) => (onData, onError) =>
-  onSnapshot(
-    target,
-    { includeMetadataChanges: true },
-    (snapshot) => snapshot.metadata.fromCache || onData(convert(snapshot)),
-    onError,
-  );
+const watcher = (target, makeConverter) => (onData, onError) => {
+  const convert = makeConverter();
+  function onAnswer(snapshot) {
+    const data = convert(snapshot);
+    if (!snapshot.metadata.fromCache) onData(data);
+  }
+  return onSnapshot(target, { includeMetadataChanges: true }, onAnswer, onError);
+};
 
 export const ownedBy = (uid) => where('userId', '==', uid);
 
@@ -41,8 +54,8 @@ export function createClient({ db, functions, functionsUrl }, onServerTime) {
       onServerTime(serverNow);
       return result;
     },
-    watchOne: (name, id) => watcher(doc(db, name, id), toRecord),
-    watchAll: (name, ...constraints) => watcher(matching(name, constraints), toRecords),
+    watchOne: (name, id) => watcher(doc(db, name, id), () => toRecord),
+    watchAll: (name, ...constraints) => watcher(matching(name, constraints), changesToRecords),
     readOne: (name, id) => getDocFromServer(doc(db, name, id)).then(toRecord),
     readAll: (name, ...constraints) =>
       getDocsFromServer(matching(name, constraints)).then(toRecords),

@@ -10,7 +10,12 @@ import { useToday } from './useNow';
 /** Every customer's deliveries on a date, bar the skipped and cancelled. */
 export function useDayOrders(date) {
   const { prep } = useApis();
-  return useLiveQuery({ queryKey: ['prep', 'day', date], watch: () => prep.watchDay(date) });
+  return useLiveQuery({
+    queryKey: ['prep', 'day', date],
+    watch: () => prep.watchDay(date),
+    // Unchanged orders keep their identity already, and comparing thousands again is slow.
+    structuralSharing: false,
+  });
 }
 
 /** Deliveries of past days that never ended, oldest first. */

@@ -1,3 +1,4 @@
+import { LOGINS } from '../../dev/logins.js';
 import { addCustomer } from '../support/booking.js';
 import { button, expect, openAs, shown, test } from '../support/browser.js';
 import { addStaff, fillDay, FRIDAY } from '../support/day.js';
@@ -78,7 +79,7 @@ test('the list follows a skip, waits for the cutoff, and says what it left', asy
 });
 
 test('Staff home leads to forgotten drops, and they are ended there', async ({ page, kitchen }) => {
-  const { nirav } = await addStaff(kitchen);
+  const [nirav] = await Promise.all([LOGINS.kitchen, LOGINS.rider].map(kitchen.addPerson));
   const asha = await addCustomer(kitchen, ['salad-20']);
   await asha.schedule({ qty: 2 });
   await asha.extra(FRIDAY);
