@@ -1,6 +1,8 @@
 import {
   collection,
+  disableNetwork,
   doc,
+  enableNetwork,
   getDocFromServer,
   getDocsFromServer,
   onSnapshot,
@@ -11,7 +13,6 @@ import {
 } from 'firebase/firestore';
 import { httpsCallableFromURL } from 'firebase/functions';
 import { mapLeaves } from '#domain/mapLeaves';
-import { PATIENCE_MS } from '../utils/problem';
 
 const toMillis = (value) => (value instanceof Timestamp ? value.toMillis() : value);
 const toRecord = (snapshot) =>
@@ -31,34 +32,47 @@ function changesToRecords() {
 }
 
 // Offline, Firestore answers from its empty cache as if nothing existed. Only the server is believed.
-const watcher = (target, makeConverter) => (onData, onError) => {
+const watcher = (target, makeConverter, onCached) => (onData, onError) => {
   const convert = makeConverter();
   function onAnswer(snapshot) {
     const data = convert(snapshot);
-    if (!snapshot.metadata.fromCache) onData(data);
+    if (snapshot.metadata.fromCache) onCached();
+    else onData(data);
   }
   return onSnapshot(target, { includeMetadataChanges: true }, onAnswer, onError);
 };
 
 export const ownedBy = (uid) => where('userId', '==', uid);
 
+/** What `createConnection` takes. The ping travels on the stream that feeds every listener. */
+export const lineTo = ({ db }) => ({
+  // Nobody may read this path, and the refusal is the answer: it needs no sign-in and no document.
+  ping: () =>
+    getDocFromServer(doc(db, 'ping', 'ping')).catch((error) => {
+      if (error.code === 'unavailable') throw error;
+    }),
+  // Left alone, Firestore keeps a dead stream and waits up to a minute between attempts.
+  redial: () => Promise.all([disableNetwork(db), enableNetwork(db)]),
+});
+
 /** What every resource is built from. A `watch…` gives the `watch` that `useLiveQuery` takes. */
-export function createClient({ db, functions, functionsUrl }, onServerTime) {
+export function createClient({ db, functions, functionsUrl }, connection, onServerTime) {
+  const { doubt, expect, send } = connection;
   const matching = (name, constraints) => query(collection(db, name), ...constraints);
   return {
     async call(name, data = {}) {
-      const callable = httpsCallableFromURL(functions, `${functionsUrl}/${name}`, {
-        timeout: PATIENCE_MS,
-      });
-      const { serverNow, ...result } = (await callable(data)).data;
+      const callable = httpsCallableFromURL(functions, `${functionsUrl}/${name}`);
+      const { serverNow, ...result } = (await send(() => callable(data))).data;
       onServerTime(serverNow);
       return result;
     },
-    watchOne: (name, id) => watcher(doc(db, name, id), () => toRecord),
-    watchAll: (name, ...constraints) => watcher(matching(name, constraints), changesToRecords),
-    readOne: (name, id) => getDocFromServer(doc(db, name, id)).then(toRecord),
+    watchOne: (name, id) => watcher(doc(db, name, id), () => toRecord, doubt),
+    watchAll: (name, ...constraints) =>
+      watcher(matching(name, constraints), changesToRecords, doubt),
+    readOne: (name, id) => expect(getDocFromServer(doc(db, name, id))).then(toRecord),
     readAll: (name, ...constraints) =>
-      getDocsFromServer(matching(name, constraints)).then(toRecords),
-    update: (name, id, fields) => updateDoc(doc(db, name, id), fields),
+      expect(getDocsFromServer(matching(name, constraints))).then(toRecords),
+    send,
+    update: (name, id, fields) => send(() => updateDoc(doc(db, name, id), fields)),
   };
 }

@@ -8,7 +8,7 @@ export function createServerClock(storage, storageKey) {
     listeners.forEach((listener) => listener());
   }
 
-  storage.getItem(storageKey).then((saved) => setOffset(offset ?? Number(saved)));
+  storage.getItem(storageKey).then((saved) => setOffset(offset ?? (Number(saved) || 0)));
 
   return {
     now: () => Date.now() + (offset ?? 0),

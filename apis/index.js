@@ -1,8 +1,9 @@
 import { addressesApi } from './addresses';
 import { announcementsApi } from './announcements';
-import { createClient } from './client';
+import { createClient, lineTo } from './client';
 import { createServerClock } from './clock';
 import { closedDaysApi } from './closedDays';
+import { createConnection } from './connection';
 import { couponsApi } from './coupons';
 import { creditNotesApi } from './creditNotes';
 import { customersApi } from './customers';
@@ -65,12 +66,14 @@ const RESOURCES = {
 export function createApis(firebase, storage) {
   const { learn, ...clock } = createServerClock(storage, 'katori.clockOffset');
   const { learn: learnReal, ...realClock } = createServerClock(storage, 'katori.realClockOffset');
-  const client = createClient(firebase, learn);
+  const connection = createConnection(lineTo(firebase));
+  const client = createClient(firebase, connection, learn);
   const resources = Object.entries(RESOURCES).map(([name, api]) => [name, api(client, firebase)]);
   const sync = () => client.call('getServerTime').then(({ realNow }) => learnReal(realNow));
   return {
     ...Object.fromEntries(resources),
     clock: { ...clock, sync },
+    connection,
     realClock,
   };
 }

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { useState } from 'react';
 import { useApis } from '../context/PlatformContext';
+import { useOnline } from '../hooks/useOnline';
 
 const HOUSE_BOWLS = {
   salad: require('../assets/salad.webp'),
@@ -21,15 +22,20 @@ export default function BowlPicture({
   style,
 }) {
   const { photos } = useApis();
-  const [unreachable, setUnreachable] = useState(null);
-  const uri = photoUrl && photos.urlOf(photoUrl, full ? 'full' : 'thumb');
+  const online = useOnline();
+  const [failed, setFailed] = useState({ online, uris: [] });
+  if (failed.online !== online) setFailed({ online, uris: online ? [] : failed.uris });
+  // Thumbnails are saved for offline, so one stands in for a full picture that can't be had.
+  const uri = (photoUrl ? (full ? ['full', 'thumb'] : ['thumb']) : [])
+    .map((cut) => photos.urlOf(photoUrl, cut))
+    .find((each) => !failed.uris.includes(each));
   return (
     <Image
       aria-hidden
       accessibilityLabel=""
-      source={uri && uri !== unreachable ? { uri } : HOUSE_BOWLS[type]}
+      source={uri ? { uri } : HOUSE_BOWLS[type]}
       onLoad={onLoad}
-      onError={() => setUnreachable(uri)}
+      onError={() => setFailed({ online, uris: [...failed.uris, uri] })}
       recyclingKey={uri || type}
       cachePolicy="memory-disk"
       contentFit="cover"

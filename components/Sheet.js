@@ -5,9 +5,12 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../context/ThemeContext';
+import { useLasting } from '../hooks/useLasting';
+import { useOnline } from '../hooks/useOnline';
 import { COLUMN, GAP, GUTTER, RADIUS } from '../utils/theme';
 import Footer from './Footer';
 import IconButton from './IconButton';
+import OfflineStrip from './OfflineStrip';
 import OverlayHost from './OverlayHost';
 import Row from './Row';
 import Stack from './Stack';
@@ -20,6 +23,7 @@ const DRAG_TO_CLOSE = 110;
 export default function Sheet({ title, subtitle, footer, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const offline = useLasting(!useOnline());
   const drop = useSharedValue(RISE);
   useEffect(() => drop.set(withTiming(0, { duration: 220 })), [drop]);
 
@@ -79,7 +83,12 @@ export default function Sheet({ title, subtitle, footer, onClose, children }) {
             >
               {children}
             </ScrollView>
-            {footer && <Footer>{footer}</Footer>}
+            {footer && (
+              <Footer>
+                {offline && <OfflineStrip />}
+                {footer}
+              </Footer>
+            )}
           </Animated.View>
         </KeyboardAvoidingView>
         <OverlayHost overSheet />

@@ -5,6 +5,14 @@ const STORAGE_KEY = 'katori.account';
 
 const AccountContext = createContext(null);
 
+function accountIn(json) {
+  try {
+    return JSON.parse(json);
+  } catch {
+    return null;
+  }
+}
+
 // Firebase asks the network before it says who is signed in, so launch from its last answer.
 export function AccountProvider({ children }) {
   const { session } = useApis();
@@ -21,7 +29,7 @@ export function AccountProvider({ children }) {
     });
   }, [session, signInStorage]);
 
-  const account = useMemo(() => JSON.parse(json), [json]);
+  const account = useMemo(() => accountIn(json), [json]);
   return json && <AccountContext value={account}>{children}</AccountContext>;
 }
 

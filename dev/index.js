@@ -7,6 +7,7 @@ import { createApis } from '../apis';
 import { createClient } from '../apis/client';
 import { createPaymentGateway } from '../services/paymentGateway';
 import { createTripSharing } from '../services/tripSharing';
+import { createAirplaneMode } from './airplaneMode';
 import GoogleChooser from './browser/GoogleChooser';
 import { connectToEmulators } from './connect';
 import DevPanel from './panel/DevPanel';
@@ -20,11 +21,13 @@ const deviceServices =
     : require('../services/phone').phoneServices;
 
 const firebase = connectToEmulators(deviceServices.authPersistence);
+const airplaneMode = createAirplaneMode(firebase, deviceServices);
 const apis = createApis(firebase, deviceServices.storage);
-const { call } = createClient(firebase, () => {});
+const { call } = createClient(firebase, apis.connection, () => {});
 const paymentSheet = createRef();
 const services = {
   ...deviceServices,
+  network: airplaneMode.network,
   notifier,
   paymentGateway: createPaymentGateway(apis.payments, (order) => paymentSheet.current.open(order)),
   tripSharing: createTripSharing(apis, deviceServices.tracker),
@@ -37,6 +40,6 @@ registerRootComponent(() => (
   <App apis={apis} services={services}>
     <GoogleChooser />
     <PaymentSheet ref={paymentSheet} call={call} />
-    <DevPanel call={call} functionsUrl={firebase.functionsUrl} />
+    <DevPanel airplaneMode={airplaneMode} call={call} functionsUrl={firebase.functionsUrl} />
   </App>
 ));

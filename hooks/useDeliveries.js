@@ -10,10 +10,10 @@ export function useCurrentDeliveries() {
   const { deliveries } = useApis();
   const { uid } = useAccount();
   const monday = mondayOf(useToday());
-  // The key leaves the date out, so that last week's saved copy is still found offline.
   return useLiveQuery({
     queryKey: ['deliveries', 'current'],
     watch: () => deliveries.watchFrom(uid, monday),
+    from: monday,
     saved: true,
   });
 }

@@ -1,10 +1,13 @@
-import { useQuery } from '@tanstack/react-query';
-import { PATIENCE_MS, tooSlow } from '../utils/problem';
+import { onlineManager, useQuery } from '@tanstack/react-query';
+import { SECOND } from '#domain/calendar';
+import { PATIENCE_MS, problemOf, tooSlow } from '../utils/problem';
+
+const RETRY_AFTER = 30 * SECOND;
 
 const stopByQuery = new WeakMap();
 
 /** Resolves with the first answer, then keeps the cache current while anyone is looking. */
-function listen(watch, { client, queryKey, signal }) {
+function listen({ client, queryKey, meta, signal }) {
   const cache = client.getQueryCache();
   const query = cache.find({ queryKey });
   const cleanups = [];
@@ -18,8 +21,10 @@ function listen(watch, { client, queryKey, signal }) {
 
   return new Promise((resolve, reject) => {
     let answered = false;
+    let watching = null;
     // The listener outlives the time-out, so a late answer still replaces the error.
     const timer = setTimeout(() => reject(tooSlow()), PATIENCE_MS);
+
     function onData(data) {
       answered = true;
       clearTimeout(timer);
@@ -27,26 +32,47 @@ function listen(watch, { client, queryKey, signal }) {
     }
     function onError(error) {
       stop();
-      if (answered) client.invalidateQueries({ queryKey, exact: true });
+      if (answered) query.setState({ status: 'error', error });
       else reject(error);
     }
+    function follow({ watch, from }) {
+      watching?.unwatch();
+      watching = { from, unwatch: watch()(onData, onError) };
+    }
+    function onQueryEvent({ type }) {
+      if (!query.getObserversCount()) stop();
+      else if (type === 'observerOptionsUpdated' && query.meta.from !== watching.from) {
+        follow(query.meta);
+      }
+    }
+    // However long ago it last changed, the data was true until the connection went.
+    function dateData(online) {
+      if (answered && !online) client.setQueryData(queryKey, query.state.data);
+    }
+
     cleanups.push(
       () => clearTimeout(timer),
-      cache.subscribe((event) => event.query === query && !query.getObserversCount() && stop()),
+      () => watching?.unwatch(),
+      cache.subscribe((event) => event.query === query && onQueryEvent(event)),
+      onlineManager.subscribe(dateData),
     );
-    cleanups.push(watch()(onData, onError));
+    follow(meta);
   });
 }
 
 /**
  * A query fed by one shared Firestore listener. `watch()` gives an api's watcher.
  * With `saved`, its data also goes into the copy that is shown at launch and offline.
+ * `from` is a date that `watch` uses but the key leaves out, so that an older copy is still found.
  */
-export function useLiveQuery({ watch, saved = false, ...options }) {
+export function useLiveQuery({ watch, from, saved = false, ...options }) {
   return useQuery({
-    queryFn: (context) => listen(watch, context),
+    queryFn: listen,
+    meta: { watch, from, saved },
     staleTime: (query) => (stopByQuery.has(query) ? Infinity : 0),
-    ...(saved && { meta: { saved }, gcTime: Infinity }),
+    refetchInterval: ({ state: { error } }) =>
+      Boolean(error) && problemOf(error).canRetry && RETRY_AFTER,
+    ...(saved && { gcTime: Infinity }),
     ...options,
   });
 }

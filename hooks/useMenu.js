@@ -7,10 +7,10 @@ import { useToday } from './useNow';
 export function useMenuDays() {
   const { menu } = useApis();
   const monday = mondayOf(useToday());
-  // With no date in the key, yesterday's saved copy is still found offline.
   return useLiveQuery({
     queryKey: ['menu', 'days'],
     watch: () => menu.watchDaysFrom(monday),
+    from: monday,
     saved: true,
   });
 }

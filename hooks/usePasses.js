@@ -13,6 +13,7 @@ export function useCurrentPasses() {
   return useLiveQuery({
     queryKey: ['passes', 'current'],
     watch: () => passes.watchEndingFrom(uid, weekAgo),
+    from: weekAgo,
     saved: true,
   });
 }

@@ -16,6 +16,7 @@ export function useSlotLoads() {
   return useLiveQuery({
     queryKey: ['slotLoads'],
     watch: () => slots.watchLoadsFrom(today),
+    from: today,
     saved: true,
   });
 }
@@ -27,6 +28,7 @@ export function useClosedDays() {
   return useLiveQuery({
     queryKey: ['closedDays'],
     watch: () => slots.watchClosedDaysFrom(monday),
+    from: monday,
     saved: true,
   });
 }

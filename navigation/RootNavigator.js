@@ -9,6 +9,7 @@ import { useThemeSync } from '../hooks/useThemeChoice';
 import Farewell from '../screens/account/deletion/Farewell';
 import MessageListener from '../screens/account/inbox/MessageListener';
 import OpeningScreen from '../screens/auth/OpeningScreen';
+import CopyKeeper from '../screens/customer/savedCopy/CopyKeeper';
 import TripKeeper from '../screens/rider/TripKeeper';
 import { leavingRoutes } from './accountRoutes';
 import { setupRoutes, signInRoutes } from './authRoutes';
@@ -42,6 +43,7 @@ function SignedIn() {
   return (
     <Flow key={role} routes={ROUTES_BY_ROLE[role]} initialState={initialState}>
       <MessageListener />
+      {role === 'customer' && <CopyKeeper />}
     </Flow>
   );
 }

@@ -1,6 +1,18 @@
-import { addEventListener } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
+
+// By default NetInfo polls a Google address. The app asks its own server instead.
+configure({ reachabilityShouldRun: () => false });
 
 export const network = {
-  /** Reports whether there is a connection, now and on each change. */
-  watch: (onChange) => addEventListener(({ isConnected }) => onChange(isConnected !== false)),
+  /** Reports whether the phone has a network, now and on each change. */
+  watch(onChange) {
+    const unsubscribe = addEventListener(({ isConnected }) => onChange(isConnected !== false));
+    // iOS doesn't tell an app in the background that the network changed.
+    const waking = AppState.addEventListener('change', (state) => state === 'active' && refresh());
+    return () => {
+      unsubscribe();
+      waking.remove();
+    };
+  },
 };

@@ -2,11 +2,16 @@ export const PATIENCE_MS = 15_000;
 
 export const tooSlow = () => Object.assign(new Error('Timed out'), { code: 'deadline-exceeded' });
 
+export const noConnection = () => Object.assign(new Error('Offline'), { code: 'offline' });
+
 /** Turns any failure into `{ message, canRetry }`, plus the details of a refusal (reason, field…). */
 export function problemOf(error) {
   if (error.details?.reason) return { ...error.details, canRetry: false };
   if (error.code === 'permission-denied') {
     return { message: "This isn't available to your account.", canRetry: false };
+  }
+  if (error.code === 'offline') {
+    return { message: "This needs a connection. Try again once you're online.", canRetry: true };
   }
   const message = /deadline-exceeded/.test(error.code)
     ? 'This is taking too long. It is safe to try again.'

@@ -11,7 +11,7 @@ import PdfFrame from './PdfFrame';
 import { tracker } from './tracker';
 import './phoneFrame.css';
 
-/** The browser's versions of the phone's services. Each tab keeps a sign-in of its own. */
+/** The browser's versions of the phone's services. Each tab keeps its own sign-in and saved copy. */
 export const browserServices = {
   authPersistence: browserSessionPersistence,
   files,
@@ -28,6 +28,7 @@ export const browserServices = {
   signInStorage: {
     getItem: async (key) => sessionStorage.getItem(key),
     setItem: async (key, value) => sessionStorage.setItem(key, value),
+    removeItem: async (key) => sessionStorage.removeItem(key),
   },
   storage: AsyncStorage,
   tracker,

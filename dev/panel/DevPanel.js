@@ -4,6 +4,7 @@ import Sheet from '../../components/Sheet';
 import Touchable from '../../components/Touchable';
 import { themedStyles } from '../../context/ThemeContext';
 import { pretendSystem } from '../standIns/notifier';
+import AirplaneSwitch from './AirplaneSwitch';
 import ClockSection from './ClockSection';
 import FeedSection from './FeedSection';
 import PeopleSection from './PeopleSection';
@@ -11,7 +12,7 @@ import RideSection from './RideSection';
 import TextMessageToast from './TextMessageToast';
 import { usePulse } from './usePulse';
 
-export default function DevPanel({ call, functionsUrl }) {
+export default function DevPanel({ airplaneMode, call, functionsUrl }) {
   const styles = useStyles();
   const text = usePulse(functionsUrl);
   const [open, setOpen] = useState(false);
@@ -33,6 +34,7 @@ export default function DevPanel({ call, functionsUrl }) {
       {open && (
         <Sheet title="Dev panel" subtitle="Not part of the released app" onClose={close}>
           <PeopleSection call={call} onDone={close} />
+          <AirplaneSwitch airplaneMode={airplaneMode} />
           <ClockSection call={call} />
           <RideSection call={call} onDone={close} />
           <FeedSection call={call} onDone={close} />

@@ -1,9 +1,9 @@
 import { DELIVERY_WEEKDAYS } from '#domain/calendar';
-import { PORTS } from '../../dev/emulators.js';
 import { progressTo } from '../../dev/seed/historyDrops.js';
 import { addCustomer } from '../support/booking.js';
 import { button, expect, openAs, shown, test } from '../support/browser.js';
 import { liveUntil } from '../support/days.js';
+import { expectSaved, refuseConnections } from '../support/offline.js';
 import { countReads } from '../support/reads.js';
 
 const next = (page) => page.getByTestId('next-delivery');
@@ -102,14 +102,8 @@ test('the busiest Home opens on 50 reads, and then with no server', async ({ pag
   expect(await reads()).toBeGreaterThan(twoADayForThreeWeeks);
   expect(await reads()).toBeLessThanOrEqual(50);
 
-  await page.waitForFunction(() => {
-    const saved = Object.values(localStorage).join();
-    return ['deliveries', 'passes', 'schedules'].every((name) => saved.includes(name));
-  });
-  await page.route(
-    ({ port }) => Object.values(PORTS).includes(Number(port)),
-    (route) => route.abort(),
-  );
+  await expectSaved(page, 'deliveries', 'passes', 'schedules');
+  await refuseConnections(page);
   await page.reload();
   await expect(next(page)).toContainText('Mon 18 Jan');
   expect(await reads()).toBe(0);

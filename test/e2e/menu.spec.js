@@ -2,6 +2,7 @@ import { weekOf } from '#domain/calendar';
 import { PORTS } from '../../dev/emulators.js';
 import { button, expect, openAs, shown, test } from '../support/browser.js';
 import { addDiner, dishCard, serve } from '../support/menu.js';
+import { expectSaved } from '../support/offline.js';
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const chip = (page, name) => page.getByRole('checkbox', { name });
@@ -50,9 +51,13 @@ test('the saved menu opens on the new week when the database is out of reach', a
 }) => {
   await openAs(page, await addDiner(kitchen, []), '/menu');
   await expect(dishCard(page, 'Tofu Tikka')).toBeVisible();
-  for (const key of ['"menu","days"', '"menu","items"', '"closedDays"', '"deliveries","current"']) {
-    await page.waitForFunction((part) => Object.values(localStorage).join().includes(part), key);
-  }
+  await expectSaved(
+    page,
+    '"menu","days"',
+    '"menu","items"',
+    '"closedDays"',
+    '"deliveries","current"',
+  );
 
   await page.route(
     ({ port }) => Number(port) === PORTS.firestore,

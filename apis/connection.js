@@ -1,0 +1,76 @@
+import { SECOND } from '#domain/calendar';
+import { noConnection, PATIENCE_MS, problemOf, tooSlow } from '../utils/problem';
+
+const HEARTBEAT = 30 * SECOND;
+const REDIAL_AFTER = 3 * SECOND;
+const SUSPICIOUSLY_SLOW = 2 * SECOND;
+const HUNG_AFTER = 10 * SECOND;
+
+function within(limit, promise) {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(tooSlow()), limit);
+    promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+/**
+ * Online means that the phone has a network and the server answers. `ping()` resolves if it does,
+ * and `redial()` drops the line and opens a new one.
+ */
+export function createConnection({ ping, redial }) {
+  let online = true;
+  let checkNow = null;
+
+  /** Something suggests that the server has gone, so don't wait for the next heartbeat. */
+  const doubt = () => void (online && checkNow?.());
+
+  function watch(network, onChange) {
+    let asking = null;
+    let timer = null;
+
+    function settle(isOnline) {
+      clearTimeout(timer);
+      asking = null;
+      online = isOnline;
+      onChange(online);
+    }
+
+    async function check() {
+      if (asking) return;
+      const question = within(HUNG_AFTER, online ? ping() : redial().then(ping));
+      asking = question;
+      const [{ status }] = await Promise.allSettled([question]);
+      if (asking !== question) return;
+      // The first silence is often just a dead socket, which redialling at once mends.
+      const pause = online ? 0 : REDIAL_AFTER;
+      settle(status === 'fulfilled');
+      timer = setTimeout(check, online ? HEARTBEAT : pause);
+    }
+
+    checkNow = check;
+    const unwatch = network.watch((hasNetwork) => (hasNetwork ? check() : settle(false)));
+    return () => {
+      unwatch();
+      clearTimeout(timer);
+      asking = checkNow = null;
+    };
+  }
+
+  /** Waits for an `answer`, but not for ever. */
+  async function expect(answer) {
+    const slow = setTimeout(doubt, SUSPICIOUSLY_SLOW);
+    try {
+      return await within(PATIENCE_MS, answer);
+    } catch (error) {
+      if (problemOf(error).canRetry) doubt();
+      throw error;
+    } finally {
+      clearTimeout(slow);
+    }
+  }
+
+  /** Offline, `write` isn't even started, so nothing is queued to happen later. */
+  const send = (write) => (online ? expect(write()) : Promise.reject(noConnection()));
+
+  return { doubt, expect, send, watch };
+}
