@@ -1,8 +1,7 @@
-import { wipe } from '../../dev/seed/wipe.js';
 import { addCustomer } from '../support/booking.js';
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
 import { applyCoupon, heading, payWith } from '../support/checkout.js';
-import { makeOperator } from '../support/manage.js';
+import { emptyOut, makeOperator } from '../support/manage.js';
 import { choice } from '../support/schedule.js';
 import { codeSentTo } from '../support/signIn.js';
 
@@ -37,7 +36,7 @@ test('a kitchen opens from an empty database and sells a pass', async ({
   context,
   kitchen,
 }) => {
-  await wipe(kitchen);
+  await emptyOut(kitchen);
   await makeOperator(kitchen, '98250 11111');
   await signUp(page, kitchen, '+919825011111', 'Nirav Patel');
   const checklist = page.getByTestId('setup-checklist');

@@ -1,7 +1,7 @@
 import { LOGINS } from '../../dev/logins.js';
-import { wipe } from '../../dev/seed/wipe.js';
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
 import { capture } from '../support/capture.js';
+import { emptyOut } from '../support/manage.js';
 
 const press = (page, name) => page.getByRole('button', { name }).first().click();
 
@@ -80,7 +80,7 @@ test('the area, the business and the staff', async ({ page, demo: _seeded }) => 
 });
 
 test('a kitchen with nothing in it', async ({ page, kitchen }) => {
-  await wipe(kitchen);
+  await emptyOut(kitchen);
   await openAs(page, await kitchen.addPerson({ role: 'kitchen' }));
   await captureWith(page, '0 of 6 done', 'home-setup');
   for (const [path, text] of Object.entries({

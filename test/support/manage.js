@@ -1,7 +1,14 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { promisify } from 'node:util';
-import { openKitchen } from './kitchen.js';
+import { wipe } from '../../dev/seed/wipe.js';
+import { openKitchen, THURSDAY } from './kitchen.js';
+
+/** Leaves `kitchen` as a new deployment, with nothing in it but the test's clock. */
+export async function emptyOut(kitchen) {
+  await wipe(kitchen);
+  await kitchen.providers.clock.set(THURSDAY);
+}
 
 /** Runs the shipped command. It inherits the emulators' addresses from the open `kitchen`. */
 export const makeOperator = ({ projectId }, ...number) =>

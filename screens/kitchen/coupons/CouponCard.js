@@ -44,8 +44,8 @@ export default function CouponCard({ coupon, ...card }) {
           {termsOf(coupon)}
         </Text>
         <Meter share={(used + held) / maxUses} color={ink} height={8} style={styles.uses} />
-        <Row gap={0} justify="space-between" wrap style={styles.foot}>
-          <Text type="smallStrong">
+        <Row gap={0} justify="space-between" wrap>
+          <Text type="smallStrong" style={styles.count}>
             {used} of {maxUses} used{held > 0 && `, ${held} at checkout`}
           </Text>
           <Text type="small" color="soft">
@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   stub: { minWidth: 98, paddingHorizontal: 8, alignItems: 'center', justifyContent: 'center' },
   face: { padding: 14 },
   uses: { marginTop: 6, marginBottom: 3 },
-  foot: { columnGap: 8 },
+  count: { marginRight: 8 },
 });
