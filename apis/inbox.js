@@ -5,6 +5,7 @@ import {
   limit,
   orderBy,
   query,
+  updateDoc,
   where,
   writeBatch,
 } from 'firebase/firestore';
@@ -17,10 +18,11 @@ const MOST_COUNTED = 1000;
 const newest = (uid, count) => [ownedBy(uid), orderBy('createdAt', 'desc'), limit(count)];
 const unread = (uid, count) => [where('read', '==', false), ...newest(uid, count)];
 
-export const inboxApi = ({ readAll, update, watchAll }, { db }) => ({
+export const inboxApi = ({ readAll, send, watchAll }, { db }) => ({
   watchLatest: (uid, count) => watchAll('notifications', ...newest(uid, count)),
   watchUnread: (uid, count) => watchAll('notifications', ...unread(uid, count)),
-  markRead: (id) => update('notifications', id, { read: true }),
+  // A read mark is worth nothing, so unlike other writes it may wait for a connection.
+  markRead: (id) => updateDoc(doc(db, 'notifications', id), { read: true }),
 
   async countUnread(uid) {
     const all = query(collection(db, 'notifications'), ...unread(uid, MOST_COUNTED));
@@ -33,7 +35,7 @@ export const inboxApi = ({ readAll, update, watchAll }, { db }) => ({
       page = await readAll('notifications', ...unread(uid, MARKS_PER_COMMIT));
       const batch = writeBatch(db);
       page.forEach(({ id }) => batch.update(doc(db, 'notifications', id), { read: true }));
-      await batch.commit();
+      await send(() => batch.commit());
     } while (page.length === MARKS_PER_COMMIT);
   },
 });

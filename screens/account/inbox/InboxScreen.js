@@ -52,7 +52,7 @@ export default function InboxScreen({ navigation }) {
         <EmptyState
           icon="notifications-outline"
           title="No messages yet"
-          message="Reminders to skip, news of your bowls and word on your passes will come here."
+          message="News of your bowls and your passes will come here."
           action={{
             kind: 'soft',
             label: 'Choose what you hear',

@@ -8,7 +8,7 @@ import Text from '../../../components/Text';
 import { GUTTER } from '../../../utils/theme';
 
 function allowanceInWords(readers, leftToday) {
-  if (!readers) return 'They start off, and each customer chooses in Settings.';
+  if (!readers) return 'Each customer can switch them on in Settings.';
   return leftToday > 0
     ? `You can send ${counted(leftToday, 'announcement')} today.`
     : `Today's ${ANNOUNCEMENTS_A_DAY} are sent. You can send more tomorrow.`;
