@@ -34,7 +34,7 @@ test('an order goes from the kitchen to reception, with its times and messages',
     ['10:00', '10:00', '10:00', '12:40'].map((time) => instantOf(FRIDAY, time)),
   );
   assert.deepEqual(await toldOf(kitchen, order), [
-    'Your 2 salads are on the way: Imran has left the kitchen for Shivalik Shilp.',
+    'Your 2 salads are on the way: Your rider has left the kitchen for Shivalik Shilp.',
     'Your 2 salads have arrived: Left at reception, Shivalik Shilp. Enjoy!',
   ]);
   assert.deepEqual(await kitchen.all('riderLocations'), []);

@@ -11,10 +11,11 @@ const FRESH_FOR = { out_for_delivery: 20 * MINUTE, delivered: 2 * HOUR, failed: 
 const yours = ({ qty, type }) =>
   qty === 1 ? BOWL_NAMES[type].one : `${qty} ${BOWL_NAMES[type].many}`;
 
+// No rider is named: a message goes into its reader's export, and can outlive the rider's account.
 const WORDS = {
   out_for_delivery: (drop) => ({
     title: `Your ${yours(drop)} ${drop.qty === 1 ? 'is' : 'are'} on the way`,
-    body: `${drop.riderName} has left the kitchen for ${drop.address.line1}.`,
+    body: `Your rider has left the kitchen for ${drop.address.line1}.`,
   }),
 
   delivered: (drop) => ({

@@ -16,12 +16,13 @@ function requireReportable(delivery, now) {
   }
 }
 
-const outlineOf = ({ type, date, qty, slot, dish, riderName }) => ({
+const outlineOf = ({ type, date, qty, slot, dish, riderId, riderName }) => ({
   type,
   date,
   qty,
   slot,
   dish: dish && { name: dish.name, photoUrl: dish.photoUrl },
+  riderId,
   riderName,
 });
 
@@ -42,6 +43,7 @@ export const reportProblem = ({ store, caller, now }, { deliveryId, topic, detai
       details,
       status: 'open',
       reply: null,
+      answererId: null,
       answeredBy: null,
       answeredAt: null,
       createdAt: now,
@@ -51,7 +53,7 @@ export const reportProblem = ({ store, caller, now }, { deliveryId, topic, detai
 /** Writes the caller's `answer` on a report that `tx` has peeked. */
 export function closeReport({ caller, now }, tx, report, answer) {
   const answeredBy = firstNameOf(caller.user.name);
-  tx.swap('reports', report.id, { ...answer, answeredBy, answeredAt: now });
+  tx.swap('reports', report.id, { ...answer, answererId: caller.uid, answeredBy, answeredAt: now });
 }
 
 export const answerReport = (ctx, { deliveryId, makeGood, reply }) =>
