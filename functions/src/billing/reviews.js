@@ -23,7 +23,7 @@ function tellOfReturn(tx, now, { id, userId, product, amountPaise, receivedPaise
 const WAYS = {
   kept: (ctx, tx, payment) => ({
     payment: { ...payment, needsReview: false },
-    summary: `Left a second ${payment.product.name} pass with the customer`,
+    summary: `Left a ${payment.problem === 'paid-twice' ? 'second' : 'late'} ${payment.product.name} pass with the customer`,
   }),
 
   returned(ctx, tx, payment) {
@@ -54,7 +54,7 @@ async function settle(ctx, tx, { paymentId, settledAs }) {
   const from = foundFor(ctx.caller, await tx.get('payments', paymentId), 'payment');
   if (from.settledAs === settledAs) return { message: 'This payment is settled.' };
   if (!from.needsReview) throw new Refusal('settled', 'This payment has nothing left to settle.');
-  if (from.problem !== SETTLEMENTS[settledAs]) {
+  if (!SETTLEMENTS[settledAs].includes(from.problem)) {
     throw new Refusal('bad-input', "This payment can't be settled that way.");
   }
   const { payment, summary } = await WAYS[settledAs](ctx, tx, from);

@@ -23,6 +23,11 @@ function tellCustomer(tx, now, { id, userId, product, amountPaise, passId, probl
   });
 }
 
+function problemWith(user, tries) {
+  if (user.deletionRequestedAt) return 'account-closed';
+  return tries.some(isPaid) ? 'paid-twice' : null;
+}
+
 /** Gives the pass and the invoice for an order whose money is in, and returns the payment to save. */
 export async function completeSale(ctx, tx, order) {
   const { id, userId, checkoutId } = order;
@@ -35,7 +40,7 @@ export async function completeSale(ctx, tx, order) {
       paymentsOf(ctx.store, userId).where('checkoutId', '==', checkoutId),
     ),
   ]);
-  const paidTwice = tries.some(isPaid);
+  const problem = problemWith(user, tries);
   const address =
     user.defaultAddressId && (await ctx.store.get('addresses', user.defaultAddressId));
   const payment = {
@@ -45,8 +50,8 @@ export async function completeSale(ctx, tx, order) {
     receivedPaise: order.amountPaise,
     passId: id,
     invoiceId: id,
-    problem: paidTwice ? 'paid-twice' : null,
-    needsReview: paidTwice,
+    problem,
+    needsReview: Boolean(problem),
   };
 
   const product = { ...order.product, id: order.productId };

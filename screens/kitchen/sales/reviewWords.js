@@ -21,6 +21,12 @@ const paidTwice = ({ product, amountPaise }) => ({
   ],
 });
 
+const accountClosed = (payment) => ({
+  ...paidTwice(payment),
+  title: 'Paid after leaving',
+  story: `${rupees(payment.amountPaise)} arrived after they asked to delete their account. Unless they have come back, refund it now: the pass is erased with the account.`,
+});
+
 function wrongAmount({ product, amountPaise, receivedPaise }) {
   const [received, price] = [rupees(receivedPaise), rupees(amountPaise)];
   const gap = rupees(Math.abs(receivedPaise - amountPaise));
@@ -63,6 +69,11 @@ function wrongAmount({ product, amountPaise, receivedPaise }) {
   };
 }
 
+const WORDS = {
+  'paid-twice': paidTwice,
+  'account-closed': accountClosed,
+  'wrong-amount': wrongAmount,
+};
+
 /** What is wrong with a payment under review, and the `ways` to settle it without voiding a pass. */
-export const reviewInWords = (payment) =>
-  (payment.problem === 'paid-twice' ? paidTwice : wrongAmount)(payment);
+export const reviewInWords = (payment) => WORDS[payment.problem](payment);
