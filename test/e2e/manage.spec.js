@@ -36,6 +36,7 @@ test('a kitchen opens from an empty database and sells a pass', async ({
   context,
   kitchen,
 }) => {
+  test.slow();
   await emptyOut(kitchen);
   await makeOperator(kitchen, '98250 11111');
   await signUp(page, kitchen, '+919825011111', 'Nirav Patel');

@@ -69,7 +69,7 @@ test('the area, the business and the staff', async ({ page, demo: _seeded }) => 
   await field(page, 'Mobile number').fill(LOGINS.customer.phone.slice(3));
   await captureWith(page, 'Add to staff', 'staff-add');
   await button(page, 'Add to staff').click();
-  await captureWith(page, 'This is a customer', 'staff-add-customer');
+  await captureWith(page, 'Is this who you mean?', 'staff-add-customer');
   await field(page, 'Mobile number').fill('98250 12345');
   await button(page, 'Add to staff').click();
   await captureWith(page, "Hasn't signed in yet", 'staff');

@@ -19,7 +19,7 @@ const STEPS = [
     route: 'Business',
     icon: 'business',
     title: 'Fill in your business',
-    detail: 'Every invoice needs a GSTIN and FSSAI number',
+    detail: 'GSTIN and FSSAI, for invoices',
   },
   {
     need: 'serviceArea',
@@ -33,7 +33,7 @@ const STEPS = [
     route: 'Slots',
     icon: 'time',
     title: 'Add a time slot',
-    detail: 'When bowls arrive, and how many drops fit',
+    detail: 'When bowls arrive, and how many',
   },
   {
     need: 'products',
@@ -76,8 +76,8 @@ export default function SetupChecklist() {
 
   return (
     <Card flush testID="setup-checklist">
-      <BowlBanner type="salad">
-        <Badge raised tone="good" label={`${done} of ${STEPS.length} done`} />
+      <BowlBanner type="fruit">
+        <Badge raised tone="fruit" label={`${done} of ${STEPS.length} done`} />
         <Text type="title" role="heading" aria-level={2}>
           Open your kitchen
         </Text>

@@ -78,7 +78,7 @@ export function useSummaries() {
 
   return {
     Sales: told(figures, ({ soldThisMonth }) =>
-      calm(`${counted(soldThisMonth, 'pass', 'passes')} sold`),
+      calm(soldThisMonth ? `${counted(soldThisMonth, 'pass', 'passes')} sold` : 'No sales yet'),
     ),
     Products: told(useProducts(), productsLine),
     Slots: told(useSlots(), slotsLine),

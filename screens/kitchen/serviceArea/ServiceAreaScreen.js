@@ -52,7 +52,7 @@ export default function ServiceAreaScreen() {
           onPress={remove}
         />
         <AreaList
-          title="Elsewhere in the city"
+          title="Not served yet"
           aside={rest.length > 1 && addAll}
           areas={rest.map(areaOf)}
           verb="Add"

@@ -60,7 +60,7 @@ export default function AddStaffSheet({ onClose }) {
         readOnly={form.pending}
         onChangeText={changePhone}
       />
-      {evenIfCustomer && <Notice tone="warning" title="This is a customer" message={warning} />}
+      {evenIfCustomer && <Notice tone="warning" title="Is this who you mean?" message={warning} />}
       <RoleChoice value={role} onChange={(picked) => form.setValue('role', picked)} />
     </FormSheet>
   );
