@@ -2,7 +2,7 @@ import { realTimeOf, SHARE_EVERY } from '#domain/arrival';
 import { dateOf, SECOND } from '#domain/calendar';
 
 // iOS reports every second. Android keeps the pace itself, and a fix a moment early must still count.
-const SHORTEST_GAP = SHARE_EVERY - SECOND;
+const SHORTEST_GAP = SHARE_EVERY - 0.9 * SECOND;
 const OFF = { mode: 'off', shared: null };
 
 /**

@@ -2,22 +2,20 @@ import { Fragment } from 'react';
 import { counted } from '#domain/wording';
 import Badge from '../../components/Badge';
 import Card from '../../components/Card';
+import CardStrip from '../../components/CardStrip';
 import Divider from '../../components/Divider';
 import Icon from '../../components/Icon';
-import Row from '../../components/Row';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import { themedStyles } from '../../context/ThemeContext';
 import DropRow from './DropRow';
 
 /** The drops that go to one building. `onOpen` gets the route params of the one tapped. */
 export default function BuildingCard({ drops, onOpen }) {
-  const styles = useStyles();
   const { line1, area } = drops[0].address;
   return (
     <Card flush testID="building">
-      <Row style={styles.strip}>
-        <Icon name="business" color="link" />
+      <CardStrip tone="info">
+        <Icon name="business" color="link" style={{ marginRight: 4 }} />
         <Stack gap={0} grow>
           <Text type="heading" role="heading" aria-level={3}>
             {line1}
@@ -27,7 +25,7 @@ export default function BuildingCard({ drops, onOpen }) {
           </Text>
         </Stack>
         {drops.length > 1 && <Badge raised label={counted(drops.length, 'drop')} />}
-      </Row>
+      </CardStrip>
       {drops.map((drop, i) => (
         <Fragment key={drop.id}>
           {i > 0 && <Divider />}
@@ -37,7 +35,3 @@ export default function BuildingCard({ drops, onOpen }) {
     </Card>
   );
 }
-
-const useStyles = themedStyles(({ colors }) => ({
-  strip: { paddingHorizontal: 14, paddingVertical: 8, backgroundColor: colors.tint },
-}));

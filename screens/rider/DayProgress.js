@@ -2,9 +2,10 @@ import { StyleSheet } from 'react-native';
 import Bar from 'react-native-progress/Bar';
 import { useReducedMotion } from 'react-native-reanimated';
 import { bagOf } from '#domain/drops';
-import { counted } from '#domain/wording';
+import Badge from '../../components/Badge';
 import BowlBanner from '../../components/BowlBanner';
 import Card from '../../components/Card';
+import Row from '../../components/Row';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { useTheme } from '../../context/ThemeContext';
@@ -17,12 +18,14 @@ export default function DayProgress({ drops, next, tally }) {
   return (
     <Card flush>
       <BowlBanner type={next.type} photoUrl={next.dish?.photoUrl} style={styles.banner}>
-        <Stack gap={0}>
-          <Text type="display" maxFontSizeMultiplier={1.3}>
-            {counted(drops.length, 'drop')} left
-          </Text>
-          <Text type="smallStrong">{bagOf(drops).join(' · ')}</Text>
-        </Stack>
+        <Text type="display" maxFontSizeMultiplier={1.3}>
+          {drops.length} to go
+        </Text>
+        <Row gap={4} wrap style={styles.bag}>
+          {bagOf(drops).map((bowls) => (
+            <Badge key={bowls} raised tone="neutral" label={bowls} />
+          ))}
+        </Row>
         {tally?.total > 0 && (
           <Stack gap={6} style={styles.progress}>
             <Bar
@@ -47,5 +50,6 @@ export default function DayProgress({ drops, next, tally }) {
 
 const styles = StyleSheet.create({
   banner: { minHeight: 132, justifyContent: 'center' },
+  bag: { alignSelf: 'stretch' },
   progress: { alignSelf: 'stretch', marginTop: 4, marginRight: 10 },
 });

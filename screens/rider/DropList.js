@@ -15,7 +15,7 @@ const allDone = ({ delivered, failed }) => ({
   icon: 'checkmark-done',
   tone: 'good',
   title: 'All done',
-  message: `${counted(delivered, 'drop')} delivered today${failed ? `, ${failed} failed` : ''}. Ride back safely.`,
+  message: `${counted(delivered, 'drop')} delivered today${failed ? `, ${failed} failed` : ''}.\nRide back safely.`,
 });
 
 export default function DropList({ drops }) {

@@ -33,7 +33,6 @@ const ENDINGS = {
     question: 'Where did you leave it?',
     field: 'deliveredTo',
     options: optionsOf(DELIVERED_TO),
-    usual: 'desk',
     kind: 'action',
     news: (name) => ({ message: `Delivered to ${name}` }),
   },
@@ -48,10 +47,11 @@ const ENDINGS = {
 
 /** Asks how a drop ended before sending it, since neither ending can be undone. */
 export default function EndDropSheet({ drop, to, onEnded, onClose }) {
-  const { question, field, options, usual, kind, news } = ENDINGS[to];
+  const { question, field, options, kind, news } = ENDINGS[to];
   const toast = useToast();
   const end = useEndDrop();
-  const [choice, setChoice] = useState(usual);
+  // Nothing is chosen at first: Confirm opens under the thumb, where a double tap would reach it.
+  const [choice, setChoice] = useState(null);
   const [unanswered, setUnanswered] = useState(false);
 
   function onDone() {

@@ -26,7 +26,7 @@ function useLook() {
   const online = useOnline();
   if (!onTrip) return LOOKS[sharing === 'failed' ? 'off' : sharing];
   if (obstacle || sharing === 'failed') return LOOKS.blocked;
-  return sharing === 'on' && online ? LOOKS.on : LOOKS.searching;
+  return sharing === 'on' && !online ? LOOKS.searching : LOOKS[sharing];
 }
 
 export default function SharingStatus() {

@@ -15,7 +15,7 @@ const LIVE = { tone: 'good', icon: 'radio', label: 'Live' };
 const UPDATING = { tone: 'warning', icon: 'sync', label: 'Location updating' };
 
 function detailOf(rider, desk) {
-  if (!rider) return 'The pin shows as soon as we hear from them';
+  if (!rider) return 'Waiting to hear from their phone';
   if (!desk) return 'Pin your address for a closer estimate next time';
   return rider.otherDrops
     ? `${counted(rider.otherDrops, 'other drop')} on this trip`
