@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+import { mobileNumber } from '../../../functions/src/domain/phone.js';
 import { createSmtpMail } from '../../../functions/src/platform/smtpMail.js';
 import { HOST, PORTS } from '../../emulators.js';
 import { createSettableClock } from './clock.js';
@@ -14,7 +16,8 @@ export function createStandIns(store) {
     sms: { send: (phone, body) => feed.record('sms', phone, body) },
     notifier: { send: (userId, kind, body) => feed.record('push', userId, { kind, ...body }) },
     callBridge: {
-      connect: (riderPhone, customerPhone) => feed.record('call', customerPhone, { riderPhone }),
+      connect: async (riderPhone, customerPhone) =>
+        feed.record('call', v.parse(mobileNumber, customerPhone), { riderPhone }),
     },
     mail: createSmtpMail(() => ({
       url: `smtp://${HOST}:${PORTS.mail}`,
