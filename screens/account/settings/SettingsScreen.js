@@ -1,5 +1,6 @@
 import Screen from '../../../components/Screen';
 import { useRole } from '../../../hooks/useProfile';
+import SharingStatus from '../../rider/SharingStatus';
 import DeliveryTiles from './DeliveryTiles';
 import HelpAndPrivacy from './HelpAndPrivacy';
 import NotificationSwitches from './NotificationSwitches';
@@ -11,7 +12,7 @@ import ThemeChoice from './ThemeChoice';
 export default function SettingsScreen() {
   const role = useRole();
   return (
-    <Screen title="Settings">
+    <Screen title="Settings" pinned={role === 'rider' && <SharingStatus />}>
       <ProfileCard role={role} />
       {role === 'customer' && <DeliveryTiles />}
       <ThemeChoice />

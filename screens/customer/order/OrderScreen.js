@@ -16,6 +16,7 @@ import Timeline from './Timeline';
 export default function OrderScreen({ navigation, route }) {
   const order = useOrder(route.params.deliveryId);
   const today = useToday();
+  const isLive = Boolean(order.data) && isOnItsWay(order.data, today);
   const when = order.data && `${namedDate(order.data.date, today)} · ${timeRange(order.data.slot)}`;
 
   return (
@@ -24,11 +25,11 @@ export default function OrderScreen({ navigation, route }) {
         {(delivery) =>
           delivery ? (
             <>
-              {isOnItsWay(delivery, today) && <LiveTracking delivery={delivery} />}
-              <OrderDish delivery={delivery} />
+              {isLive ? <LiveTracking delivery={delivery} /> : <OrderDish delivery={delivery} />}
               <CreditFate delivery={delivery} />
               <AfterDelivery delivery={delivery} />
               <Timeline delivery={delivery} />
+              {isLive && <OrderDish delivery={delivery} />}
               <OrderDetails delivery={delivery} />
             </>
           ) : (
