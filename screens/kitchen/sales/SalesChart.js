@@ -9,10 +9,10 @@ const UNITS = [
   [100, ''],
 ];
 
-/** "₹995", "₹18.4k", "₹2.35L": short enough to stand over a bar. */
+/** "₹995", "₹18k", "₹2.4L": short enough to stand over a bar. */
 function roughly(paise) {
   const [size, mark] = UNITS.find(([least]) => paise >= least) ?? UNITS.at(-1);
-  return `₹${Number((paise / size).toPrecision(3))}${mark}`;
+  return `₹${Number((paise / size).toPrecision(mark ? 2 : 3))}${mark}`;
 }
 
 function barOf({ from, to, count, totalPaise }) {
