@@ -34,7 +34,8 @@ export function useDeliveryActions(delivery) {
       yes: `Move ${counted(offer.qty - spare, 'credit')}`,
       no: spare ? `Get only ${counted(spare, 'bowl')}` : 'Leave it skipped',
     });
-    if (agreed || spare) unskip(agreed ? 'take' : 'cap');
+    if (agreed) unskip('take');
+    else if (agreed === false && spare) unskip('cap');
   }
 
   function unskip(whenShort) {
