@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo } from 'react';
 import { forecastOf } from '#domain/booking/forecast';
 import { smallestFix } from '#domain/booking/preview';
+import { canBookBy } from '#domain/booking/suggestions';
 import { forecastInWords } from '#domain/booking/words';
 import { counted } from '#domain/wording';
 import { useReportToast } from '../hooks/useReportToast';
@@ -14,9 +16,10 @@ const promiseOf = ({ lapsing }) =>
 
 /**
  * When the last bowl of `type` (or of `passId`) comes, or what would lapse and the smallest fix.
- * The fix is saved at a tap, unless `onFix(settings)` takes it. `fallback` shows when there is none.
+ * The fix is saved at a tap, unless `onFix(settings)` takes it. With none, an extra is offered.
  */
-export default function Forecast({ book, world, type, passId, onFix, fallback }) {
+export default function Forecast({ book, world, type, passId, onFix }) {
+  const navigation = useNavigation();
   const save = useSaveSchedule();
   const showReport = useReportToast();
   // Finding the fix tries many schedules, which must not hold up a tap on a day.
@@ -41,7 +44,15 @@ export default function Forecast({ book, world, type, passId, onFix, fallback })
           onPress={() => apply(fix.settings)}
         />
       ) : (
-        fallback
+        canBookBy(world, forecast.lapsesOn) && (
+          <Button
+            compact
+            kind="outline"
+            icon="add"
+            label="Add an extra delivery"
+            onPress={() => navigation.navigate('AddExtra', { type })}
+          />
+        )
       )}
     </Notice>
   );

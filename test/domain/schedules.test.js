@@ -101,6 +101,7 @@ test('an edit updates open deliveries and leaves the rest alone', () => {
     ['scheduled', 'evening', 2, 'home'],
   ]);
   assert.deepEqual(kept, [
+    { date: jan(8), reason: 'locked' },
     { date: jan(11), reason: 'by-hand' },
     { date: jan(15), reason: 'full' },
   ]);
@@ -225,4 +226,16 @@ test('a long pause with credits in hand does not turn a schedule off', () => {
   paper.run(pauseSchedule, { type, from: jan(8), to: jan(50) });
   paper.liveUntil(jan(40));
   assert.deepEqual(datesOf(paper), [jan(53)]);
+});
+
+test("a late edit says that tomorrow's bowl comes as booked, if it meant to change that one", () => {
+  const warningsAfter = (changes) => {
+    const paper = scheduledPaperBook(20, 60, { slotId: 'morning' });
+    paper.goTo(jan(7), '23:50');
+    return paper.schedule({ slotId: 'morning', ...changes }).warnings;
+  };
+  const tooLate = ['The cutoff has passed for Fri 8 Jan, so that comes as it was booked.'];
+  assert.deepEqual(warningsAfter({ addressId: 'home' }), tooLate);
+  assert.deepEqual(warningsAfter({ days: [1, 3] }), tooLate);
+  assert.deepEqual(warningsAfter({ days: [1, 2, 5], addressByDay: { 1: 'home' } }), []);
 });

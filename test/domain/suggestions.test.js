@@ -17,6 +17,7 @@ test('a first schedule is for the pass in hand, in the free slot nearest to meal
   const slotFor = (type) => suggestedSchedule(paper.book, paper.world, type).slotId;
   paper.buy('first', 5, 15, 'fruit');
   assert.equal(likelyType(paper.book, paper.world.now), 'fruit');
+  assert.deepEqual(suggestedSchedule(paper.book, paper.world, 'fruit').days, []);
   assert.deepEqual([slotFor('salad'), slotFor('fruit')], ['lunch', 'evening']);
 
   paper.crowd('evening', datesFrom(jan(8), 14));

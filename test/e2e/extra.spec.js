@@ -12,7 +12,8 @@ test('an extra takes its credit from the schedule, once, though its first answer
   await asha.schedule();
   await openAs(page, asha, '/schedule');
   await button(page, 'Add extra').click();
-  await choice(page, 'Mon 11 Jan').click();
+  await button(page, 'Another day').click();
+  await choice(page.getByRole('dialog'), 'Mon 11 Jan').click();
   await expect(shown(page, 'Your schedule also delivers on Mon 11 Jan')).toBeVisible();
   await choice(page, 'Sat 9 Jan').click();
   await expect(button(page, 'Buy a salad pass')).toBeVisible();

@@ -66,13 +66,13 @@ test("a month in one customer's life ends with every credit on a statement", asy
     await buyAndSchedule(page, {
       kind: 'Salad bowls',
       pass: 'Salad 10',
-      toggles: [],
+      toggles: ['Monday', 'Wednesday', 'Friday'],
       result: '6 deliveries now, 4 credits left',
     });
     await buyAndSchedule(page, {
       kind: 'Fruit bowls',
       pass: 'Fruit 5',
-      toggles: ['Tuesday', 'Monday', 'Wednesday', 'Friday'],
+      toggles: ['Tuesday'],
       result: '2 deliveries now, 3 credits left',
     });
     await expect(shown(page, '3 meals would lapse by Fri 22 Jan').first()).toBeVisible();

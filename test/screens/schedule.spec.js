@@ -9,6 +9,10 @@ test('a first schedule', async ({ page, kitchen }) => {
   const asha = await addCustomer(kitchen, ['salad-20']);
   await fillSlot(kitchen, 'evening', '2027-01-08', 14);
   await openAs(page, asha, '/schedule');
+  await expect(button(page, 'Save schedule')).toBeDisabled();
+  await capture(page, 'customer-schedule-blank');
+
+  await button(page, 'Mon/Wed/Fri').click();
   await expect(plan(page)).toContainText('6 deliveries now');
   await capture(page, 'customer-schedule');
 
@@ -59,6 +63,7 @@ test('no address yet, then no connection', async ({ page, kitchen, context }) =>
   const asha = await kitchen.addPerson();
   await buyPass(kitchen.backend, asha, 'fruit-10');
   await openAs(page, asha, '/schedule');
+  await button(page, 'Mon/Wed/Fri').click();
   await dayToggle(page, 'Saturday').click();
   await expect(button(page, 'Add an address')).toBeVisible();
   await capture(page, 'customer-schedule-no-address');

@@ -1,16 +1,30 @@
 import { StyleSheet } from 'react-native';
 import { DELIVERY_WEEKDAYS } from '#domain/calendar';
 import { counted, weekdayName, weekdayShort } from '#domain/wording';
+import Button from '../../../components/Button';
 import Chip from '../../../components/Chip';
-import FieldError from '../../../components/FieldError';
 import Row from '../../../components/Row';
 import Section from '../../../components/Section';
+import { TOUCH, TYPE } from '../../../utils/theme';
+
+const PRESETS = { 'Mon/Wed/Fri': [1, 3, 5], 'Every weekday': [1, 2, 3, 4, 5] };
 
 export default function DayToggles({ value: days, qty, onChange }) {
   const toggle = (tapped) =>
     onChange(DELIVERY_WEEKDAYS.filter((day) => days.includes(day) !== (day === tapped)));
+  const presets = (
+    <Row gap={0} wrap style={styles.presets}>
+      {Object.entries(PRESETS).map(([label, preset]) => (
+        <Button key={label} compact kind="quiet" label={label} onPress={() => onChange(preset)} />
+      ))}
+    </Row>
+  );
+
   return (
-    <Section title="Days" aside={days.length > 0 && `${counted(days.length * qty, 'bowl')} a week`}>
+    <Section
+      title="Days"
+      aside={days.length ? `${counted(days.length * qty, 'bowl')} a week` : presets}
+    >
       <Row role="group" aria-label="Days" gap={0} wrap style={styles.week}>
         {DELIVERY_WEEKDAYS.map((day) => (
           <Chip
@@ -24,12 +38,17 @@ export default function DayToggles({ value: days, qty, onChange }) {
           />
         ))}
       </Row>
-      <FieldError message={!days.length && 'Pick at least one day'} />
     </Section>
   );
 }
 
 const styles = StyleSheet.create({
+  // They take a heading's height, so the days stay under the finger when the presets go.
+  presets: {
+    flexShrink: 1,
+    marginVertical: (TYPE.heading.lineHeight - TOUCH) / 2,
+    marginRight: -8,
+  },
   week: { justifyContent: 'space-between', rowGap: 6 },
   day: { flexGrow: 0, minWidth: '15.3%' },
 });

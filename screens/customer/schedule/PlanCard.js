@@ -21,7 +21,10 @@ export default function PlanCard({ book, world, settings, outcome, isSaved, buyP
   const topUp = useSaveSchedule();
   const showReport = useReportToast();
   const { type, days } = settings;
-  if (!days.length || !settings.addressId) return null;
+  if (!days.length) {
+    return <Notice icon="calendar" message="Pick at least one day to see what will be booked." />;
+  }
+  if (!settings.addressId) return null;
   if (outcome.refusal) return <Notice tone="warning" message={outcome.refusal.message} />;
 
   const { report } = outcome;

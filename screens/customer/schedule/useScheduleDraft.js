@@ -9,21 +9,31 @@ import { BOWL_TYPES } from '#domain/bowls';
 const versionOf = (schedule) => schedule && JSON.stringify([schedule.active, settingsOf(schedule)]);
 
 // Edits belong to the saved version that they were made on, so they end when their save arrives.
+function useEdits(book) {
+  const [edits, setEdits] = useState({});
+  const versionNow = (type) => versionOf(scheduleOf(book, type));
+  const ended = BOWL_TYPES.find((type) => edits[type] && edits[type].version !== versionNow(type));
+  if (ended) setEdits({ ...edits, [ended]: null });
+  return [
+    edits,
+    (type, changes) => setEdits({ ...edits, [type]: { version: versionNow(type), changes } }),
+  ];
+}
+
 function draftOf(book, world, type, edits) {
-  const version = versionOf(scheduleOf(book, type));
-  const changes = edits[type]?.version === version ? edits[type].changes : {};
+  const changes = edits[type]?.changes;
   const suggested = suggestedSchedule(book, world, type);
   const chosen = { ...suggested, ...changes };
   const settings = settingsOf({ ...chosen, addressId: usableAddressId(world, chosen.addressId) });
   const edited = JSON.stringify(settings) !== JSON.stringify(suggested);
-  return { version, changes, settings, edited };
+  return { changes, settings, edited };
 }
 
 /** The settings on screen for `type`, and the `outcome` of saving them. Each type keeps its edits. */
 export function useScheduleDraft(book, world, type) {
-  const [edits, setEdits] = useState({});
+  const [edits, setChanges] = useEdits(book);
   const draft = useMemo(() => draftOf(book, world, type, edits), [book, world, type, edits]);
-  const { version, changes, settings, edited } = draft;
+  const { changes, settings, edited } = draft;
   const outcome = useMemo(
     () => preview(saveSchedule, book, world, settings),
     [book, world, settings],
@@ -34,10 +44,6 @@ export function useScheduleDraft(book, world, type) {
     outcome,
     isSaved: Boolean(scheduleOf(book, type)?.active) && !edited,
     anyEdited: BOWL_TYPES.some((each) => draftOf(book, world, each, edits).edited),
-    edit: (more) =>
-      setEdits({
-        ...edits,
-        [type]: { version, changes: { slotId: settings.slotId, ...changes, ...more } },
-      }),
+    edit: (more) => setChanges(type, { slotId: settings.slotId, ...changes, ...more }),
   };
 }

@@ -10,7 +10,8 @@ export const bowlsInWords = (qty, type) =>
 export const creditsAre = (credits) => counted(credits, 'credit is', 'credits are');
 
 /** "Mon 11 Jan and Wed 13 Jan", from anything with a `date`. */
-export const datesInWords = (dated) => listed(dated.map(({ date }) => shortDate(date)));
+export const datesInWords = (dated) =>
+  listed([...new Set(dated.map(({ date }) => shortDate(date)))]);
 
 const fromFirst = (dated) =>
   dated.length > 2
@@ -33,6 +34,8 @@ const KEPT = {
     `The new slot is past its cutoff for ${datesInWords(kept)}, so nothing changes then.`,
   'by-hand': (kept) => `Your own changes to ${datesInWords(kept)} are kept.`,
   'past-cutoff': (kept) => `The cutoff has passed for ${datesInWords(kept)}, so that still comes.`,
+  locked: (kept) =>
+    `The cutoff has passed for ${datesInWords(kept)}, so that comes as it was booked.`,
 };
 
 const sentencesFrom = (wordsByReason) => (dated) =>

@@ -1,4 +1,4 @@
-import { dateOf, daysBetween, weekdayOf } from '../calendar.js';
+import { dateOf, daysBetween, DELIVERY_WEEKDAYS, weekdayOf } from '../calendar.js';
 import { Refusal } from '../refusal.js';
 import { isOpen, isUnfinished } from '../statuses.js';
 import { counted, shortDate, timeRange } from '../wording.js';
@@ -31,8 +31,12 @@ const pastCutoff = (draft, type, now) =>
     .filter((one) => isUnfinished(one) && !isOpen(one, now) && one.date >= dateOf(now))
     .map(({ date }) => ({ date, reason: 'past-cutoff' }));
 
-/** Whether every date that these settings choose is full. A place the schedule holds is not. */
-export function isSlotFull(book, world, settings) {
+/**
+ * Whether every date that these settings choose is full, or every date at all while they choose
+ * none. A place the schedule holds is not.
+ */
+export function isSlotFull(book, world, { days, ...others }) {
+  const settings = { ...others, days: days.length ? days : DELIVERY_WEEKDAYS };
   const slot = slotOf(world, settings.slotId);
   const wanted = placesWanted(book, world, settings).map(({ date }) => date);
   const problems = chosenDates(settings, slot, world.now).map(
@@ -116,6 +120,13 @@ function carryOver(draft, world, schedule, previous) {
   return kept;
 }
 
+/** What a schedule asks for on `date`, as text to compare. */
+function termsOn({ days, startDate, slotId, qty, addressId, addressByDay, riderNote }, date) {
+  const day = weekdayOf(date);
+  const delivers = days.includes(day) && date >= startDate;
+  return JSON.stringify(delivers && [slotId, qty, addressByDay[day] ?? addressId, riderNote]);
+}
+
 export const saveSchedule = operation((draft, world, input) => {
   const settings = settingsOf(input);
   const { type } = settings;
@@ -128,7 +139,10 @@ export const saveSchedule = operation((draft, world, input) => {
   const previous = { ...schedule };
   const bookedBefore = bookedFor(draft, type, world.now);
   Object.assign(schedule, settings, { active: true, busyUntil: dateOf(world.now) });
-  const kept = carryOver(draft, world, schedule, previous);
+  const locked = pastCutoff(draft, type, world.now)
+    .filter(({ date }) => termsOn(previous, date) !== termsOn(schedule, date))
+    .map(({ date }) => ({ date, reason: 'locked' }));
+  const kept = [...locked, ...carryOver(draft, world, schedule, previous)];
   return replan(draft, world, schedule, { bookedBefore, kept });
 });
 

@@ -7,7 +7,6 @@ import { placeProblem } from './places.js';
 import { WINDOW_DAYS } from './planner.js';
 import { isSlotFull } from './scheduleChanges.js';
 
-const USUAL_DAYS = [1, 3, 5];
 const USUAL_TIME = { salad: '13:00', fruit: '16:00' };
 
 export const likelyType = (book, now) =>
@@ -33,7 +32,7 @@ export function suggestedSchedule(book, world, type) {
   if (last?.active) return settingsOf(last);
   const settings = settingsOf({
     type,
-    days: USUAL_DAYS,
+    days: [],
     qty: 1,
     ...last,
     addressId: usableAddressId(world, last?.addressId),
@@ -58,6 +57,14 @@ export const comingDates = (world) =>
   datesFrom(dateOf(world.now), WINDOW_DAYS).filter(
     (date) => !isSunday(date) && dateProblem(world, date) !== 'too-late',
   );
+
+/** Whether anything can still be booked for a day up to `lastDate`. */
+export function canBookBy(world, lastDate) {
+  const coming = comingDates(world);
+  return (
+    lastDate > coming.at(-1) || coming.some((date) => date <= lastDate && !dateProblem(world, date))
+  );
+}
 
 function firstEmptyDate(book, world, type) {
   const coming = comingDates(world);
