@@ -31,7 +31,9 @@ export default function DeliveryHero({ delivery, track, testID, children, ...ban
       <BowlBanner type={type} photoUrl={dish?.photoUrl} faded={!holdsPlace(delivery)} {...banner}>
         <Row gap={4} wrap style={styles.across}>
           <StatusBadge raised status={status} />
-          <Badge raised tone="neutral" label={counted(qty, isExtra ? 'extra bowl' : 'bowl')} />
+          {(isExtra || qty > 1) && (
+            <Badge raised tone="neutral" label={counted(qty, isExtra ? 'extra bowl' : 'bowl')} />
+          )}
         </Row>
         <Text
           type="title"

@@ -31,8 +31,8 @@ export default function PassTile({ pass, credits: { left, booked, used }, now })
         </Text>
       </Row>
       <CreditsBar type={pass.type} left={left} booked={booked} total={pass.creditsTotal} />
-      <Row gap={0} justify="space-between" wrap style={styles.foot}>
-        <Text type="small" color="soft">
+      <Row gap={0} justify="space-between" wrap>
+        <Text type="smallStrong" style={styles.booked}>
           {left + booked > 0 ? `${booked} booked` : `${used} used`}
         </Text>
         <Text type="small" color="soft">
@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
   },
   name: { marginBottom: -4 },
-  foot: { columnGap: 8 },
+  booked: { marginRight: 12 },
 });
