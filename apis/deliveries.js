@@ -1,4 +1,5 @@
-import { orderBy, where } from 'firebase/firestore';
+import { and, or, orderBy, where } from 'firebase/firestore';
+import { KITCHEN_CANCEL_REASONS } from '#domain/booking/book';
 import { STATUS_NAMES } from '#domain/statuses';
 import { ownedBy } from './client';
 
@@ -17,9 +18,14 @@ export const deliveriesApi = ({ call, watchAll }) => ({
   watchFrom: (uid, date) =>
     watchAll(
       'deliveries',
-      ownedBy(uid),
-      where('status', 'in', NOT_CANCELLED),
-      where('date', '>=', date),
+      and(
+        ownedBy(uid),
+        where('date', '>=', date),
+        or(
+          where('status', 'in', NOT_CANCELLED),
+          where('cancelReason', 'in', KITCHEN_CANCEL_REASONS),
+        ),
+      ),
       orderBy('date'),
     ),
   addExtra: (extra) => call('addExtraDelivery', extra),

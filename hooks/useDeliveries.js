@@ -5,7 +5,7 @@ import { useAction } from './useAction';
 import { useLiveQuery } from './useLiveQuery';
 import { useToday } from './useNow';
 
-/** The customer's deliveries from this Monday on, in date order, bar the cancelled ones. */
+/** The customer's deliveries from this Monday on, in date order, bar those they cancelled. */
 export function useCurrentDeliveries() {
   const { deliveries } = useApis();
   const { uid } = useAccount();

@@ -102,7 +102,7 @@ test('the pass to renew is the one that was bought, never a make-good', () => {
   paper.goTo(jan(8), '10:00');
   paper.run(cancelAsOurFault, { deliveryIds: [paper.on(jan(8)).id], reason: 'kitchen' });
   assert.equal(paper.book.passes.length, 2);
-  assert.equal(prompts(paper)[0].pass.id, 'first');
+  assert.equal(prompts(paper).at(-1).pass.id, 'first');
 });
 
 test('an ended pass says what lapsed, and is let go once the other kind is bought', () => {
@@ -115,4 +115,36 @@ test('an ended pass says what lapsed, and is let go once the other kind is bough
   paper.buy('salad', 20, 60);
   paper.schedule();
   assert.deepEqual(told(paper), []);
+});
+
+test('a bowl that the kitchen cancelled is accounted for while it would have been the next', () => {
+  const paper = scheduledPaperBook(20, 60, { qty: 2 });
+  const deliveryIds = [paper.on(jan(11)).id];
+  paper.run(cancelAsOurFault, { deliveryIds, reason: 'kitchen', note: 'No water' });
+  assert.deepEqual(told(paper), []);
+  paper.liveUntil(jan(9));
+  assert.deepEqual(told(paper), [
+    'No salad on Mon 11 Jan: The kitchen had to cancel it (No water). 2 credits are back on a make-good pass.',
+  ]);
+  paper.run(addExtraDelivery, { ...paper.usual, date: jan(11) });
+  assert.deepEqual(told(paper), []);
+});
+
+test('a pause owns up to the bowls that still come during it', () => {
+  const paper = scheduledPaperBook();
+  paper.run(addExtraDelivery, { ...paper.usual, date: jan(12) });
+  paper.goTo(jan(8), '08:00');
+  paper.run(pauseSchedule, { type: 'salad', from: jan(8), to: jan(13) });
+  assert.match(told(paper)[0], /until after Wed 13 Jan, except on Fri 8 Jan and Tue 12 Jan\./);
+});
+
+test('meals are no longer offered for booking once the last cutoff of their pass is gone', () => {
+  const paper = openPaperBook();
+  paper.buy('first', 5, 15);
+  paper.goTo(jan(22), '03:59');
+  assert.equal(prompts(paper)[0].kind, 'unscheduled');
+  paper.goTo(jan(22), '04:00');
+  assert.deepEqual(told(paper), [
+    'Your salad pass ends on Fri 22 Jan: No day is left to book 5 unused meals. Renew, and pick your days.',
+  ]);
 });

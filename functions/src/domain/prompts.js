@@ -1,14 +1,27 @@
 // What a customer should know or do about their passes and schedules.
-import { isLive, lastDateOf, mealsToGo, pauseOf, scheduleOf } from './booking/book.js';
+import {
+  holdsPlace,
+  inDateOrder,
+  isLive,
+  isPausedOn,
+  KITCHEN_CANCEL_REASONS,
+  lastDateOf,
+  mealsToGo,
+  pauseOf,
+  scheduleOf,
+  sumOf,
+} from './booking/book.js';
 import { forecastOf } from './booking/forecast.js';
-import { bowlsInWords } from './booking/planWords.js';
-import { forecastInWords } from './booking/words.js';
+import { bowlsInWords, creditsAre, datesInWords } from './booking/planWords.js';
+import { canBookBy } from './booking/suggestions.js';
+import { cancelReasonInWords, forecastInWords } from './booking/words.js';
 import { BOWL_NAMES, BOWL_TYPES } from './bowls.js';
 import { dateOf } from './calendar.js';
+import { isUnfinished } from './statuses.js';
 import { counted, shortDate } from './wording.js';
 
 const FEW_MEALS = 3;
-const MOST_PRESSING_FIRST = ['unscheduled', 'paused', 'lapsing', 'low', 'ended'];
+const MOST_PRESSING_FIRST = ['cancelled', 'unscheduled', 'paused', 'lapsing', 'low', 'ended'];
 
 const lastBought = ({ passes }, type) =>
   passes
@@ -18,17 +31,47 @@ const lastBought = ({ passes }, type) =>
 const renewalInWords = (schedule) =>
   schedule?.active ? 'Renew, and your schedule carries on.' : 'Renew, and pick your days.';
 
-function pausePrompt(schedule, today) {
+/** The deliveries of one type from `today` on, in date order. */
+const aheadOf = ({ deliveries }, type, today) =>
+  inDateOrder(deliveries.filter((one) => one.type === type && one.date >= today));
+
+/** Accounts for the bowls that would have come before the next one, had the kitchen sent them. */
+function cancelledPrompt(book, type, today) {
+  const ahead = aheadOf(book, type, today);
+  const next = ahead.find(isUnfinished);
+  const lost = ahead.filter(
+    ({ date, cancelReason }) =>
+      KITCHEN_CANCEL_REASONS.includes(cancelReason) &&
+      (!next || date < next.date) &&
+      !ahead.some((other) => other.date === date && holdsPlace(other)),
+  );
+  if (!lost.length) return null;
+  const reasons = [...new Set(lost.map(cancelReasonInWords))].join('. ');
+  return {
+    kind: 'cancelled',
+    title: `No ${BOWL_NAMES[type].one} on ${datesInWords(lost)}`,
+    message: `${reasons}. ${creditsAre(sumOf(lost, ({ qty }) => qty))} back on a make-good pass.`,
+    deliveryId: lost[0].id,
+  };
+}
+
+function pausePrompt(book, type, today) {
+  const schedule = scheduleOf(book, type);
   const pause = schedule && pauseOf(schedule, today);
   if (!pause) return null;
-  const { many } = BOWL_NAMES[schedule.type];
+  const { many } = BOWL_NAMES[type];
   const [from, to] = [shortDate(pause.from), shortDate(pause.to)];
   const hasBegun = pause.from <= today;
   const days = hasBegun ? `until after ${to}` : from === to ? `on ${to}` : `from ${from} to ${to}`;
+  // A pause reaches neither extras nor what is past its cutoff.
+  const spared = aheadOf(book, type, today).filter(
+    (one) => isUnfinished(one) && isPausedOn(schedule, one.date),
+  );
+  const except = spared.length ? `, except on ${datesInWords(spared)}` : '';
   return {
     kind: 'paused',
     title: `Your ${many} ${hasBegun ? 'are paused' : 'will pause'}`,
-    message: `None will come ${days}. They start again by themselves.`,
+    message: `None will come ${days}${except}. They start again by themselves.`,
   };
 }
 
@@ -67,9 +110,23 @@ export function renewalPrompt(book, type, now) {
   };
 }
 
+/** Meals that nothing can save. With a later pass in hand there is nothing to do about them. */
+function lastDayPrompt(book, type, { lapsing, lapsesOn, endsOn }) {
+  if (lapsesOn < endsOn) return null;
+  return {
+    kind: 'low',
+    title: `Your ${type} pass ends on ${shortDate(endsOn)}`,
+    message: `No day is left to book ${counted(lapsing, 'unused meal')}. ${renewalInWords(scheduleOf(book, type))}`,
+    pass: lastBought(book, type),
+  };
+}
+
 function creditsPrompt(book, world, type) {
   const schedule = scheduleOf(book, type);
   const forecast = forecastOf(book, world, type);
+  if (forecast.lapsing && !canBookBy(world, forecast.lapsesOn)) {
+    return lastDayPrompt(book, type, forecast);
+  }
   if (forecast.lapsing && !schedule?.active) {
     return {
       kind: 'unscheduled',
@@ -84,10 +141,17 @@ function creditsPrompt(book, world, type) {
   return renewalPrompt(book, type, world.now);
 }
 
-/** Each is `{ kind, type, title, message }`. 'low' and 'ended' add the `pass` to buy again, or null. */
+/**
+ * Each is `{ kind, type, title, message }`. 'low' and 'ended' add the `pass` to buy again, or null,
+ * and 'cancelled' its `deliveryId`.
+ */
 export const promptsOf = (book, world) =>
   BOWL_TYPES.flatMap((type) =>
-    [pausePrompt(scheduleOf(book, type), dateOf(world.now)), creditsPrompt(book, world, type)]
+    [
+      cancelledPrompt(book, type, dateOf(world.now)),
+      pausePrompt(book, type, dateOf(world.now)),
+      creditsPrompt(book, world, type),
+    ]
       .filter(Boolean)
       .map((prompt) => ({ ...prompt, type })),
   ).sort((a, b) => MOST_PRESSING_FIRST.indexOf(a.kind) - MOST_PRESSING_FIRST.indexOf(b.kind));

@@ -1,5 +1,5 @@
 import { holdsPlace, isPausedOn } from './booking/book.js';
-import { placeProblem } from './booking/places.js';
+import { dateProblem } from './booking/suggestions.js';
 import { dateOf, weekdayOf, weekOf } from './calendar.js';
 import { inArrivalOrder } from './orders.js';
 
@@ -16,7 +16,7 @@ function dayOf(book, world, date) {
     (schedule) => isPausedOn(schedule, date) && schedule.days.includes(weekdayOf(date)),
   );
   if (paused) return { kind: 'paused', type: paused.type };
-  return { kind: world.slots.some((slot) => !placeProblem(world, date, slot)) ? 'free' : 'gone' };
+  return { kind: dateProblem(world, date) ? 'gone' : 'free' };
 }
 
 /**

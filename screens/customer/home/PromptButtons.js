@@ -10,7 +10,8 @@ const SCHEDULE_LABELS = {
   waiting: 'Open schedule',
 };
 
-function waysOn({ kind, type, pass }) {
+function waysOn({ kind, type, pass, deliveryId }) {
+  if (deliveryId) return [['See the order', 'Order', { deliveryId }]];
   if (kind in SCHEDULE_LABELS) return [[SCHEDULE_LABELS[kind], 'Schedule', { type }]];
   if (!pass) return [[`Buy a ${type} pass`, 'BuyPass', { type }]];
   return [

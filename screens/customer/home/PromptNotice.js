@@ -2,6 +2,7 @@ import Notice from '../../../components/Notice';
 import PromptButtons from './PromptButtons';
 
 const LOOKS = {
+  cancelled: { icon: 'close-circle', tone: 'warning' },
   unscheduled: { icon: 'calendar' },
   paused: { icon: 'pause-circle', tone: 'info' },
   lapsing: { icon: 'hourglass', tone: 'warning' },

@@ -19,12 +19,13 @@ function underHeadings(orders, headingOf) {
 /** Week by week, and then what was cancelled, so that a pause doesn't bury the bowls that come. */
 export function upcomingRows(current, latest, now) {
   const ahead = (orders) => inArrivalOrder(orders.filter((order) => !isPast(order, now)));
+  const coming = current.filter(({ status }) => status !== 'cancelled');
   // The two lists hear of a cancellation a moment apart.
   const cancelled = latest.filter(
-    ({ id, status }) => status === 'cancelled' && !current.some((order) => order.id === id),
+    ({ id, status }) => status === 'cancelled' && !coming.some((order) => order.id === id),
   );
   return [
-    ...underHeadings(ahead(current), (date) => weekInWords(date, now)),
+    ...underHeadings(ahead(coming), (date) => weekInWords(date, now)),
     ...underHeadings(ahead(cancelled), () => 'No longer coming'),
   ];
 }

@@ -20,6 +20,9 @@ export const holdsPlace = ({ status }) => status !== 'skipped' && status !== 'ca
 /** The kitchen cancelled this one drop, so the schedule must not quietly book its date again. */
 export const isCalledOff = ({ cancelReason }) => cancelReason === 'kitchen';
 
+/** Why the kitchen may cancel a delivery that is still to come. */
+export const KITCHEN_CANCEL_REASONS = ['kitchen', 'closed_day'];
+
 export const creditsIn = (draws) => sumOf(draws, (draw) => draw.credits);
 
 /** How many of a pass's credits these deliveries hold. */
