@@ -19,13 +19,17 @@ const dailyCapOf = (uid) => ({
   message: `You can ask for ${EXPORTS_A_DAY} copies a day. Please try again tomorrow.`,
 });
 
+const refuseOnUse = (refusal) => () => {
+  throw refusal;
+};
+
 /** While one copy is being made, asking again gives that one. */
 export const requestExport = ({ store, caller: { uid }, now }, { requestId }) =>
   store.transact(async (tx) => {
     const exportId = idForRequest(uid, requestId);
     if (await store.get('dataRequests', exportId)) return { exportId };
     // Read before the search, the count also makes two of one person's requests take turns.
-    const countExport = await checkDailyCaps(tx, now, [dailyCapOf(uid)]);
+    const countExport = await checkDailyCaps(tx, now, [dailyCapOf(uid)]).catch(refuseOnUse);
     const [pending] = await store.find(exportsThatAre(store, 'pending').where('userId', '==', uid));
     if (pending) return { exportId: pending.id };
 
