@@ -73,7 +73,7 @@ export default function KeepAccountScreen() {
           <IconLine
             icon="calendar-outline"
             color="link"
-            text="Your deliveries were cancelled. Save your schedule again, and the bowls come back."
+            text="Nothing is booked now. Once you're back, save a schedule and the bowls start again."
           />
         </>
       )}

@@ -42,7 +42,7 @@ export default function WhatHappens({ preview }) {
           icon="arrow-undo"
           tone="good"
           title={`${KEEP_DAYS} days to change your mind`}
-          detail={`Sign in by ${deadline(keepUntil(now), now)} to keep your account.`}
+          detail={`Sign in by ${deadline(keepUntil(now), now)} to keep your account.${preview.credits ? ' Passes still end on their last day.' : ''}`}
         />
         <ListRow icon="trash" tone="fruit" title="Then it's gone for good" detail={erased} />
       </ListCard>

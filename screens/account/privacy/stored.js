@@ -79,7 +79,7 @@ const STORED = [
     what: 'Notifications',
     holds: 'What we sent, and whether you read it',
     why: 'So that you can read them again, and never get one twice.',
-    kept: `${INBOX_DAYS} days`,
+    kept: `For ${INBOX_DAYS} days`,
   },
 ];
 

@@ -12,18 +12,18 @@ const FOR_CUSTOMERS = {
     icon: 'bicycle',
     tone: 'salad',
     title: 'Deliveries',
-    detail: 'A reminder before each cutoff, and where your bowl is',
+    detail: 'Cutoff reminders and arrivals',
   },
   account: {
     icon: 'wallet',
     title: 'Account',
-    detail: 'Purchases, refunds and credits running out',
+    detail: 'Passes, refunds and low credits',
   },
   promo: {
     icon: 'pricetag',
     tone: 'fruit',
     title: 'Offers',
-    detail: 'Coupons and new dishes from the kitchen',
+    detail: 'Coupons and new dishes',
   },
 };
 
