@@ -1,4 +1,31 @@
+import { withInfoPlist } from 'expo/config-plugins.js';
+
 const { env } = process;
+
+const SETTINGS = [
+  'FIREBASE_API_KEY',
+  'FIREBASE_PROJECT_ID',
+  'FIREBASE_APP_ID',
+  'GOOGLE_WEB_CLIENT_ID',
+  'GOOGLE_IOS_CLIENT_ID',
+  'GOOGLE_MAPS_API_KEY',
+];
+
+// Settings go into the native app and not its bundles, so `npm run build` needs none.
+const isRelease = env.EAS_BUILD_PROFILE && env.EAS_BUILD_PROFILE !== 'development';
+const missing = SETTINGS.filter((name) => !env[name]?.trim());
+if (isRelease && missing.length) {
+  throw new Error(`This build needs ${missing.join(', ')}. See docs/deploy.md.`);
+}
+
+// expo-task-manager declares background fetch too, which the app never uses.
+const withoutBackgroundFetch = (config) =>
+  withInfoPlist(config, (mod) => {
+    mod.modResults.UIBackgroundModes = mod.modResults.UIBackgroundModes.filter(
+      (mode) => mode !== 'fetch',
+    );
+    return mod;
+  });
 
 // iOS returns from Google's chooser through the client id, reversed. Android needs no plugin.
 const iosUrlScheme = env.GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
@@ -15,7 +42,7 @@ export default {
   userInterfaceStyle: 'automatic',
   platforms: ['android', 'ios'],
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: 'app.katori.meals' },
+  ios: { bundleIdentifier: 'app.katori.meals', config: { usesNonExemptEncryption: false } },
   android: {
     package: 'app.katori.meals',
     adaptiveIcon: {
@@ -25,6 +52,14 @@ export default {
     },
     // expo-task-manager hands over each fix as a persisted job, which Android allows only with this.
     permissions: ['android.permission.RECEIVE_BOOT_COMPLETED'],
+    // Libraries add these. WRITE_EXTERNAL_STORAGE stays, for the camera before Android 10.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
+    // A backup would carry the sign-in and the saved copy off the phone.
+    allowBackup: false,
     config: { googleMaps: { apiKey: env.GOOGLE_MAPS_API_KEY } },
   },
   plugins: [
@@ -45,6 +80,8 @@ export default {
         // A trip starts with the app open, so it never has to ask for location "always".
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
+        // The library links Core Motion, so the App Store refuses a build without this text.
+        motionUsagePermission: "Katori doesn't read your motion activity.",
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },
@@ -58,6 +95,7 @@ export default {
       },
     ],
     ...googleSignInPlugins,
+    withoutBackgroundFetch,
   ],
   extra: {
     google: { webClientId: env.GOOGLE_WEB_CLIENT_ID, iosClientId: env.GOOGLE_IOS_CLIENT_ID },

@@ -19,6 +19,16 @@ const importZones = [
   { target: [...APP, ...HANDED_IN, 'functions', 'App.js', 'index.js'], from: ['dev', 'test'] },
 ];
 
+// Node and Chromium have these, so no test would fail where a phone would.
+const NOT_ON_HERMES = [
+  { property: 'toSorted' },
+  { property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  ...['DisplayNames', 'ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((feature) => ({ ...feature, message: "Hermes can't be counted on to have it." }));
+
 const forbid = (group, message) => ['error', { patterns: [{ group, message }] }];
 
 export default defineConfig([
@@ -44,6 +54,7 @@ export default defineConfig([
     files: [...APP.map((folder) => `${folder}/**`), `${SERVER}/domain/**`],
     rules: {
       'no-restricted-imports': forbid(['firebase*', 'node:*'], 'Only apis/ and the server do I/O.'),
+      'no-restricted-properties': ['error', ...NOT_ON_HERMES],
     },
   },
   {

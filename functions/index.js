@@ -16,7 +16,4 @@ const backend = createBackend(initializeApp(), {
   mail: createSmtpMail(() => ({ url: smtpUrl.value(), from: mailFrom.value() })),
 });
 
-const functions = createFunctions(backend, { secrets: [codeKey, smtpUrl] });
-
-// Firebase loads this file with require(), and Node hands it this export as the whole module.
-export { functions as 'module.exports' };
+export const functions = createFunctions(backend, { secrets: [codeKey, smtpUrl] });

@@ -4,6 +4,7 @@ import { HttpsError, onCall, onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { REGION } from '../domain/deployment.js';
 import { Refusal } from '../domain/refusal.js';
+import { createFormatCheck } from './dataFormat.js';
 import { contextOf, invoke } from './invoke.js';
 
 const CODE_BY_REASON = {
@@ -19,13 +20,17 @@ const addressOf = (request) =>
   request.get('x-forwarded-for')?.split(',').at(-1).trim() ?? 'unknown';
 
 export function cloudWrappers(backend, secrets) {
-  const common = { region: REGION, maxInstances: 10, secrets };
+  // Every function loads the whole server and takes 80 requests at once, too much for 256 MiB.
+  const common = { region: REGION, memory: '512MiB', maxInstances: 10, secrets };
+  const checkFormat = createFormatCheck(backend.store);
+  const checkedContext = () => checkFormat().then(() => contextOf(backend));
 
   return {
     calls: (call) =>
       onCall({ ...common, ...call.options }, async ({ auth, data, rawRequest }) => {
         const token = auth && { ...auth.token, uid: auth.uid };
         try {
+          await checkFormat();
           return await invoke(call, backend, { token, data, ip: addressOf(rawRequest) });
         } catch (error) {
           if (!(error instanceof Refusal)) throw error;
@@ -45,12 +50,12 @@ export function cloudWrappers(backend, secrets) {
           maxInstances: 1,
           ...options,
         },
-        async () => void (await run(await contextOf(backend))),
+        async () => void (await run(await checkedContext())),
       ),
 
     triggers: ({ createdIn, options, run }) =>
       onDocumentCreated({ ...common, document: `${createdIn}/{id}`, ...options }, async (event) =>
-        run(await contextOf(backend), event.params.id),
+        run(await checkedContext(), event.params.id),
       ),
 
     pages: ({ options, run }) =>
