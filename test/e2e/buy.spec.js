@@ -1,6 +1,7 @@
 import { addCustomer } from '../support/booking.js';
 import { button, expect, openAs, shown, test } from '../support/browser.js';
 import { applyCoupon, heading, openSheet, payWith } from '../support/checkout.js';
+import { payWrongly } from '../support/people.js';
 
 const READY = 'Your pass is ready';
 const statusesIn = async (kitchen) =>
@@ -39,7 +40,7 @@ test('acceptance 4: a 10% coupon lowers the total, and paying gives a pass and a
 
   await button(page, 'Set up my schedule').click();
   await expect(page).toHaveURL(/schedule\?type=salad/);
-  await button(page, 'Back').click();
+  await page.goBack();
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
 
@@ -121,4 +122,15 @@ test('a renewal says what paying will book, and books just that', async ({ page,
   expect((await asha.deliveries()).map(({ date, qty }) => [date.slice(8), qty])).toEqual(
     ['08', '11', '13', '15', '18', '20'].map((day) => [day, 2]),
   );
+});
+
+test('Checkout warns someone whose earlier payment the kitchen is still putting right', async ({
+  page,
+  kitchen,
+}) => {
+  const asha = await kitchen.addPerson();
+  await payWrongly(kitchen, asha, 300000);
+  await openAs(page, asha, '/checkout/salad-20');
+  await expect(shown(page, "Please don't pay again yet")).toBeVisible();
+  await expect(shown(page, 'We received ₹3,000, so there is no pass')).toBeVisible();
 });

@@ -27,9 +27,10 @@ export default function CheckoutForm({ product, gstPercent, book, world }) {
   useEffect(() => {
     if (!purchase.paidOrderId) return;
     // The buying screens leave the stack, so Back can never land on a second payment.
-    const before = navigation.getState().routes.filter(({ name }) => !BUYING.includes(name));
+    const state = navigation.getState();
+    const before = state.routes.filter(({ name }) => !BUYING.includes(name));
     const receipt = { name: 'Receipt', params: { orderId: purchase.paidOrderId } };
-    navigation.reset({ index: before.length, routes: [...before, receipt] });
+    navigation.reset({ ...state, index: before.length, routes: [...before, receipt] });
   }, [navigation, purchase.paidOrderId]);
 
   const footer = (

@@ -13,7 +13,7 @@ export default function PassSummary({ product, boughtOn }) {
         {bowlsInWords(product.meals, product.type)}
       </Text>
       <Text type="small" color="soft">
-        Good through {shortDate(addDays(boughtOn, product.validityDays))}
+        Good till {shortDate(addDays(boughtOn, product.validityDays))}
       </Text>
     </PassTicket>
   );

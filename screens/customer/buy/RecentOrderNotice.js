@@ -1,5 +1,6 @@
 import { MINUTE, timeOf } from '#domain/calendar';
 import { IDLE_MINUTES } from '#domain/checkout';
+import { purchaseInWords } from '#domain/purchaseWords';
 import { clockTime } from '#domain/wording';
 import Notice from '../../../components/Notice';
 import { useNow } from '../../../hooks/useNow';
@@ -7,12 +8,19 @@ import { usePayments } from '../../../hooks/usePayments';
 
 /** For someone who comes back to Checkout not knowing whether their payment went through. */
 export default function RecentOrderNotice({ productId }) {
-  const since = useNow() - IDLE_MINUTES * MINUTE;
-  const order = usePayments().data?.find(
-    (payment) =>
-      payment.productId === productId &&
-      payment.status !== 'failed' &&
-      (payment.paidAt ?? payment.createdAt) > since,
+  const now = useNow();
+  const orders = (usePayments().data ?? []).filter((one) => one.productId === productId);
+  const mispaid = orders.find(
+    ({ problem, needsReview }) => problem === 'wrong-amount' && needsReview,
+  );
+  if (mispaid) {
+    const { note } = purchaseInWords(mispaid, now);
+    return <Notice tone="warning" title="Please don't pay again yet" message={note} />;
+  }
+
+  const since = now - IDLE_MINUTES * MINUTE;
+  const order = orders.find(
+    (one) => one.status !== 'failed' && (one.paidAt ?? one.createdAt) > since,
   );
   if (!order) return null;
   return order.paidAt ? (
