@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { canCancelForClash } from '#domain/booking/deliveryChanges';
 import { isOpen } from '#domain/statuses';
-import { deadline, shortDate } from '#domain/wording';
+import { cutoffInWords, shortDate } from '#domain/wording';
 import { useDeliveryActions } from '../hooks/useDeliveryActions';
 import { useNow } from '../hooks/useNow';
 import { useProfile } from '../hooks/useProfile';
@@ -24,7 +24,7 @@ function choiceOn(delivery, profile, now) {
   }
   const wayOut = delivery.isExtra ? 'cancel' : 'skip';
   const verb = delivery.status === 'skipped' ? 'unskip' : wayOut;
-  const cutoff = deadline(delivery.cutoffAt, now);
+  const cutoff = cutoffInWords(delivery.cutoffAt, now);
   return isOpen(delivery, now)
     ? { verb, allowed: true, words: [`Free to ${verb} until`, cutoff] }
     : { verb, allowed: false, words: [`Too late to ${verb}`, `Cutoff was ${cutoff}`] };

@@ -10,8 +10,13 @@ export default function SlotChips({ slots, problemWith, value, onChange }) {
     .filter(({ active }) => active)
     .map((slot) => {
       const why = PLACE_PROBLEMS[problemWith(slot)];
-      const label = why ? `${timeRange(slot)} · ${why}` : timeRange(slot);
-      return { value: slot.id, label, disabled: Boolean(why) };
+      const parts = [timeRange(slot), why].filter(Boolean);
+      return {
+        value: slot.id,
+        label: parts.join('\n'),
+        'aria-label': parts.join(' · '),
+        disabled: Boolean(why),
+      };
     });
   return (
     <Section title="Time slot">

@@ -120,7 +120,7 @@ test('an ended pass says what lapsed, and is let go once the other kind is bough
 test('a bowl that the kitchen cancelled is accounted for while it would have been the next', () => {
   const paper = scheduledPaperBook(20, 60, { qty: 2 });
   const deliveryIds = [paper.on(jan(11)).id];
-  paper.run(cancelAsOurFault, { deliveryIds, reason: 'kitchen', note: 'No water' });
+  paper.run(cancelAsOurFault, { deliveryIds, reason: 'kitchen', note: 'No water.' });
   assert.deepEqual(told(paper), []);
   paper.liveUntil(jan(9));
   assert.deepEqual(told(paper), [

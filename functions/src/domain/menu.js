@@ -1,6 +1,6 @@
 import { heldFrom, isBooked, lastDateOf, livePasses, scheduledFor, sumOf } from './booking/book.js';
-import { placeProblem } from './booking/places.js';
 import { bowlsInWords } from './booking/planWords.js';
+import { dateProblem } from './booking/suggestions.js';
 import { BOWL_TYPES } from './bowls.js';
 import { isUnfinished } from './statuses.js';
 
@@ -37,7 +37,7 @@ export const servingDatesOf = (item, { menuDays, closedDays }, today) =>
 
 /** The `wanted` date if it is among `dates` and can still be booked, else the next that can, or null. */
 export function dateToBook(dates, world, wanted) {
-  const open = dates.filter((date) => world.slots.some((slot) => !placeProblem(world, date, slot)));
+  const open = dates.filter((date) => !dateProblem(world, date));
   return open.includes(wanted) ? wanted : (open[0] ?? null);
 }
 

@@ -1,10 +1,8 @@
-import { addDays, daysBetween, mondayOf } from './calendar.js';
-import { dayAndMonth } from './wording.js';
+import { addDays, mondayOf } from './calendar.js';
 
 /** What an average active adult needs in a day. */
 export const DAILY_CALORIES = 2000;
 
-const NEAR_WEEKS = { 0: 'This week', 7: 'Last week' };
 const CALORIES_PER_GRAM = { proteinG: 4, carbsG: 4, fatG: 9 };
 
 const sumOf = (dishes, field) => Math.round(dishes.reduce((sum, dish) => sum + dish[field], 0));
@@ -18,9 +16,6 @@ export const nutritionLine = (dish) =>
   [`${kcal(dish.calories)} ·`, `${grams(dish.proteinG)} protein`]
     .map((part) => part.replaceAll(' ', '\u00a0'))
     .join(' ');
-/** "Last week", or "Week of 21 Dec" */
-export const weekInWords = (monday, today) =>
-  NEAR_WEEKS[daysBetween(monday, mondayOf(today))] ?? `Week of ${dayAndMonth(monday)}`;
 
 /** The part of a dish's energy that each of protein, carbs and fat gives, leaving out any at 0. */
 export function energySharesOf(dish) {

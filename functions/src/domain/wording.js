@@ -1,5 +1,5 @@
 // Dates, times and money as a person says them, for screens, messages and PDFs alike.
-import { dateOf, daysBetween, timeOf, weekdayOf } from './calendar.js';
+import { dateOf, DAY, daysBetween, mondayOf, timeOf, weekdayOf } from './calendar.js';
 
 const WEEKDAYS = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
 const MONTHS =
@@ -7,6 +7,7 @@ const MONTHS =
     ' ',
   );
 const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+const NEAR_WEEKS = { '-7': 'Last week', 0: 'This week', 7: 'Next week' };
 const DAWN = '04:00';
 const DUSK = '19:00';
 
@@ -32,6 +33,12 @@ export const relativeDate = (date, today) => nearDay(date, today) ?? shortDate(d
 /** "Tomorrow, Fri 8 Jan", or "Mon 11 Jan" */
 export const namedDate = (date, today, separator = ', ') =>
   [nearDay(date, today), shortDate(date)].filter(Boolean).join(separator);
+
+/** The week that `date` is in: "Last week", or "Week of 21 Dec" */
+export function weekInWords(date, today) {
+  const monday = mondayOf(date);
+  return NEAR_WEEKS[daysBetween(mondayOf(today), monday)] ?? `Week of ${dayAndMonth(monday)}`;
+}
 
 function clockFace(time) {
   const [hours, minutes] = time.split(':');
@@ -63,6 +70,16 @@ export function deadline(instant, now) {
   if (comingSmallHours || (days === 0 && time >= DUSK)) return `${clockTime(time)} tonight`;
   const near = NEAR_DAYS[days]?.toLowerCase();
   return `${clockTime(time)} ${near ?? `on ${shortDate(dateOf(instant))}`}`;
+}
+
+/**
+ * A deadline beside its delivery's date. Tuesday's lunch closes at "12:30 am on Mon night", since
+ * "12:30 am on Tue" is read as lunchtime.
+ */
+export function cutoffInWords(instant, now) {
+  const words = deadline(instant, now);
+  if (instant <= now || timeOf(instant) >= DAWN || words.endsWith('tonight')) return words;
+  return `${clockTime(timeOf(instant))} on ${weekdayShort(weekdayOf(dateOf(instant - DAY)))} night`;
 }
 
 /** "₹1,23,450", "₹2,699.10" */

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isOpen } from '#domain/statuses';
-import { deadline, shortDate } from '#domain/wording';
+import { cutoffInWords, shortDate } from '#domain/wording';
 import Button from '../../../components/Button';
 import { useDeliveryActions } from '../../../hooks/useDeliveryActions';
 import { useNow } from '../../../hooks/useNow';
@@ -15,7 +15,7 @@ export default function FollowingDelivery({ delivery }) {
   return (
     <DeliveryLine
       delivery={delivery}
-      note={open && `Skip by ${deadline(delivery.cutoffAt, now)}`}
+      note={open && `Skip by ${cutoffInWords(delivery.cutoffAt, now)}`}
       onPress={() => navigation.navigate('Order', { deliveryId: delivery.id })}
       action={
         open && (

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { dishNameOf } from '#domain/bowls';
-import { grams, nutritionLine, weekInWords } from '#domain/nutrition';
-import { weekdayAndDay } from '#domain/wording';
+import { grams, nutritionLine } from '#domain/nutrition';
+import { weekdayAndDay, weekInWords } from '#domain/wording';
 import BowlPicture from '../../../components/BowlPicture';
 import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';

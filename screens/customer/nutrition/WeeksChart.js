@@ -1,6 +1,6 @@
 import { View } from 'react-native';
-import { grams, kcal, weekInWords } from '#domain/nutrition';
-import { counted, dayAndMonth } from '#domain/wording';
+import { grams, kcal } from '#domain/nutrition';
+import { counted, dayAndMonth, weekInWords } from '#domain/wording';
 import BarChart from '../../../components/BarChart';
 import Card from '../../../components/Card';
 import ChipGroup from '../../../components/ChipGroup';

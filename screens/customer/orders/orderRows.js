@@ -1,13 +1,6 @@
-import { dateOf, daysBetween, mondayOf } from '#domain/calendar';
+import { dateOf } from '#domain/calendar';
 import { inArrivalOrder, isPast } from '#domain/orders';
-import { dayAndMonth, monthAndYear } from '#domain/wording';
-
-const NEAR_WEEKS = { 0: 'This week', 7: 'Next week' };
-
-function weekInWords(date, now) {
-  const monday = mondayOf(date);
-  return NEAR_WEEKS[daysBetween(mondayOf(dateOf(now)), monday)] ?? `Week of ${dayAndMonth(monday)}`;
-}
+import { monthAndYear, weekInWords } from '#domain/wording';
 
 function underHeadings(orders, headingOf) {
   const headings = orders.map(({ date }) => headingOf(date));
@@ -25,7 +18,7 @@ export function upcomingRows(current, latest, now) {
     ({ id, status }) => status === 'cancelled' && !coming.some((order) => order.id === id),
   );
   return [
-    ...underHeadings(ahead(coming), (date) => weekInWords(date, now)),
+    ...underHeadings(ahead(coming), (date) => weekInWords(date, dateOf(now))),
     ...underHeadings(ahead(cancelled), () => 'No longer coming'),
   ];
 }

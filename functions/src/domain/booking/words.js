@@ -59,7 +59,7 @@ export function entryInWords({ reason, cause, delta, deliveryDate }) {
 
 /** "You paused your schedule", "The kitchen is closed that day (Uttarayan)" */
 export const cancelReasonInWords = ({ cancelReason, cancelNote }) =>
-  `${CANCEL_REASONS[cancelReason]}${cancelNote ? ` (${cancelNote})` : ''}`;
+  `${CANCEL_REASONS[cancelReason]}${cancelNote ? ` (${cancelNote.replace(/\.$/, '')})` : ''}`;
 
 /** What became of a delivery's credits, or null when they simply paid for its bowls. */
 export function creditFateInWords({ status, qty, madeGoodAt }) {
