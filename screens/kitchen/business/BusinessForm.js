@@ -1,11 +1,11 @@
 import { businessFields, businessInput } from '#domain/business';
 import { phoneInWords } from '#domain/phone';
+import EditorScreen from '../../../components/EditorScreen';
+import FieldPair from '../../../components/FieldPair';
 import FormField from '../../../components/FormField';
 import Section from '../../../components/Section';
+import { useEditor, validPart } from '../../../hooks/useEditor';
 import { useSaveBusiness } from '../../../hooks/useSettings';
-import EditorScreen from '../manage/EditorScreen';
-import FieldPair from '../manage/FieldPair';
-import { useEditor, validPart } from '../manage/useEditor';
 import InvoicePreview from './InvoicePreview';
 
 const USUAL = { name: '', address: '', gstin: '', fssai: '', sac: '996331', gstPercent: 5 };

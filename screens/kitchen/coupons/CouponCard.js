@@ -2,12 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { couponStateOf, discountInWords } from '#domain/couponTerms';
 import { fullDate, rupees } from '#domain/wording';
 import Card from '../../../components/Card';
+import Meter from '../../../components/Meter';
 import Row from '../../../components/Row';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import { useTheme } from '../../../context/ThemeContext';
 import { useToday } from '../../../hooks/useNow';
-import Meter from '../manage/Meter';
 
 const TONES = { live: 'good', claimed: 'warning', ended: 'neutral' };
 

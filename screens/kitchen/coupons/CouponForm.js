@@ -4,14 +4,14 @@ import { rupeesAsTyped } from '#domain/fields';
 import { fullDate } from '#domain/wording';
 import ChipGroup from '../../../components/ChipGroup';
 import DateSheet from '../../../components/DateSheet';
+import EditorScreen from '../../../components/EditorScreen';
+import FieldPair from '../../../components/FieldPair';
 import FormField from '../../../components/FormField';
 import Notice from '../../../components/Notice';
+import PickerField from '../../../components/PickerField';
 import { useSaveCoupon } from '../../../hooks/useCoupons';
+import { useEditor, validPart } from '../../../hooks/useEditor';
 import { useToday } from '../../../hooks/useNow';
-import EditorScreen from '../manage/EditorScreen';
-import FieldPair from '../manage/FieldPair';
-import PickerField from '../manage/PickerField';
-import { useEditor, validPart } from '../manage/useEditor';
 import CouponCard from './CouponCard';
 import EndCouponButton from './EndCouponButton';
 

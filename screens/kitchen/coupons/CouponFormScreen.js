@@ -1,5 +1,5 @@
+import RecordLoader from '../../../components/RecordLoader';
 import { useCoupons } from '../../../hooks/useCoupons';
-import RecordLoader from '../manage/RecordLoader';
 import CouponForm from './CouponForm';
 
 export default function CouponFormScreen({ route }) {

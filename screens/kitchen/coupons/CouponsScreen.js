@@ -1,8 +1,8 @@
 import { couponStateOf } from '#domain/couponTerms';
 import Section from '../../../components/Section';
+import ShelfScreen from '../../../components/ShelfScreen';
 import { useCoupons } from '../../../hooks/useCoupons';
 import { useToday } from '../../../hooks/useNow';
-import ShelfScreen from '../manage/ShelfScreen';
 import CouponCard from './CouponCard';
 
 const EMPTY = {

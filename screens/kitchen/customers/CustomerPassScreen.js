@@ -6,11 +6,11 @@ import { groupedList } from '../../../components/groupedList';
 import ListScreen from '../../../components/ListScreen';
 import SkeletonCards from '../../../components/SkeletonCards';
 import StatementLine from '../../../components/StatementLine';
+import VoidSheet from '../../../components/VoidSheet';
 import { useCustomer, useCustomerStatement } from '../../../hooks/useCustomers';
 import { useToday } from '../../../hooks/useNow';
 import ExtendSheet from './ExtendSheet';
 import PassDesk from './PassDesk';
-import VoidSheet from './VoidSheet';
 
 export default function CustomerPassScreen({ route }) {
   const { customerId, passId } = route.params;

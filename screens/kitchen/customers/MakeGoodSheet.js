@@ -2,9 +2,9 @@ import { dishNameOf } from '#domain/bowls';
 import { makeGoodInput } from '#domain/support';
 import { shortDate } from '#domain/wording';
 import FormSheet from '../../../components/FormSheet';
+import MakeGoodNotice, { makeGoodLabel } from '../../../components/MakeGoodNotice';
 import { useMakeGood } from '../../../hooks/useCustomers';
 import { useServerForm } from '../../../hooks/useServerForm';
-import MakeGoodNotice, { makeGoodLabel } from './MakeGoodNotice';
 import NoteField from './NoteField';
 
 export default function MakeGoodSheet({ delivery, onClose }) {

@@ -3,15 +3,15 @@ import { rupeesAsTyped } from '#domain/fields';
 import { savingPercent } from '#domain/pricing';
 import { productFields, productInput } from '#domain/products';
 import ChipGroup from '../../../components/ChipGroup';
+import EditorScreen from '../../../components/EditorScreen';
+import FieldPair from '../../../components/FieldPair';
 import FormField from '../../../components/FormField';
 import ListCard from '../../../components/ListCard';
 import Notice from '../../../components/Notice';
 import ProductTicket from '../../../components/ProductTicket';
 import SwitchRow from '../../../components/SwitchRow';
+import { useEditor, validPart } from '../../../hooks/useEditor';
 import { useProducts, useSaveProduct } from '../../../hooks/useProducts';
-import EditorScreen from '../manage/EditorScreen';
-import FieldPair from '../manage/FieldPair';
-import { useEditor, validPart } from '../manage/useEditor';
 
 const TYPES = BOWL_TYPES.map((value) => ({ value, label: `${BOWL_NAMES[value].title} bowls` }));
 const BLANK = {

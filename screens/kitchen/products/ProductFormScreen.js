@@ -1,5 +1,5 @@
+import RecordLoader from '../../../components/RecordLoader';
 import { useAllProducts } from '../../../hooks/useProducts';
-import RecordLoader from '../manage/RecordLoader';
 import ProductForm from './ProductForm';
 
 export default function ProductFormScreen({ route }) {

@@ -2,8 +2,8 @@ import { BOWL_NAMES, BOWL_TYPES } from '#domain/bowls';
 import { savingPercent } from '#domain/pricing';
 import ProductTicket from '../../../components/ProductTicket';
 import Section from '../../../components/Section';
+import ShelfScreen from '../../../components/ShelfScreen';
 import { useAllProducts } from '../../../hooks/useProducts';
-import ShelfScreen from '../manage/ShelfScreen';
 
 const EMPTY = {
   icon: 'ticket-outline',

@@ -2,10 +2,10 @@ import { answerInput } from '#domain/feedback';
 import { shortDate } from '#domain/wording';
 import FormField from '../../../components/FormField';
 import FormSheet from '../../../components/FormSheet';
+import MakeGoodNotice, { makeGoodLabel } from '../../../components/MakeGoodNotice';
 import ReportThread from '../../../components/ReportThread';
 import { useAnswerReport } from '../../../hooks/useReports';
 import { useServerForm } from '../../../hooks/useServerForm';
-import MakeGoodNotice, { makeGoodLabel } from '../customers/MakeGoodNotice';
 
 export default function AnswerSheet({ report, makeGood, onClose }) {
   const { deliveryId, firstName, delivery } = report;

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import EmptyState from '../../../components/EmptyState';
 import ListScreen from '../../../components/ListScreen';
 import SkeletonCards from '../../../components/SkeletonCards';
+import VoidSheet from '../../../components/VoidSheet';
 import { usePaymentReviews } from '../../../hooks/useSales';
-import VoidSheet from '../customers/VoidSheet';
 import ReviewCard from './ReviewCard';
 
 export default function PaymentReviewsScreen() {

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 import { dayAndMonth, shortDate } from '#domain/wording';
+import Meter from '../../../components/Meter';
 import Text from '../../../components/Text';
 import { themedStyles } from '../../../context/ThemeContext';
-import Meter from '../manage/Meter';
 
 const FITTED = { align: 'center', numberOfLines: 1, adjustsFontSizeToFit: true };
 

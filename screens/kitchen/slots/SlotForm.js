@@ -1,13 +1,13 @@
 import { endAfterMove, slotFields, slotInput } from '#domain/slots';
 import { clockTime, counted } from '#domain/wording';
 import Card from '../../../components/Card';
+import EditorScreen from '../../../components/EditorScreen';
+import FieldPair from '../../../components/FieldPair';
 import FormField from '../../../components/FormField';
 import Notice from '../../../components/Notice';
+import PickerField from '../../../components/PickerField';
+import { useEditor, validPart } from '../../../hooks/useEditor';
 import { useSaveSlot } from '../../../hooks/useSlots';
-import EditorScreen from '../manage/EditorScreen';
-import FieldPair from '../manage/FieldPair';
-import PickerField from '../manage/PickerField';
-import { useEditor, validPart } from '../manage/useEditor';
 import SlotSummary from './SlotSummary';
 import TimeSheet from './TimeSheet';
 import { useComingLoads } from './useComingLoads';

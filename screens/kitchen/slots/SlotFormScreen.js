@@ -1,5 +1,5 @@
+import RecordLoader from '../../../components/RecordLoader';
 import { useSlots } from '../../../hooks/useSlots';
-import RecordLoader from '../manage/RecordLoader';
 import SlotForm from './SlotForm';
 
 export default function SlotFormScreen({ route }) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import Section from '../../../components/Section';
+import ShelfScreen from '../../../components/ShelfScreen';
 import { useSlots } from '../../../hooks/useSlots';
-import ShelfScreen from '../manage/ShelfScreen';
 import RetiredSlotCard from './RetiredSlotCard';
 import RetireSheet from './RetireSheet';
 import SlotCard from './SlotCard';

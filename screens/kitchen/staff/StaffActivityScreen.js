@@ -1,11 +1,11 @@
 import { dateOf } from '#domain/calendar';
 import { fullDate, namedDate } from '#domain/wording';
-import { groupedList } from '../../../components/groupedList';
+import ActionLine from '../../../components/ActionLine';
 import EmptyState from '../../../components/EmptyState';
+import { groupedList } from '../../../components/groupedList';
 import ListScreen from '../../../components/ListScreen';
 import { useToday } from '../../../hooks/useNow';
 import { useStaffActions } from '../../../hooks/useStaff';
-import ActionLine from './ActionLine';
 
 export default function StaffActivityScreen() {
   const today = useToday();

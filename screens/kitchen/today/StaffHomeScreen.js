@@ -6,9 +6,9 @@ import SkeletonCards from '../../../components/SkeletonCards';
 import { useToday } from '../../../hooks/useNow';
 import { useDayOrders } from '../../../hooks/usePrep';
 import { useProfile } from '../../../hooks/useProfile';
-import SetupChecklist from '../manage/SetupChecklist';
 import Attention from './Attention';
 import BowlsAhead from './BowlsAhead';
+import SetupChecklist from './SetupChecklist';
 import SlotProgress from './SlotProgress';
 import TodayCard from './TodayCard';
 

@@ -1,6 +1,6 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Row from '../../../components/Row';
+import Row from './Row';
 
 /** Two short fields side by side, or one over the other where they wouldn't fit. */
 export default function FieldPair({ children }) {

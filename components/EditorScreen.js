@@ -1,5 +1,5 @@
-import Button from '../../../components/Button';
-import Screen from '../../../components/Screen';
+import Button from './Button';
+import Screen from './Screen';
 
 /** A page for a `form` from `useEditor`, with its save button pinned. */
 export default function EditorScreen({ form, saveLabel, ...screen }) {

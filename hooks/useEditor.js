@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
-import { useToast } from '../../../context/OverlayContext';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
-import { useRequestId } from '../../../hooks/useRequestId';
-import { useServerForm } from '../../../hooks/useServerForm';
+import { useToast } from '../context/OverlayContext';
+import { useLeaveGuard } from './useLeaveGuard';
+import { useRequestId } from './useRequestId';
+import { useServerForm } from './useServerForm';
 
 /** The `values` that pass their own check in `fields`, cleaned, for a preview of a half-typed form. */
 export const validPart = (fields, values) =>

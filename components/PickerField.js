@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import FieldError from '../../../components/FieldError';
-import Icon from '../../../components/Icon';
-import Stack from '../../../components/Stack';
-import Text from '../../../components/Text';
-import Touchable from '../../../components/Touchable';
-import { themedStyles } from '../../../context/ThemeContext';
-import { RADIUS } from '../../../utils/theme';
+import { themedStyles } from '../context/ThemeContext';
+import { RADIUS } from '../utils/theme';
+import FieldError from './FieldError';
+import Icon from './Icon';
+import Stack from './Stack';
+import Text from './Text';
+import Touchable from './Touchable';
 
 /** A field whose `value` is picked in the sheet that `children(close)` draws. */
 export default function PickerField({ label, icon, value, error, children }) {

@@ -2,11 +2,11 @@ import { heldFrom } from '#domain/booking/book';
 import { rupeesAsTyped } from '#domain/fields';
 import { voidInput } from '#domain/refunds';
 import { counted, firstNameOf, rupees } from '#domain/wording';
-import FormField from '../../../components/FormField';
-import FormSheet from '../../../components/FormSheet';
-import Notice from '../../../components/Notice';
-import { useVoidPass } from '../../../hooks/useSales';
-import { useServerForm } from '../../../hooks/useServerForm';
+import { useVoidPass } from '../hooks/useSales';
+import { useServerForm } from '../hooks/useServerForm';
+import FormField from './FormField';
+import FormSheet from './FormSheet';
+import Notice from './Notice';
 
 /** `reason` is what that field starts with. */
 export default function VoidSheet({ pass, contact, deliveries, reason = '', onClose }) {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { timeOf } from '#domain/calendar';
 import { clockTime } from '#domain/wording';
-import Avatar from '../../../components/Avatar';
-import Badge from '../../../components/Badge';
-import IconDisc from '../../../components/IconDisc';
-import Row from '../../../components/Row';
-import Stack from '../../../components/Stack';
-import Text from '../../../components/Text';
-import Touchable from '../../../components/Touchable';
+import Avatar from './Avatar';
+import Badge from './Badge';
+import IconDisc from './IconDisc';
+import Row from './Row';
+import Stack from './Stack';
+import Text from './Text';
+import Touchable from './Touchable';
 
 export default function ActionLine({ record }) {
   const navigation = useNavigation();

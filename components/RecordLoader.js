@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import EmptyState from '../../../components/EmptyState';
-import Loaded from '../../../components/Loaded';
-import Screen from '../../../components/Screen';
-import SkeletonCards from '../../../components/SkeletonCards';
+import EmptyState from './EmptyState';
+import Loaded from './Loaded';
+import Screen from './Screen';
+import SkeletonCards from './SkeletonCards';
 
 /** Calls `children(record, title)` with the record `id` of `query`, or with none for a new `thing`. */
 export default function RecordLoader({ query, id, thing, children }) {

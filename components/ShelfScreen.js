@@ -1,8 +1,8 @@
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import Loaded from '../../../components/Loaded';
-import Screen from '../../../components/Screen';
-import SkeletonCards from '../../../components/SkeletonCards';
+import Button from './Button';
+import EmptyState from './EmptyState';
+import Loaded from './Loaded';
+import Screen from './Screen';
+import SkeletonCards from './SkeletonCards';
 
 /** A page of `query`'s records, drawn by `children(records)`, with the button that `add`s one. */
 export default function ShelfScreen({ query, cardHeight, add, empty, children, ...heading }) {

@@ -1,6 +1,6 @@
 import { bowlsInWords } from '#domain/booking/planWords';
 import { counted } from '#domain/wording';
-import Notice from '../../../components/Notice';
+import Notice from './Notice';
 
 export const makeGoodLabel = ({ qty }) => `Give back ${counted(qty, 'credit')}`;
 

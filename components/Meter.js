@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import Bar from 'react-native-progress/Bar';
-import { useTheme } from '../../../context/ThemeContext';
+import { useTheme } from '../context/ThemeContext';
 
 /** A bar filled to `share`, from 0 to 1. It is decoration: put the figure beside it in words. */
 export default function Meter({ share, color, height, style }) {
