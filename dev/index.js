@@ -11,7 +11,7 @@ import { createAirplaneMode } from './airplaneMode';
 import GoogleChooser from './browser/GoogleChooser';
 import { connectToEmulators } from './connect';
 import DevPanel from './panel/DevPanel';
-import { notifier } from './standIns/notifier';
+import { notifier, pretendSystem } from './standIns/notifier';
 import PaymentSheet from './standIns/PaymentSheet';
 
 // The phone's modules crash a browser as they load, so each set is required only where it runs.
@@ -34,7 +34,7 @@ const services = {
 };
 
 // Browser tests sign in through this, and it is handy in the console.
-globalThis.katori = { apis, call };
+globalThis.katori = { apis, call, tapPush: pretendSystem.tapPush };
 
 registerRootComponent(() => (
   <App apis={apis} services={services}>

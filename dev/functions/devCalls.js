@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import * as fields from '../../functions/src/domain/fields.js';
 import { LOGINS } from '../logins.js';
+import { bareCall } from './bareCall.js';
 import { deliverWhatIsDue, goToNextDelivery } from './demoDay.js';
 import { driveRider } from './demoRide.js';
 import { runJobs } from './runJobs.js';
@@ -9,6 +10,8 @@ const open = (entries, run) => ({ access: 'anyone', input: fields.form(entries),
 const instant = v.pipe(v.string(), v.transform(Date.parse), v.finite('Give an ISO date and time'));
 
 export const devCalls = {
+  devBareCall: bareCall,
+
   devSetClock: open({ iso: instant }, async ({ providers }, { iso }) => {
     await providers.clock.set(iso);
   }),
