@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { BOWL_TYPES } from '#domain/bowls';
 import Row from './Row';
 
@@ -7,7 +7,7 @@ const LARGE_TEXT = 1.3;
 
 /** A day's salad and fruit bowl side by side, each drawn by `cardOf(type)`. */
 export default function BowlPair({ cardOf }) {
-  const stacked = useWindowDimensions().fontScale > LARGE_TEXT;
+  const stacked = PixelRatio.getFontScale() > LARGE_TEXT;
   return (
     <Row align="stretch" wrap={stacked}>
       {BOWL_TYPES.map((type) => (

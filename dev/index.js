@@ -1,7 +1,7 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { createRef } from 'react';
-import { Platform } from 'react-native';
+import { PixelRatio, Platform } from 'react-native';
 import App from '../App';
 import { createApis } from '../apis';
 import { createClient } from '../apis/client';
@@ -34,7 +34,7 @@ const services = {
 };
 
 // Browser tests sign in through this, and it is handy in the console.
-globalThis.katori = { apis, call, tapPush: pretendSystem.tapPush };
+globalThis.katori = { apis, call, PixelRatio, tapPush: pretendSystem.tapPush };
 
 registerRootComponent(() => (
   <App apis={apis} services={services}>
