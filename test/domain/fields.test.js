@@ -8,6 +8,7 @@ const messageOf = (schema, input) => v.safeParse(schema, input).issues[0].messag
 test('typed text is tidied, and a long one is refused by name', () => {
   const name = fields.text('your name', 60);
   assert.equal(v.parse(name, '\u202a Hetal\u00a0\n Shah\t'), 'Hetal Shah');
+  assert.equal(v.parse(name, 'Hetal 🥗🥗'.slice(0, -1)), 'Hetal 🥗');
   assert.equal(messageOf(name, '   '), 'Enter your name');
   assert.equal(messageOf(name, 'x'.repeat(10_000)), 'Keep your name to 60 characters or fewer');
 });

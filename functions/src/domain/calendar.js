@@ -21,7 +21,8 @@ export const timeOf = (instant) => indiaIso(instant).slice(11, 16);
 export const instantOf = (date, time = '00:00') => Date.parse(`${date}T${time}:00Z`) - INDIA_OFFSET;
 export const endOfDate = (date) => instantOf(date) + DAY - 1;
 
-export const isDate = (text) => /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
+// This century only: sums on a year like 0000 or 9999 give dates that no longer sort as text.
+export const isDate = (text) => /^20\d\d-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
 export const addDays = (date, days) =>
   formatISO(addLocalDays(parseISO(date), days), { representation: 'date' });
 export const daysBetween = (from, to) => differenceInCalendarDays(parseISO(to), parseISO(from));

@@ -5,9 +5,10 @@ import { isDate } from './calendar.js';
 import { rupees } from './wording.js';
 
 // Pasted text brings line breaks and direction marks. Joiners stay: Gujarati and Hindi need them.
+// Cutting text to length can leave half an emoji, which Firestore won't store.
 const tidy = (typed) =>
   typed
-    .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g, '')
+    .replace(/[\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff\ud800-\udfff]/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()
     .normalize();
