@@ -1,18 +1,17 @@
-import { error as logError } from 'firebase-functions/logger';
 import { cancelAllAsOurFault } from '../booking/ourFault.js';
 import { addDays, dateOf } from '../domain/calendar.js';
 import { closeDayInput, reopenDayInput, requireComingDay } from '../domain/closedDays.js';
 import { IN_KITCHEN } from '../domain/statuses.js';
 import { counted, shortDate } from '../domain/wording.js';
 import { recordStaffAction } from '../platform/audit.js';
-import { sweep } from '../platform/sweep.js';
+import { sweep, sweepPages } from '../platform/sweep.js';
 
 const DELIVERIES_PER_COMMIT = 50;
 
 /** Cancels whatever a closed day still has in the kitchen, and counts the deliveries. */
 async function refundDay(ctx, date) {
   const { store } = ctx;
-  const totals = { refunded: 0, waiting: 0 };
+  let refunded = 0;
 
   async function cancel(tx, deliveries) {
     const closure = await tx.get('closedDays', date);
@@ -20,28 +19,17 @@ async function refundDay(ctx, date) {
     return cancelAllAsOurFault(ctx, tx, { deliveries, reason: 'closed_day', note: closure.reason });
   }
 
-  async function refund(deliveries) {
-    try {
-      const cancelledIds = await store.transact((tx) => cancel(tx, deliveries));
-      totals.refunded += cancelledIds.length;
-    } catch (error) {
-      if (deliveries.length > 1) {
-        // One bad book must hold up no other customer's refund.
-        for (const delivery of deliveries) await refund([delivery]);
-      } else {
-        totals.waiting += 1;
-        logError(`Closing ${date} could not refund ${deliveries[0].id}`, error);
-      }
-    }
-  }
-
   const inKitchen = store
     .query('deliveries')
     .where('date', '==', date)
     .where('status', 'in', IN_KITCHEN)
     .select('userId');
-  for await (const page of store.pages(inKitchen, DELIVERIES_PER_COMMIT)) await refund(page);
-  return totals;
+  const job = { name: `Closing ${date}`, query: inKitchen, size: DELIVERIES_PER_COMMIT };
+  const { failed } = await sweepPages(store, job, async (page) => {
+    const cancelledIds = await store.transact((tx) => cancel(tx, page));
+    refunded += cancelledIds.length;
+  });
+  return { refunded, waiting: failed };
 }
 
 async function closeDay(ctx, { date, reason }) {

@@ -2,7 +2,7 @@
 // The note goes once their deliveries have followed, and until then every edit and the job take it up.
 import { catchUp, FOLLOWING, isBehind } from '../domain/menuEditing/following.js';
 import { queueMessage } from '../platform/outbox.js';
-import { sweep } from '../platform/sweep.js';
+import { sweep, sweepPages } from '../platform/sweep.js';
 
 export const noteMenuChange = (tx, dates) =>
   tx.create('menuChanges', tx.newId(), { dates: [...new Set(dates)].sort() });
@@ -26,23 +26,25 @@ async function updateDeliveries({ store, now }, tx, date, deliveryIds) {
   }
 }
 
-async function followDay(ctx, date) {
+function followDay(ctx, date) {
   const { store } = ctx;
   const following = store
     .query('deliveries')
     .where('date', '==', date)
     .where('status', 'in', FOLLOWING)
     .select();
-  for await (const page of store.pages(following)) {
+  return sweepPages(store, { name: 'followMenu', query: following }, (page) => {
     const deliveryIds = page.map(({ id }) => id);
-    await store.transact((tx) => updateDeliveries(ctx, tx, date, deliveryIds));
-  }
+    return store.transact((tx) => updateDeliveries(ctx, tx, date, deliveryIds));
+  });
 }
 
 export function followMenu(ctx) {
   const { store } = ctx;
   return sweep(store, { name: 'followMenu', query: store.query('menuChanges') }, async (note) => {
-    for (const date of note.dates) await followDay(ctx, date);
+    let behind = 0;
+    for (const date of note.dates) behind += (await followDay(ctx, date)).failed;
+    if (behind) throw new Error(`${behind} of its deliveries have yet to follow`);
     await store.remove('menuChanges', note.id);
   });
 }

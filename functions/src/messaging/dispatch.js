@@ -2,7 +2,7 @@
 import { DAY } from '../domain/calendar.js';
 import { INBOX_DAYS } from '../domain/inbox.js';
 import { contextOf } from '../platform/invoke.js';
-import { sweep } from '../platform/sweep.js';
+import { sweep, sweepPages } from '../platform/sweep.js';
 import { claimTry, push } from './push.js';
 import { welcomeAmong } from './welcome.js';
 
@@ -27,12 +27,14 @@ const moveToInbox = ({ store, now }, ids) =>
 export async function sendBundle(backend, bundleId) {
   const { store } = backend;
   const bundle = store.query('outbox').where('bundleId', '==', bundleId).select();
-  for await (const page of store.pages(bundle)) {
+  const job = { name: 'sendMessages', query: bundle };
+  const { failed } = await sweepPages(store, job, async (page) => {
     // The clock is read for each page, or a slow run's later claims would have lapsed already.
     const ctx = await contextOf(backend);
     const ids = page.map(({ id }) => id);
     await push(ctx, await moveToInbox(ctx, ids));
-  }
+  });
+  if (failed) throw new Error(`${failed} of the bundle's messages have yet to be sent`);
   await store.remove('outboxBundles', bundleId);
 }
 
@@ -44,10 +46,10 @@ export function sendLeftovers(ctx) {
   );
 }
 
-export async function clearOldMessages({ store, now }) {
+export function clearOldMessages({ store, now }) {
   const keptFrom = new Date(now - INBOX_DAYS * DAY);
   const old = store.query('notifications').where('createdAt', '<', keptFrom).select('createdAt');
-  for await (const page of store.pages(old, 500)) {
-    await store.batch((batch) => page.forEach(({ id }) => batch.remove('notifications', id)));
-  }
+  return sweepPages(store, { name: 'clearOldMessages', query: old, size: 500 }, (page) =>
+    store.batch((batch) => page.forEach(({ id }) => batch.remove('notifications', id))),
+  );
 }

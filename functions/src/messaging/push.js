@@ -3,6 +3,7 @@ import pMap from 'p-map';
 import pTimeout from 'p-timeout';
 import { MINUTE, SECOND } from '../domain/calendar.js';
 import { contextOf } from '../platform/invoke.js';
+import { sweepPages } from '../platform/sweep.js';
 import { welcomeAmong } from './welcome.js';
 
 const PATIENCE = { milliseconds: 5 * SECOND };
@@ -52,12 +53,12 @@ const claimRetries = ({ store, now }, ids) =>
     return claimed;
   });
 
-export async function retryPushes(backend) {
+export function retryPushes(backend) {
   const { store, now } = backend;
   const due = store.query('notifications').where('pushAt', '<=', new Date(now));
-  for await (const page of store.pages(due)) {
+  return sweepPages(store, { name: 'retryPushes', query: due }, async (page) => {
     const ctx = await contextOf(backend);
     const ids = page.map(({ id }) => id);
     await push(ctx, await claimRetries(ctx, ids));
-  }
+  });
 }

@@ -4,25 +4,26 @@ import { MAX_QTY } from '../domain/booking/inputs.js';
 import { addDays, dateOf, DAY, endOfDate } from '../domain/calendar.js';
 import { creditWarnings, cutoffReminder, LAPSE_WARNINGS } from '../domain/reminders.js';
 import { queueMessage } from '../platform/outbox.js';
+import { sweepPages } from '../platform/sweep.js';
 
 const queueAll = ({ store, now }, messages) =>
   store.batch((batch) => messages.forEach((message) => queueMessage(batch, now, message)));
 
-export async function remindOfCutoffs(ctx) {
+export function remindOfCutoffs(ctx) {
   const { store, now } = ctx;
   const closingSoon = store
     .query('deliveries')
     .where('status', '==', 'scheduled')
     .where('cutoffAt', '>', new Date(now))
     .where('cutoffAt', '<=', new Date(now + DAY));
-  for await (const page of store.pages(closingSoon)) {
+  return sweepPages(store, { name: 'remindOfCutoffs', query: closingSoon }, async (page) => {
     const userIds = page.map(({ userId }) => userId);
     const customers = await store.getMany('users', userIds);
     const reminders = page.flatMap((delivery, i) =>
       customers[i] ? [cutoffReminder(delivery, customers[i])] : [],
     );
     await queueAll(ctx, reminders);
-  }
+  });
 }
 
 export async function warnOfCredits(ctx) {
@@ -39,11 +40,11 @@ export async function warnOfCredits(ctx) {
     .where('expiresAt', '>=', new Date(now))
     .select('userId', 'expiresAt', 'creditsLeft');
 
-  for await (const page of store.pages(live)) {
+  return sweepPages(store, { name: 'warnOfCredits', query: live }, async (page) => {
     const userIds = new Set(page.filter(isNearItsEnd).map(({ userId }) => userId));
     const scopes = [...userIds].map((userId) => ({ userId }));
     const books = await readBooks(store, scopes);
     const warnings = books.flatMap(({ book }) => creditWarnings(book, world));
     await queueAll(ctx, warnings);
-  }
+  });
 }

@@ -1,21 +1,34 @@
+// A job's `work` must be safe to repeat: that is how a job that was killed midway resumes.
 import { error as logError } from 'firebase-functions/logger';
 import pMap from 'p-map';
 
-/**
- * Does a job's `work` for each record of `query`. One bad record is logged and holds up no other.
- * `work` must be safe to repeat: that is how a job that was killed midway resumes.
- */
-export async function sweep(store, { name, query, concurrency = 1 }, work) {
-  const tally = { done: 0, failed: 0 };
-  async function attempt(record) {
-    try {
-      await work(record);
-      tally.done += 1;
-    } catch (error) {
+/** If `work` fails on several records it is tried on each, so a bad one is logged and holds up no other. */
+async function attempt(records, { name, work, tally }) {
+  try {
+    await work(records);
+    tally.done += records.length;
+  } catch (error) {
+    if (records.length > 1) {
+      for (const record of records) await attempt([record], { name, work, tally });
+    } else {
       tally.failed += 1;
-      logError(`${name} could not finish ${record.id}`, error);
+      logError(`${name} could not finish ${records[0].id}`, error);
     }
   }
-  for await (const page of store.pages(query)) await pMap(page, attempt, { concurrency });
-  return tally;
+}
+
+/** Does `workOnOne` for each record of `query`, and counts those `done` and those that `failed`. */
+export async function sweep(store, { name, query, concurrency = 1 }, workOnOne) {
+  const job = { name, work: ([record]) => workOnOne(record), tally: { done: 0, failed: 0 } };
+  for await (const page of store.pages(query)) {
+    await pMap(page, (record) => attempt([record], job), { concurrency });
+  }
+  return job.tally;
+}
+
+/** The same for `work` that takes a whole page of records at once. */
+export async function sweepPages(store, { name, query, size }, work) {
+  const job = { name, work, tally: { done: 0, failed: 0 } };
+  for await (const page of store.pages(query, size)) await attempt(page, job);
+  return job.tally;
 }
