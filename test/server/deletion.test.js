@@ -118,6 +118,7 @@ test("a removed customer leaves nothing open that could trip the kitchen's work"
 
   assert.deepEqual(new Set(statusesOf(await kitchen.all('deliveries'))), new Set(['cancelled']));
   assert.equal((await nirav.call('retireSlot', { slotId: 'lunch' })).finished, true);
+  await assertBooksBalance(kitchen);
 });
 
 test('money that arrives after the request goes to the kitchen to refund', async () => {

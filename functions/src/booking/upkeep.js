@@ -6,6 +6,6 @@ import { changeBook } from './changeBook.js';
 export const moveOffSlot = (ctx, tx, { userId, ...input }) =>
   changeBook(ctx, tx, { scope: { userId }, operation: changes.moveOffSlot, input });
 
-/** Stops the schedules and cancels what has not left the kitchen. Gives `{ cancelledIds }`. */
-export const closeBook = (ctx, tx, { userId }) =>
-  changeBook(ctx, tx, { scope: { userId }, operation: changes.closeBook });
+/** Stops the schedules and cancels what is in the kitchen, or in `statuses`. Gives `{ cancelledIds }`. */
+export const closeBook = (ctx, tx, { userId, ...input }) =>
+  changeBook(ctx, tx, { scope: { userId }, operation: changes.closeBook, input });

@@ -5,7 +5,7 @@
 // section  their heading in the export; without one they are not exported
 // show     a record as exported, where it also holds something of someone else's
 // erase    the fields that replace a record's own, or null to delete it; without it the record is kept
-import { isOpen, isUnfinished } from '../domain/statuses.js';
+import { isOpen } from '../domain/statuses.js';
 import { onDropsWith, withField, withOwnId } from './finders.js';
 
 const DELETE = () => null;
@@ -32,7 +32,7 @@ const anonymousDelivery = (delivery, now) => ({
   draws: [],
   riderNote: null,
   cancelNote: null,
-  ...((isUnfinished(delivery) || isOpen(delivery, now)) && {
+  ...(isOpen(delivery, now) && {
     status: 'cancelled',
     cancelReason: 'account_closed',
     'statusTimes.cancelledAt': now,

@@ -1,6 +1,7 @@
 import { closeBook } from '../booking/upkeep.js';
 import { DAY } from '../domain/calendar.js';
 import { canKeep, KEEP_DAYS } from '../domain/privacy.js';
+import { UNFINISHED } from '../domain/statuses.js';
 import { sweep } from '../platform/sweep.js';
 import { holdings } from './holdings.js';
 
@@ -10,8 +11,8 @@ const begin = (ctx, userId) =>
     const user = await tx.peek('users', userId);
     if (!user?.deletionRequestedAt || canKeep(user, ctx.now)) return false;
     if (user.removalStartedAt) return true;
-    // A booking from another phone may have crossed with the request.
-    await closeBook(ctx, tx, { userId });
+    // A booking from another phone may have crossed with the request, or a drop never been ended.
+    await closeBook(ctx, tx, { userId, statuses: UNFINISHED });
     tx.swap('users', userId, { removalStartedAt: ctx.now });
     return true;
   });

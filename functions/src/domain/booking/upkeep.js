@@ -61,9 +61,9 @@ export const moveOffSlot = operation((draft, { now }, { slotId, replacement }) =
 });
 
 /** For a deletion request. The credits go back to their passes, in case the account is kept. */
-export const closeBook = operation((draft, { now }) => {
+export const closeBook = operation((draft, { now }, { statuses = IN_KITCHEN } = {}) => {
   draft.schedules.forEach(turnOff);
-  const cancelled = draft.deliveries.filter(({ status }) => IN_KITCHEN.includes(status));
+  const cancelled = draft.deliveries.filter(({ status }) => statuses.includes(status));
   cancelled.forEach((delivery) => cancel(delivery, now, 'account_closed'));
   return { cancelledIds: cancelled.map(({ id }) => id) };
 });
