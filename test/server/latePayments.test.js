@@ -3,6 +3,8 @@ import { test } from 'node:test';
 import { buyPass } from '../../dev/seed/purchases.js';
 import { unpluggedProviders } from '../../functions/src/platform/providers.js';
 import { paymentsContract } from '../contracts/payments.js';
+import { neverAnswering } from '../support/hanging.js';
+import { assertSalesBalance } from '../support/sales.js';
 import { confirm, openShop, order } from '../support/shop.js';
 
 const WELCOME = { couponCode: 'WELCOME10' };
@@ -123,13 +125,46 @@ test("a provider that hangs doesn't hang the call", async (t) => {
   const placed = await order(asha);
   const newcomer = await shop.addPerson();
   for (const method of ['createOrder', 'checkOrder']) {
-    t.mock.method(shop.providers.payments, method, () => new Promise(() => {}));
+    t.mock.method(shop.providers.payments, method, neverAnswering(t));
   }
-  await Promise.all([
-    assert.rejects(confirm(asha, placed), DOWN),
-    assert.rejects(order(newcomer), DOWN),
-  ]);
+  await assert.rejects(confirm(asha, placed), DOWN);
+  await assert.rejects(order(newcomer), DOWN);
   assert.equal((await shop.paymentOf(placed)).status, 'created');
+});
+
+test('a provider that says both paid and failed gives one pass, whichever it says first', async (t) => {
+  const shop = await openShop();
+  for (const answers of ['paid failed paid', 'failed paid failed'].map((all) => all.split(' '))) {
+    const person = await shop.addPerson();
+    const { amountPaise, ...placed } = await order(person, WELCOME);
+    const checkOrder = async () => ({ status: answers.shift(), amountPaise });
+    t.mock.method(shop.providers.payments, 'checkOrder', checkOrder);
+    await Promise.all(answers.map(() => confirm(person, placed)));
+    assert.equal((await shop.paymentOf(placed)).status, 'paid');
+  }
+  await assertSalesBalance(shop);
+});
+
+test('when a provider opens two orders for one request, only the one we keep is shown', async (t) => {
+  const { asha, ...shop } = await openShop();
+  const ids = ['first', 'second'];
+  const createOrder = async () => ({ gatewayOrderId: ids.shift() });
+  t.mock.method(shop.providers.payments, 'createOrder', createOrder);
+  t.mock.method(shop.providers.payments, 'checkOrder', async () => ({ status: 'pending' }));
+  const answers = await Promise.all(ids.map(() => order(asha, { ...WELCOME, requestId: 'one' })));
+  const [kept, ...others] = await shop.all('payments');
+  assert.deepEqual(others, []);
+  for (const { gatewayOrderId } of answers) assert.equal(gatewayOrderId, kept.gatewayOrderId);
+  await assertSalesBalance(shop);
+});
+
+test('a request that found an earlier order paid says so again when it is repeated', async () => {
+  const { asha, ...shop } = await openShop();
+  const placed = await order(asha);
+  await shop.settle(placed, 'paid');
+  for (let i = 0; i < 2; i += 1) {
+    assert.equal((await order(asha, { requestId: 'again' })).orderId, placed.orderId);
+  }
 });
 
 test('with no provider plugged in, buying fails closed', async () => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { callerWith, tokenOf } from '../../dev/seed/people.js';
+import { authUserFor } from '../../functions/src/accounts/signIn.js';
 import { addCustomer } from '../support/booking.js';
 import { openKitchen } from '../support/kitchen.js';
 import { makeOperator, openWithOperator } from '../support/manage.js';
@@ -32,6 +33,18 @@ test('the command makes a first operator, twice over too, and names a bad number
   const uid = await setUpProfile(kitchen, 'kitchen');
   assert.match((await makeOperator(kitchen, PHONE)).stdout, /Kajal Parmar is now an operator/);
   assert.deepEqual(await rolesOf(kitchen, uid), ['kitchen', 'kitchen']);
+});
+
+test('a new number that is looked up twice at once gets one account', async () => {
+  const { kitchen, send } = await openWithOperator();
+  const accounts = await Promise.all(
+    [PHONE, PHONE].map((phone) => authUserFor(kitchen.auth, phone)),
+  );
+  const { userId } = await send('grantRole', { phone: PHONE, role: 'rider' });
+  assert.deepEqual(
+    accounts.map(({ uid }) => uid),
+    [userId, userId],
+  );
 });
 
 test('an invitation is listed, counts as no operator, and can be withdrawn', async () => {

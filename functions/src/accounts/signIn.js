@@ -6,7 +6,11 @@ const holderOf = async (auth, phoneNumber) => (await auth.getUsers([{ phoneNumbe
 
 /** The Auth user with this number, made if there is none. */
 export const authUserFor = async (auth, phoneNumber) =>
-  (await holderOf(auth, phoneNumber)) ?? auth.createUser({ phoneNumber });
+  (await holderOf(auth, phoneNumber)) ??
+  auth.createUser({ phoneNumber }).catch((error) => {
+    if (error.code !== 'auth/phone-number-already-exists') throw error;
+    return holderOf(auth, phoneNumber);
+  });
 
 export const requestOtp = {
   access: 'anyone',

@@ -9,13 +9,15 @@ import { completeSale } from './sale.js';
 /** Saves what `change(tx, payment)` makes of the payment, as long as `applies` to it under the lock. */
 async function changeWhile(ctx, payment, applies, change) {
   if (!applies(payment)) return payment;
-  return ctx.store.transact(async (tx) => {
-    const from = await tx.get('payments', payment.id);
-    if (!applies(from)) return from;
-    const to = await change(tx, from);
-    await savePayments(tx, [{ from, to }]);
-    return to;
-  });
+  return inTurn(payment.id, () =>
+    ctx.store.transact(async (tx) => {
+      const from = await tx.get('payments', payment.id);
+      if (!applies(from)) return from;
+      const to = await change(tx, from);
+      await savePayments(tx, [{ from, to }]);
+      return to;
+    }),
+  );
 }
 
 export const markFailed = (ctx, payment) =>
@@ -23,9 +25,7 @@ export const markFailed = (ctx, payment) =>
 
 function markPaid(ctx, payment) {
   const isUnpaid = (order) => !isPaid(order);
-  return inTurn(payment.id, () =>
-    changeWhile(ctx, payment, isUnpaid, (tx, order) => completeSale(ctx, tx, order)),
-  );
+  return changeWhile(ctx, payment, isUnpaid, (tx, order) => completeSale(ctx, tx, order));
 }
 
 function markWrongAmount(ctx, payment, receivedPaise) {

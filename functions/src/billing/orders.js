@@ -46,7 +46,7 @@ function requireAmount(quote, agreedPaise) {
 }
 
 /** The caller's earlier tries at buying this product, each as the provider has it now. */
-async function recheckEarlierTries(ctx, { productId, retryOf }) {
+async function recheckEarlierTries(ctx, orderId, { productId, retryOf }) {
   const recent = await ctx.store.find(
     paymentsOf(ctx.store, ctx.caller.uid)
       .where('createdAt', '>=', new Date(ctx.now - RECHECK_DAYS * DAY))
@@ -54,7 +54,7 @@ async function recheckEarlierTries(ctx, { productId, retryOf }) {
   );
   // A paid checkout is over, unless the app shows by retrying it that it hasn't heard.
   const over = new Set(recent.filter(isPaid).map(({ checkoutId }) => checkoutId));
-  over.delete(recent.find(({ id }) => id === retryOf)?.checkoutId);
+  over.delete(recent.find(({ id, foundBy }) => id === retryOf || foundBy === orderId)?.checkoutId);
   const tries = recent.filter(
     (order) => order.productId === productId && !over.has(order.checkoutId),
   );
@@ -111,9 +111,13 @@ export async function createOrder(ctx, input) {
   const first = await ctx.store.get('payments', id);
   if (first) return answerFor(await recheck(ctx, first));
 
-  const tries = await recheckEarlierTries(ctx, input);
+  const tries = await recheckEarlierTries(ctx, id, input);
   const paidAfterAll = tries.find(isPaid);
-  if (paidAfterAll) return answerFor(paidAfterAll);
+  if (paidAfterAll) {
+    // This request stores no order, so without the mark its retry would ask them to pay again.
+    await ctx.store.update('payments', paidAfterAll.id, { foundBy: id });
+    return answerFor(paidAfterAll);
+  }
 
   await requireReadyToSell(ctx);
   const product = await productOnSale(ctx.store, input.productId);
