@@ -5,6 +5,7 @@ import { runJobs } from '../../dev/functions/runJobs.js';
 import { createStillClock } from '../../dev/functions/standIns/clock.js';
 import { seedCatalogue } from '../../dev/seed/catalogue.js';
 import { addPerson, callerWith } from '../../dev/seed/people.js';
+import { noteProject } from './projects.js';
 
 /** Thursday 7 January 2027, 11:30 in India: where the clock stands as each test begins. */
 export const THURSDAY = instantOf('2027-01-07', '11:30');
@@ -43,6 +44,7 @@ export async function openKitchen({ providers, catalogue = true } = {}) {
     clock: createStillClock(THURSDAY),
     ...providers,
   });
+  await noteProject(backend.projectId);
   if (catalogue) await seedCatalogue(backend.store, THURSDAY);
   return kitchenOn(backend);
 }
