@@ -8,8 +8,10 @@ const SUITES = {
   domain: { alone: nodeTests('domain') },
   app: { alone: 'jest' },
   server: { onEmulators: nodeTests('server') },
+  simulation: { onEmulators: nodeTests('simulation') },
   rules: { onEmulators: nodeTests('rules') },
   e2e: { alone: EXPORT_WEB, onEmulators: 'playwright test --project e2e' },
+  indexes: { onEmulators: nodeTests('indexes') },
   release: { alone: `npm run build && ${nodeTests('release')}` },
 };
 
