@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { phoneInWords } from '#domain/phone';
 import { CODE_LENGTH, codeInput } from '#domain/signInCode';
+import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useCountdown } from '../hooks/useCountdown';
 import { useServerForm } from '../hooks/useServerForm';
 import Button from './Button';
@@ -13,6 +14,7 @@ import Text from './Text';
 export default function CodeForm({ sent, label, resending, onResend, onChangeNumber, ...server }) {
   const { phone, resendAt } = sent;
   const wait = useCountdown(resendAt);
+  useAndroidBack(onChangeNumber);
   const form = useServerForm({ schema: codeInput, defaultValues: { phone, code: '' }, ...server });
   const {
     field: { ref, value },
