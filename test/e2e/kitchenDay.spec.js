@@ -112,3 +112,26 @@ test('Staff home leads to forgotten drops, and they are ended there', async ({ p
   await button(page, /^No salad for Mon 11 Jan/).click();
   await expect(page).toHaveURL(`/menu?date=${jan(11)}`);
 });
+
+test("drops show as late when their slot ends, and one rider's round goes to another", async ({
+  page,
+  kitchen,
+}) => {
+  const { nirav, kajal, sendOut } = await addStaff(kitchen);
+  const lunch = (await fillDay(kitchen, jan(7), 4)).filter(({ slotId }) => slotId === 'lunch');
+  await sendOut(lunch.slice(1));
+  // The fortnight's count never answers, and the warnings don't wait for it.
+  await page.route('**/countBowlsAhead', () => {});
+  await openAs(page, nirav);
+  await expect(button(page, /^1 drop is late Morning/)).toBeVisible();
+  await expect(button(page, /late Lunch/)).toBeHidden();
+
+  await kitchen.setClock(jan(7), '13:31');
+  await button(page, /^3 drops are late Lunch ended at 1:30/).click();
+  await radio(page, 'With Imran · 2').click();
+  await button(page, 'Riders').click();
+  await checkbox(page, /^Kajal/).click();
+  await button(page, 'Give 2 drops to Kajal').click();
+  await expect(radio(page, 'With Kajal · 2')).toBeVisible();
+  expect(await kitchen.all('deliveries', { riderId: kajal.uid })).toHaveLength(2);
+});

@@ -44,6 +44,8 @@ export const cancelInput = form({
   note: optional(line('the reason', 120)),
 });
 
+export const fortnightInput = form({ from: optional(date()) });
+
 export const prepSheetInput = form({ date: date(), slotId: optional(id('Choose a time slot')) });
 
 /** `{ to, orders }`: the move for those that are furthest behind and past their cutoff, or null. */
@@ -76,9 +78,10 @@ export function shareOut(orders, count) {
   return rounds;
 }
 
+export const isLeftTo = (riderId) => (order) => order.riderId === riderId && isUnfinished(order);
+
 /** The slots in which a rider still has drops to make. */
-export const loadOf = (riderId, orders) =>
-  slotsOf(orders.filter((order) => order.riderId === riderId && isUnfinished(order)));
+export const loadOf = (riderId, orders) => slotsOf(orders.filter(isLeftTo(riderId)));
 
 /** Several `{ moved, already, stuck }` as one. */
 export function joinOutcomes(outcomes) {

@@ -1,9 +1,10 @@
 // What a customer says of a delivery: a rating, or a problem for the kitchen to answer.
 import * as v from 'valibot';
 import { holdsPlace } from './booking/book.js';
-import { addDays, dateOf, instantOf } from './calendar.js';
+import { addDays, dateOf } from './calendar.js';
 import { form, id, line, optional, wholeNumber } from './fields.js';
 import { isUnfinished } from './statuses.js';
+import { isLate } from './statusPath.js';
 
 export const REPORT_DAYS = 2;
 
@@ -22,8 +23,7 @@ export const canRate = ({ status }) => status === 'delivered';
 
 /** A drop that nobody ended counts too once its slot is over, since its bowl may never have come. */
 export const wasDue = (delivery, now) =>
-  holdsPlace(delivery) &&
-  (!isUnfinished(delivery) || now >= instantOf(delivery.date, delivery.slot.end));
+  holdsPlace(delivery) && (!isUnfinished(delivery) || isLate(delivery, now));
 
 export const lastDayToReport = ({ date }) => addDays(date, REPORT_DAYS);
 

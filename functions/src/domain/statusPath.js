@@ -1,6 +1,6 @@
 // How a delivery moves from the kitchen to the desk: forward only, a step at a time.
 import * as v from 'valibot';
-import { dateOf } from './calendar.js';
+import { dateOf, instantOf } from './calendar.js';
 import { FAIL_REASONS } from './failReasons.js';
 import { isUnfinished, STATUS_NAMES, UNFINISHED } from './statuses.js';
 import { deadline, firstNameOf } from './wording.js';
@@ -22,6 +22,10 @@ export const failReason = v.picklist(Object.keys(FAIL_REASONS), 'Choose why it f
 export const timeFieldOf = (status) => (status === 'out_for_delivery' ? 'outAt' : `${status}At`);
 
 export const nextStatusOf = ({ status }) => PATH[PATH.indexOf(status) + 1];
+
+/** Its slot is over and it has not ended. */
+export const isLate = (delivery, now) =>
+  isUnfinished(delivery) && now >= instantOf(delivery.date, delivery.slot.end);
 
 /** Its day is over and it never ended. The kitchen may end it from wherever it stands. */
 export const isOverdue = (delivery, now) => isUnfinished(delivery) && delivery.date < dateOf(now);

@@ -9,7 +9,7 @@ import StatusFilters from './StatusFilters';
 /** The head of the prep list: the counts, which also pick a slot, and the status filters. */
 export default function DayOverview({ view, now }) {
   const { setParams } = useNavigation();
-  const { date, day, slotId, inSlot, filter } = view;
+  const { date, day, slotId, inSlot, filters, filter } = view;
   const overdue = inSlot.filter((order) => isOverdue(order, now)).length;
 
   return (
@@ -29,6 +29,7 @@ export default function DayOverview({ view, now }) {
         onChoose={(chosen) => setParams({ slotId: chosen })}
       />
       <StatusFilters
+        filters={filters}
         orders={inSlot}
         chosen={filter.value}
         onChoose={(show) => setParams({ show })}

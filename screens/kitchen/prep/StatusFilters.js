@@ -3,11 +3,10 @@ import { ScrollView, StyleSheet } from 'react-native';
 import Chip from '../../../components/Chip';
 import Row from '../../../components/Row';
 import { GUTTER } from '../../../utils/theme';
-import { FILTERS } from './usePrepView';
 
 const LEAD = 120;
 
-export default function StatusFilters({ orders, chosen, onChoose }) {
+export default function StatusFilters({ filters, orders, chosen, onChoose }) {
   const strip = useRef(null);
   const [offsets, setOffsets] = useState({});
   const x = Math.max(0, (offsets[chosen] ?? 0) - LEAD);
@@ -38,7 +37,7 @@ export default function StatusFilters({ orders, chosen, onChoose }) {
   return (
     <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} style={styles.strip}>
       <Row role="radiogroup" aria-label="Show" gap={8} style={styles.chips}>
-        {FILTERS.map(renderChip)}
+        {filters.map(renderChip)}
       </Row>
     </ScrollView>
   );

@@ -1,21 +1,10 @@
 import { useMemo, useState } from 'react';
 import { isDate } from '#domain/calendar';
-import { needsRider } from '#domain/dispatch';
-import { COUNTED, isUnfinished, STATUS_NAMES } from '#domain/statuses';
+import { isUnfinished } from '#domain/statuses';
 import { useToday } from '../../../hooks/useNow';
 import { useDayOrders } from '../../../hooks/usePrep';
+import { filtersOf } from './filters';
 import { prepRows } from './prepRows';
-
-export const FILTERS = [
-  { value: 'all', label: 'All', fits: () => true },
-  { value: 'unfinished', label: 'To do', fits: isUnfinished },
-  { value: 'no_rider', label: 'No rider', fits: needsRider },
-  ...COUNTED.map((value) => ({
-    value,
-    label: STATUS_NAMES[value],
-    fits: ({ status }) => status === value,
-  })),
-];
 
 const NONE = new Set();
 
@@ -25,7 +14,8 @@ export function usePrepView(params) {
   const date = isDate(params?.date) ? params.date : today;
   const day = useDayOrders(date);
   const slotId = day.data?.find((order) => order.slotId === params?.slotId)?.slotId;
-  const filter = FILTERS.find(({ value }) => value === params?.show) ?? FILTERS[0];
+  const filters = useMemo(() => filtersOf(day.data ?? []), [day.data]);
+  const filter = filters.find(({ value }) => value === params?.show) ?? filters[0];
 
   const view = useMemo(() => {
     const inSlot = (day.data ?? []).filter((order) => !slotId || order.slotId === slotId);
@@ -45,5 +35,5 @@ export function usePrepView(params) {
 
   const ticked = view.workable.filter(({ id }) => tickedIds.has(id));
   const clearTicks = () => setTicks({ params, ids: NONE });
-  return { ...view, date, day, slotId, filter, tickedIds, ticked, tick, clearTicks };
+  return { ...view, date, day, slotId, filters, filter, tickedIds, ticked, tick, clearTicks };
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { dateOf } from '#domain/calendar';
 import { menuGapsOf } from '#domain/menuGaps';
 import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';
@@ -7,7 +8,7 @@ import Notice from '../../../components/Notice';
 import Section from '../../../components/Section';
 import Skeleton from '../../../components/Skeleton';
 import { useMenuDays, useMenuItems } from '../../../hooks/useMenu';
-import { useToday } from '../../../hooks/useNow';
+import { useNow } from '../../../hooks/useNow';
 import { useBowlsAhead, useOverdueOrders } from '../../../hooks/usePrep';
 import { useOpenReports } from '../../../hooks/useReports';
 import { usePaymentReviews } from '../../../hooks/useSales';
@@ -15,20 +16,23 @@ import { concernsOf } from './concerns';
 
 export default function Attention({ orders }) {
   const navigation = useNavigation();
-  const today = useToday();
+  const now = useNow();
+  // A slow count must not hold back the lines about today.
+  const ahead = useBowlsAhead(dateOf(now)).data;
   const queries = [
     useOverdueOrders(),
     useOpenReports(),
     usePaymentReviews(),
-    useBowlsAhead(),
     useMenuDays(),
     useMenuItems(),
   ];
 
-  function renderConcerns(overdue, reports, payments, ahead, menuDays, items) {
-    const menuGaps = menuGapsOf(ahead, { menuDays, items });
-    const concerns = concernsOf({ orders, overdue, menuGaps, reports, payments }, today);
-    if (!concerns.length) return <Notice tone="good" message="Nothing needs your attention." />;
+  function renderConcerns(overdue, reports, payments, menuDays, items) {
+    const menuGaps = menuGapsOf(ahead ?? [], { menuDays, items });
+    const concerns = concernsOf({ orders, overdue, menuGaps, reports, payments }, now);
+    if (!concerns.length) {
+      return ahead && <Notice tone="good" message="Nothing needs your attention." />;
+    }
     return (
       <Section title="Needs attention">
         <ListCard>

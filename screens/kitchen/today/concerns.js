@@ -1,9 +1,19 @@
 import { sumOf } from '#domain/booking/book';
 import { BOWL_NAMES } from '#domain/bowls';
+import { dateOf } from '#domain/calendar';
 import { needsRider } from '#domain/dispatch';
 import { FAIL_REASONS } from '#domain/failReasons';
 import { groupsOf, slotsOf } from '#domain/prep';
-import { counted, listed, relativeDate, shortDate } from '#domain/wording';
+import { isLate } from '#domain/statusPath';
+import { clockTime, counted, listed, relativeDate, shortDate } from '#domain/wording';
+
+const late = ([{ slotId, slot }, ...others]) => ({
+  icon: 'alarm-outline',
+  tone: 'danger',
+  title: `${counted(others.length + 1, 'drop is', 'drops are')} late`,
+  detail: `${slot.label} ended at ${clockTime(slot.end)}`,
+  route: ['PrepList', { slotId, show: 'unfinished' }],
+});
 
 const riderless = (orders) => ({
   icon: 'bicycle-outline',
@@ -50,14 +60,16 @@ const reported = ({ length }) => ({
 const misPaid = ({ length }) => ({
   icon: 'card-outline',
   title: `${counted(length, 'payment')} to review`,
-  detail: 'Paid twice, or the wrong amount',
+  detail: 'Waiting for you to settle',
   route: ['PaymentReviews'],
 });
 
 /** What needs attention, most pressing first: a row's props, and the `route` to where it is fixed. */
-export function concernsOf({ orders, overdue, menuGaps, reports, payments }, today) {
+export function concernsOf({ orders, overdue, menuGaps, reports, payments }, now) {
+  const lateOrders = orders.filter((order) => isLate(order, now));
   const withStatus = (status) => orders.filter((order) => order.status === status);
   return [
+    ...slotsOf(lateOrders).map((slot) => [late, slot.orders]),
     [riderless, withStatus('packed').filter(needsRider)],
     ...groupsOf(overdue, ({ date }) => date).map((own) => [neverEnded, own]),
     [failed, withStatus('failed')],
@@ -66,5 +78,5 @@ export function concernsOf({ orders, overdue, menuGaps, reports, payments }, tod
     [misPaid, payments],
   ]
     .filter(([, records]) => records.length)
-    .map(([describe, records]) => describe(records, today));
+    .map(([describe, records]) => describe(records, dateOf(now)));
 }
