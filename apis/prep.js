@@ -11,7 +11,7 @@ export const prepApi = ({ call, watchAll }) => ({
       where('date', '<', today),
       orderBy('date'),
     ),
-  countAhead: () => call('countBowlsAhead').then(({ days }) => days),
+  countAhead: (from) => call('countBowlsAhead', { from }).then(({ days }) => days),
   move: (move) => call('moveOrders', move),
   assign: (round) => call('assignRider', round),
   cancel: (cancellation) => call('cancelOrders', cancellation),

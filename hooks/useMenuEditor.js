@@ -1,23 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useQuery } from '@tanstack/react-query';
-import { BOWL_TYPES } from '#domain/bowls';
-import { MINUTE } from '#domain/calendar';
 import { useApis } from '../context/PlatformContext';
 import { useAction } from './useAction';
 import { useLiveQuery } from './useLiveQuery';
-
-/** `[{ date, type, bowls }]` still to be delivered on `dates`, kept fresh while the screen is in view. */
-export function useBookedBowls(dates) {
-  const { menuEditor } = useApis();
-  const counted = async (bowl) => ({ ...bowl, bowls: await menuEditor.bowlsBooked(bowl) });
-  return useQuery({
-    queryKey: ['bookedBowls', dates],
-    queryFn: () =>
-      Promise.all(dates.flatMap((date) => BOWL_TYPES.map((type) => counted({ date, type })))),
-    refetchInterval: MINUTE,
-    enabled: useIsFocused(),
-  });
-}
 
 export function useMenuDaysFrom(date) {
   const { menu } = useApis();

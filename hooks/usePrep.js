@@ -28,14 +28,16 @@ export function useOverdueOrders() {
   });
 }
 
-/** `{ date, salad, fruit }` for two weeks. Sums can't be watched, so they are asked for while in view. */
-export const useBowlsAhead = () =>
-  useQuery({
-    queryKey: ['prep', 'ahead', useToday()],
-    queryFn: useApis().prep.countAhead,
+/** `{ date, salad, fruit }` for two weeks `from` a date. Sums can't be watched, so they are polled. */
+export function useBowlsAhead(from) {
+  const { prep } = useApis();
+  return useQuery({
+    queryKey: ['prep', 'ahead', from],
+    queryFn: () => prep.countAhead(from),
     enabled: useIsFocused(),
     refetchInterval: MINUTE,
   });
+}
 
 /** The PDF of the prep sheet and labels, made afresh for each visit. */
 export function usePrepSheet(day) {

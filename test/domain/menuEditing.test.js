@@ -7,7 +7,12 @@ import { effectOfClosing } from '#domain/closedDays';
 import { copyWeek, deleteDish, planDish, saveDish } from '#domain/menuEditing/changes';
 import { catchUp } from '#domain/menuEditing/following';
 import { dishInput } from '#domain/menuEditing/inputs';
-import { dishesMatching, fruitsWithNoFact, planOf } from '#domain/menuEditing/overview';
+import {
+  dishesMatching,
+  dishesShowing,
+  fruitsWithNoFact,
+  planOf,
+} from '#domain/menuEditing/overview';
 import { SPROUT_CHAAT } from '../support/menuEditor.js';
 import { jan } from '../support/paperBook.js';
 
@@ -94,7 +99,7 @@ test('a planned dish is deleted only with a replacement of its type, and past da
 });
 
 test('the planner counts the bowls booked on open days with no dish', () => {
-  const bookings = [11, 12, 14].map((date) => ({ date: jan(date), type: 'salad', bowls: date }));
+  const bookings = [11, 12, 14].map((date) => ({ date: jan(date), salad: date, fruit: 0 }));
   const { wanted, planned, waiting } = planOf(menu, [11, 12, 14].map(jan), bookings);
   assert.deepEqual([wanted, planned, waiting], [4, 1, 12]);
 });
@@ -103,6 +108,7 @@ test('dishes are found by name or ingredient, and fruits by any case', () => {
   assert.deepEqual(dishesMatching(menu.items, ' MOONG, tof'), [dish('tofu')]);
   const bowls = [{ fruitNames: ['Kiwi', 'Apple'] }, { fruitNames: ['Kiwi'] }];
   assert.deepEqual(fruitsWithNoFact(bowls, [{ name: 'APPLE' }]), ['Kiwi']);
+  assert.deepEqual(dishesShowing({ name: 'APPLE' }, bowls), [bowls[0]]);
 });
 
 test('a customer is told, and may cancel, only for a clash that is new since their cutoff', () => {

@@ -3,7 +3,7 @@ import pMap from 'p-map';
 import { cancelAsOurFault } from '../booking/ourFault.js';
 import { BOWL_TYPES } from '../domain/bowls.js';
 import { dateOf, datesFrom, isSunday } from '../domain/calendar.js';
-import { assignInput, cancelInput, moveInput } from '../domain/dispatch.js';
+import { assignInput, cancelInput, fortnightInput, moveInput } from '../domain/dispatch.js';
 import { Refusal } from '../domain/refusal.js';
 import { COUNTED, isUnfinished } from '../domain/statuses.js';
 import { alreadyMoved, riderFields } from '../domain/statusPath.js';
@@ -49,7 +49,7 @@ const cancelOrders = (ctx, { deliveryIds, note }) =>
   });
 
 // Firestore sums these from the index, at the price of one read for each thousand deliveries.
-async function countBowlsAhead({ store, now }) {
+async function countBowlsAhead({ store, now }, { from }) {
   async function bowlsOn(date, type) {
     const sum = await store
       .query('deliveries')
@@ -60,7 +60,7 @@ async function countBowlsAhead({ store, now }) {
       .get();
     return [type, sum.data().bowls];
   }
-  const dates = datesFrom(dateOf(now), DAYS_AHEAD).filter((date) => !isSunday(date));
+  const dates = datesFrom(from ?? dateOf(now), DAYS_AHEAD).filter((date) => !isSunday(date));
   return {
     days: await pMap(dates, async (date) => ({
       date,
@@ -75,6 +75,6 @@ export const kitchenCalls = {
   moveOrders: { access, input: moveInput, run: moveDeliveries },
   assignRider: { access, input: assignInput, run: assignRider },
   cancelOrders: { access, input: cancelInput, run: cancelOrders },
-  countBowlsAhead: { access, run: countBowlsAhead },
+  countBowlsAhead: { access, input: fortnightInput, run: countBowlsAhead },
   printPrepSheet,
 };

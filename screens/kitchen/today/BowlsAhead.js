@@ -33,7 +33,7 @@ const barOf = (day) => ({
 export default function BowlsAhead() {
   const navigation = useNavigation();
   const today = useToday();
-  const ahead = useBowlsAhead();
+  const ahead = useBowlsAhead(today);
   const [picked, setPicked] = useState(null);
 
   function renderChart(days) {

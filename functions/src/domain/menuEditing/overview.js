@@ -2,15 +2,15 @@
 import { sumOf } from '../booking/book.js';
 import { BOWL_TYPES } from '../bowls.js';
 import { daysBetween, mondayOf, weekOf } from '../calendar.js';
-import { dayAndMonth } from '../wording.js';
+import { factsAbout } from '../menu.js';
+import { dayAndMonth, weekInWords } from '../wording.js';
 import { closureOn, dishesOn } from './changes.js';
-
-const NEAR_WEEKS = { '-1': 'Last week', 0: 'This week', 1: 'Next week' };
 
 /** "Next week", "In 3 weeks", "4 weeks ago" */
 export function relativeWeek(monday, today) {
   const weeks = daysBetween(mondayOf(today), monday) / 7;
-  return NEAR_WEEKS[weeks] ?? (weeks > 0 ? `In ${weeks} weeks` : `${-weeks} weeks ago`);
+  if (Math.abs(weeks) <= 1) return weekInWords(monday, today);
+  return weeks > 0 ? `In ${weeks} weeks` : `${-weeks} weeks ago`;
 }
 
 /** "11 Jan – 16 Jan" */
@@ -29,7 +29,7 @@ export function planOf(menu, dates, bookings) {
       date,
       type,
       item: dishesOn(menu, date).find((dish) => dish.type === type),
-      booked: bookings.find((one) => one.date === date && one.type === type)?.bowls ?? 0,
+      booked: bookings.find((day) => day.date === date)?.[type] ?? 0,
     })),
   }));
   const open = days.flatMap(({ closed, bowls }) => (closed ? [] : bowls));
@@ -64,6 +64,10 @@ export function dishesMatching(items, search) {
     return words.every((word) => about.includes(word));
   });
 }
+
+/** The dishes on which customers read `fact`. */
+export const dishesShowing = (fact, items) =>
+  inNameOrder(items.filter((item) => factsAbout(item, [fact]).length));
 
 /** The fruits that dishes name and no fact covers. */
 export function fruitsWithNoFact(items, facts) {

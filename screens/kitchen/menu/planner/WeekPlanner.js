@@ -3,7 +3,7 @@ import { weekOf } from '#domain/calendar';
 import { planOf } from '#domain/menuEditing/overview';
 import { counted } from '#domain/wording';
 import Notice from '../../../../components/Notice';
-import { useBookedBowls } from '../../../../hooks/useMenuEditor';
+import { useBowlsAhead } from '../../../../hooks/usePrep';
 import CopyWeekSheet from './CopyWeekSheet';
 import PlanDishSheet from './PlanDishSheet';
 import PlannerDay from './PlannerDay';
@@ -11,7 +11,7 @@ import WeekCard from './WeekCard';
 
 export default function WeekPlanner({ menu, monday, onWeek }) {
   const dates = weekOf(monday).filter((date) => date >= menu.today);
-  const bookings = useBookedBowls(dates);
+  const bookings = useBowlsAhead(dates[0]);
   const plan = planOf(menu, dates, bookings.data ?? []);
   const [choosing, setChoosing] = useState(null);
   const [copying, setCopying] = useState(false);
