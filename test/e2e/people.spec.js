@@ -5,6 +5,7 @@ import { button, expect, field, openAs, shown, test } from '../support/browser.j
 import { assertBooksBalance } from '../support/ledger.js';
 import { readPdf } from '../support/pdf.js';
 import { addOperator, deliver, payTwice, payWrongly } from '../support/people.js';
+import { order } from '../support/shop.js';
 import { openShelf, passCard } from '../support/wallet.js';
 
 const tap = (page, name) => page.getByRole('button', { name }).click();
@@ -95,6 +96,20 @@ test('a pass is extended and voided, and its credit note reaches the register an
   expect(note.name).toBe('Katori-credit-note-CN-26-27-000001.pdf');
   expect((await readPdf(note.bytes)).text).toMatch(/Moved to Surat.*Total returned ₹3,380\.00/);
   await phone.close();
+});
+
+test('money that came after its payer left is voided for that reason', async ({
+  page,
+  kitchen,
+}) => {
+  const asha = await addCustomer(kitchen);
+  const { orderId } = await order(asha);
+  await asha.call('requestDeletion');
+  await kitchen.providers.payments.settle(orderId, 'paid');
+  await kitchen.runJobs('settleOpenOrders');
+  await openAs(page, await addOperator(kitchen), '/payment-reviews');
+  await tap(page, 'Void it and refund');
+  await expect(field(page, 'Reason')).toHaveValue('Paid after leaving');
 });
 
 test('a double payment and a wrong amount are settled', async ({ page, kitchen }) => {

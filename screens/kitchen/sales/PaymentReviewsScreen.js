@@ -28,7 +28,7 @@ export default function PaymentReviewsScreen() {
           renderItem: ({ item }) => <ReviewCard key={item.id} payment={item} onVoid={setVoiding} />,
         }}
       />
-      {voiding && <VoidSheet {...voiding} reason="Paid twice" onClose={() => setVoiding(null)} />}
+      {voiding && <VoidSheet {...voiding} onClose={() => setVoiding(null)} />}
     </>
   );
 }

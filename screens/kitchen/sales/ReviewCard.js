@@ -50,7 +50,7 @@ export default function ReviewCard({ payment, onVoid }) {
           <ListRow
             leading={<Avatar name={contact.name} size={36} />}
             title={contact.name}
-            detail={phoneInWords(contact.phone)}
+            detail={contact.phone && phoneInWords(contact.phone)}
             onPress={() => navigation.navigate('Customer', { customerId })}
           />
         ) : (
@@ -75,7 +75,7 @@ export default function ReviewCard({ payment, onVoid }) {
               spent > 0 ? "It has been used, so it can't be voided" : 'They get a credit note'
             }
             disabled={disabled || spent > 0}
-            onPress={() => onVoid({ pass, contact, deliveries })}
+            onPress={() => onVoid({ pass, contact, deliveries, reason: title })}
           />
         )}
         {ways.map((way) => (
