@@ -5,7 +5,7 @@ import { monthAndYear, shortDate, weekdayShort } from '#domain/wording';
 import { themedStyles } from '../context/ThemeContext';
 import { useToday } from '../hooks/useNow';
 import { RADIUS, TOUCH } from '../utils/theme';
-import IconButton from './IconButton';
+import PeriodStepper from './PeriodStepper';
 import Row from './Row';
 import Stack from './Stack';
 import Text from './Text';
@@ -71,23 +71,20 @@ export default function DatePicker({ value, onChange, min, max, whyNot, rangeFro
 
   return (
     <Stack gap={4}>
-      <Row style={styles.monthBar}>
-        <IconButton
-          icon="chevron-back"
-          label="Previous month"
-          disabled={month <= min}
-          onPress={() => setMonth(firstOfMonth(addDays(month, -1)))}
-        />
-        <Text type="heading" align="center" aria-live="polite" grow>
-          {monthAndYear(month)}
-        </Text>
-        <IconButton
-          icon="chevron-forward"
-          label="Next month"
-          disabled={nextMonth > max}
-          onPress={() => setMonth(nextMonth)}
-        />
-      </Row>
+      <PeriodStepper
+        title={monthAndYear(month)}
+        back={{
+          label: 'Previous month',
+          disabled: month <= min,
+          onPress: () => setMonth(firstOfMonth(addDays(month, -1))),
+        }}
+        forward={{
+          label: 'Next month',
+          disabled: nextMonth > max,
+          onPress: () => setMonth(nextMonth),
+        }}
+        style={styles.monthBar}
+      />
       <Row gap={4} aria-hidden>
         {weekdays.map((weekday) => (
           <Text

@@ -1,8 +1,9 @@
-import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useToast } from '../context/OverlayContext';
 import { useApis } from '../context/PlatformContext';
 import { useAction } from './useAction';
 import { useLivePages } from './useLivePages';
+import { usePages } from './usePages';
 
 export const useFindCustomer = () => useAction(useApis().customers.find);
 
@@ -27,16 +28,12 @@ export function useCustomerDeliveries(customerId) {
 
 export function useCustomerStatement(passId) {
   const { customers } = useApis();
-  const { data, isError, error, refetch, hasNextPage, isFetching, fetchNextPage } =
-    useInfiniteQuery({
-      queryKey: ['customer', 'statement', passId],
-      queryFn: ({ pageParam }) => customers.statement(passId, pageParam),
-      initialPageParam: null,
-      getNextPageParam: ({ entries }) => (entries.at(-1)?.seq > 1 ? entries.at(-1).seq : null),
-      select: ({ pages }) => pages.flatMap(({ entries }) => entries),
-    });
-  const loadMore = () => hasNextPage && !isFetching && fetchNextPage();
-  return { data, isError, error, refetch, hasMore: hasNextPage, loadMore };
+  return usePages({
+    queryKey: ['customer', 'statement', passId],
+    queryFn: ({ pageParam }) => customers.statement(passId, pageParam),
+    getNextPageParam: ({ entries }) => (entries.at(-1)?.seq > 1 ? entries.at(-1).seq : null),
+    select: ({ pages }) => pages.flatMap(({ entries }) => entries),
+  });
 }
 
 /** An action on a customer's behalf. What callables gave isn't live, so it is asked for again. */

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApis } from '../context/PlatformContext';
 import { useAction } from './useAction';
+import { usePages } from './usePages';
 
 const workingRiders = (staff) =>
   staff.filter(({ role, standing }) => role === 'rider' && standing === 'working');
@@ -26,16 +27,13 @@ export const useRiders = () => useStaff(workingRiders);
 /** What operators did, newest first. `loadMore` lengthens it while it `hasMore`. */
 export function useStaffActions() {
   const { staff } = useApis();
-  const { data, isError, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  return usePages({
     queryKey: ['staff', 'actions'],
     queryFn: ({ pageParam }) => staff.actionsAfter(pageParam),
-    initialPageParam: null,
     getNextPageParam: ({ next }) => next,
     subscribed: useIsFocused(),
     select: allActions,
   });
-  const loadMore = () => hasNextPage && fetchNextPage({ cancelRefetch: false });
-  return { data, isError, error, refetch, hasMore: hasNextPage, loadMore };
 }
 
 function useStaffChange(send) {

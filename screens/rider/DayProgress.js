@@ -1,19 +1,15 @@
 import { StyleSheet } from 'react-native';
-import Bar from 'react-native-progress/Bar';
-import { useReducedMotion } from 'react-native-reanimated';
 import { bagOf } from '#domain/drops';
 import Badge from '../../components/Badge';
 import BowlBanner from '../../components/BowlBanner';
 import Card from '../../components/Card';
+import Meter from '../../components/Meter';
 import Row from '../../components/Row';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
-import { useTheme } from '../../context/ThemeContext';
 
 /** What is left of the rider's day, beside the dish of their `next` drop. */
 export default function DayProgress({ drops, next, tally }) {
-  const { colors } = useTheme();
-  const animated = !useReducedMotion();
   const done = tally && tally.delivered + tally.failed;
   return (
     <Card flush>
@@ -28,16 +24,7 @@ export default function DayProgress({ drops, next, tally }) {
         </Row>
         {tally?.total > 0 && (
           <Stack gap={6} style={styles.progress}>
-            <Bar
-              aria-hidden
-              animated={animated}
-              progress={done / tally.total}
-              width={null}
-              height={8}
-              borderWidth={0}
-              color={colors[next.type]}
-              unfilledColor={colors.card}
-            />
+            <Meter share={done / tally.total} height={8} color={next.type} track="card" />
             <Text type="label" color={next.type}>
               {done} of {tally.total} done
             </Text>

@@ -1,45 +1,16 @@
 import { useState } from 'react';
 import { bowlsInWords } from '#domain/booking/planWords';
-import { FAIL_REASONS } from '#domain/failReasons';
-import { DELIVERED_TO } from '#domain/statusPath';
 import Notice from '../../components/Notice';
 import OptionList from '../../components/OptionList';
 import Sheet from '../../components/Sheet';
 import { useToast } from '../../context/OverlayContext';
 import { useEndDrop } from '../../hooks/useDrops';
+import { DROP_ENDINGS } from '../../utils/dropEndings';
 import BigButton from './BigButton';
 
-const ICONS = {
-  desk: 'person',
-  reception: 'business',
-  security: 'shield-checkmark',
-  not_there: 'person-remove',
-  wrong_address: 'map',
-  refused: 'hand-left',
-  damaged: 'bandage',
-  too_late: 'time',
-  breakdown: 'rainy',
-};
-
-const optionsOf = (choices) =>
-  Object.entries(choices).map(([value, { label }]) => ({
-    value,
-    title: label,
-    icon: ICONS[value],
-  }));
-
-const ENDINGS = {
-  delivered: {
-    question: 'Where did you leave it?',
-    field: 'deliveredTo',
-    options: optionsOf(DELIVERED_TO),
-    kind: 'action',
-    news: (name) => ({ message: `Delivered to ${name}` }),
-  },
+const LOOKS = {
+  delivered: { kind: 'action', news: (name) => ({ message: `Delivered to ${name}` }) },
   failed: {
-    question: 'What went wrong?',
-    field: 'failReason',
-    options: optionsOf(FAIL_REASONS),
     kind: 'danger',
     news: (name) => ({ tone: 'info', message: `${name}'s drop is marked failed` }),
   },
@@ -47,7 +18,8 @@ const ENDINGS = {
 
 /** Asks how a drop ended before sending it, since neither ending can be undone. */
 export default function EndDropSheet({ drop, to, onEnded, onClose }) {
-  const { question, field, options, kind, news } = ENDINGS[to];
+  const { question, field, options } = DROP_ENDINGS[to];
+  const { kind, news } = LOOKS[to];
   const toast = useToast();
   const end = useEndDrop();
   // Nothing is chosen at first: Confirm opens under the thumb, where a double tap would reach it.

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { isLive } from '#domain/booking/book';
-import { dateOf, mondayOf } from '#domain/calendar';
-import { dayAndMonth, namedDate } from '#domain/wording';
+import { dateOf } from '#domain/calendar';
+import { namedDate, weekInWords } from '#domain/wording';
 import ActionLine from '../../../components/ActionLine';
 import Button from '../../../components/Button';
 import ChipGroup from '../../../components/ChipGroup';
@@ -63,7 +63,7 @@ export default function CustomerScreen({ navigation, route }) {
     },
     Deliveries: groupedList(
       { ...deliveries, data: deliveries.data?.slice(showsComing ? 0 : coming) },
-      ({ date }) => (date > today ? 'Coming up' : `Week of ${dayAndMonth(mondayOf(date))}`),
+      ({ date }) => (date > today ? 'Coming up' : weekInWords(date, today)),
       DeliveryLine,
       { onMakeGood: setAmending },
     ),

@@ -1,35 +1,23 @@
 import { useState } from 'react';
 import { FAIL_REASONS } from '#domain/failReasons';
-import { DELIVERED_TO } from '#domain/statusPath';
 import Button from '../../../components/Button';
 import OptionList from '../../../components/OptionList';
 import Sheet from '../../../components/Sheet';
+import { DROP_ENDINGS } from '../../../utils/dropEndings';
 import { STEPS, whoseInWords } from './steps';
 
-const QUESTIONS = {
-  delivered: {
-    title: 'Where was it left?',
-    field: 'deliveredTo',
-    usual: 'desk',
-    options: Object.entries(DELIVERED_TO).map(([value, { label }]) => ({ value, title: label })),
-  },
-  failed: {
-    title: 'What went wrong?',
-    field: 'failReason',
-    options: Object.entries(FAIL_REASONS).map(([value, { label, ours }]) => ({
-      value,
-      title: label,
-      detail: ours ? 'Our fault: the credits come back' : 'The credits stay spent',
-    })),
-  },
-};
+const withCreditFate = (option) => ({
+  ...option,
+  detail: FAIL_REASONS[option.value].ours ? 'Our fault: credits come back' : 'Credits stay spent',
+});
 
 export default function EndSheet({ to, orders, work }) {
-  const { title, field, usual, options } = QUESTIONS[to];
-  const [answer, setAnswer] = useState(usual);
+  const { question, field, options } = DROP_ENDINGS[to];
+  const failed = to === 'failed';
+  const [answer, setAnswer] = useState(failed ? null : 'desk');
   return (
     <Sheet
-      title={title}
+      title={question}
       subtitle={`${whoseInWords(orders)}. This can't be undone.`}
       onClose={work.close}
       footer={
@@ -42,7 +30,12 @@ export default function EndSheet({ to, orders, work }) {
         />
       }
     >
-      <OptionList label={title} options={options} value={answer} onChange={setAnswer} />
+      <OptionList
+        label={question}
+        options={failed ? options.map(withCreditFate) : options}
+        value={answer}
+        onChange={setAnswer}
+      />
     </Sheet>
   );
 }

@@ -1,11 +1,12 @@
 import { useState } from 'react';
-import { firstDayOf, monthOf } from '#domain/sales';
+import { firstDayOf, monthAfter, monthBefore, monthOf } from '#domain/sales';
 import { monthAndYear } from '#domain/wording';
 import CreditNoteLine from '../../../components/CreditNoteLine';
 import EmptyState from '../../../components/EmptyState';
 import FileButtons from '../../../components/FileButtons';
 import ListCard from '../../../components/ListCard';
 import Loaded from '../../../components/Loaded';
+import PeriodStepper from '../../../components/PeriodStepper';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
 import SkeletonCards from '../../../components/SkeletonCards';
@@ -13,7 +14,6 @@ import Text from '../../../components/Text';
 import { useApis } from '../../../context/PlatformContext';
 import { useToday } from '../../../hooks/useNow';
 import { useSales } from '../../../hooks/useSales';
-import MonthStepper from './MonthStepper';
 import PassesSold from './PassesSold';
 import SalesChart from './SalesChart';
 import SalesTotals from './SalesTotals';
@@ -39,7 +39,17 @@ export default function SalesScreen() {
   return (
     <Screen
       title="Sales"
-      pinned={<MonthStepper month={month} max={thisMonth} onChange={setPicked} />}
+      pinned={
+        <PeriodStepper
+          title={name}
+          back={{ label: 'Previous month', onPress: () => setPicked(monthBefore(month)) }}
+          forward={{
+            label: 'Next month',
+            disabled: month >= thisMonth,
+            onPress: () => setPicked(monthAfter(month)),
+          }}
+        />
+      }
       footer={footer}
     >
       <Loaded queries={[query]} skeleton={<SkeletonCards heights={[250, 210, 160]} />}>

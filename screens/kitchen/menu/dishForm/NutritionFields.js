@@ -1,6 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import FieldPair from '../../../../components/FieldPair';
 import FormField from '../../../../components/FormField';
-import Row from '../../../../components/Row';
 import Section from '../../../../components/Section';
 
 export const FIGURES = [
@@ -16,17 +15,11 @@ export const FIGURES = [
 export default function NutritionFields({ form }) {
   return (
     <Section title="Nutrition" aside="In one bowl">
-      <Row gap={12} align="flex-start" wrap>
+      <FieldPair>
         {FIGURES.map((figure) => (
-          <View key={figure.name} style={styles.half}>
-            <FormField form={form} inputMode="decimal" {...figure} />
-          </View>
+          <FormField key={figure.name} form={form} inputMode="decimal" {...figure} />
         ))}
-      </Row>
+      </FieldPair>
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  half: { flexBasis: '40%', flexGrow: 1 },
-});

@@ -6,9 +6,8 @@ import Button from '../../../../components/Button';
 import Card from '../../../../components/Card';
 import Divider from '../../../../components/Divider';
 import Icon from '../../../../components/Icon';
-import IconButton from '../../../../components/IconButton';
+import PeriodStepper from '../../../../components/PeriodStepper';
 import Row from '../../../../components/Row';
-import Stack from '../../../../components/Stack';
 import Text from '../../../../components/Text';
 import { useToday } from '../../../../hooks/useNow';
 
@@ -19,28 +18,20 @@ export default function WeekCard({ monday, plan: { planned, wanted }, onWeek, on
   const complete = planned === wanted;
   return (
     <Card style={styles.card}>
-      <Row>
-        <IconButton
-          icon="chevron-back"
-          label="Earlier week"
-          disabled={monday <= mondayOf(today)}
-          onPress={() => onWeek(addDays(monday, -7))}
-        />
-        <Stack gap={0} align="center" aria-live="polite" grow>
-          <Text type="title" align="center">
-            {relativeWeek(monday, today)}
-          </Text>
-          <Text type="small" color="soft" align="center">
-            {weekSpan(monday)}
-          </Text>
-        </Stack>
-        <IconButton
-          icon="chevron-forward"
-          label="Later week"
-          disabled={weekOf(next).at(-1) > lastDayToPlan(today)}
-          onPress={() => onWeek(next)}
-        />
-      </Row>
+      <PeriodStepper
+        title={relativeWeek(monday, today)}
+        detail={weekSpan(monday)}
+        back={{
+          label: 'Earlier week',
+          disabled: monday <= mondayOf(today),
+          onPress: () => onWeek(addDays(monday, -7)),
+        }}
+        forward={{
+          label: 'Later week',
+          disabled: weekOf(next).at(-1) > lastDayToPlan(today),
+          onPress: () => onWeek(next),
+        }}
+      />
       <Divider />
       <Row justify="space-between" gap={6} wrap>
         <Row gap={6} style={styles.progress}>
