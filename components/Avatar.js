@@ -1,3 +1,4 @@
+import { useTheme } from '../context/ThemeContext';
 import IconDisc from './IconDisc';
 import Text from './Text';
 
@@ -8,10 +9,11 @@ const initialsOf = (name) =>
     .join('')
     .toUpperCase();
 
-export default function Avatar({ name, size = 44 }) {
+export default function Avatar({ name, size = 44, tone = 'info' }) {
+  const { ink } = useTheme().tones[tone];
   return (
-    <IconDisc size={size}>
-      <Text type={size > 48 ? 'title' : 'label'} color="link" maxFontSizeMultiplier={1}>
+    <IconDisc size={size} tone={tone}>
+      <Text type={size > 48 ? 'title' : 'label'} color={ink} maxFontSizeMultiplier={1}>
         {initialsOf(name)}
       </Text>
     </IconDisc>

@@ -33,7 +33,7 @@ export async function getRecentBuyers({ store }) {
   const { users } = await store.getEach({ users: invoices.flatMap(({ userId }) => userId ?? []) });
   const buyers = users.map((user) => {
     const { item, issuedAt } = invoices.find(({ userId }) => userId === user.id);
-    return { ...contactOf(user), passName: item.name, boughtAt: issuedAt };
+    return { ...contactOf(user), passName: item.name, passType: item.type, boughtAt: issuedAt };
   });
   return { buyers };
 }
