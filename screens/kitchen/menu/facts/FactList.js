@@ -1,18 +1,16 @@
 import { useState } from 'react';
-import { fruitsWithNoFact, inNameOrder } from '#domain/menuEditing/overview';
+import { dishesShowing, fruitsWithNoFact, inNameOrder } from '#domain/menuEditing/overview';
+import { counted } from '#domain/wording';
 import Button from '../../../../components/Button';
-import Card from '../../../../components/Card';
 import EmptyState from '../../../../components/EmptyState';
-import FruitFact from '../../../../components/FruitFact';
-import Icon from '../../../../components/Icon';
 import Loaded from '../../../../components/Loaded';
 import Notice from '../../../../components/Notice';
 import Row from '../../../../components/Row';
+import Stack from '../../../../components/Stack';
 import Text from '../../../../components/Text';
 import { useFruitFacts } from '../../../../hooks/useMenu';
+import FactCard from './FactCard';
 import FactSheet from './FactSheet';
-
-const PURPOSE = 'Customers read these on every fruit bowl that names the fruit.';
 
 export default function FactList({ items }) {
   const query = useFruitFacts();
@@ -26,7 +24,7 @@ export default function FactList({ items }) {
           icon="nutrition-outline"
           tone="fruit"
           title="No fruit facts yet"
-          message={PURPOSE}
+          message="Customers read these on every fruit bowl that names the fruit."
           action={add}
         />
       );
@@ -35,9 +33,14 @@ export default function FactList({ items }) {
     return (
       <>
         <Row>
-          <Text type="small" color="soft" grow>
-            {PURPOSE}
-          </Text>
+          <Stack gap={0} grow>
+            <Text type="heading" role="heading" aria-level={2}>
+              {counted(facts.length, 'fruit')}
+            </Text>
+            <Text type="small" color="soft">
+              Shown on their bowls
+            </Text>
+          </Stack>
           <Button compact kind="soft" {...add} />
         </Row>
         {uncovered.length > 0 && (
@@ -57,12 +60,12 @@ export default function FactList({ items }) {
           </Notice>
         )}
         {inNameOrder(facts).map((fact) => (
-          <Card key={fact.id} onPress={() => setEditing(fact)}>
-            <Row>
-              <FruitFact fact={fact} grow />
-              <Icon name="chevron-forward" size={16} />
-            </Row>
-          </Card>
+          <FactCard
+            key={fact.id}
+            fact={fact}
+            dishes={dishesShowing(fact, items)}
+            onPress={() => setEditing(fact)}
+          />
         ))}
       </>
     );
