@@ -1,28 +1,12 @@
 import { isPacked, roundsOf } from '#domain/drops';
-import { counted } from '#domain/wording';
-import EmptyState from '../../components/EmptyState';
 import { useDropTally } from '../../hooks/useDrops';
+import DayAtRest from './DayAtRest';
 import DayProgress from './DayProgress';
 import Round from './Round';
 
-const NOTHING_YET = {
-  icon: 'bicycle',
-  title: 'No drops yet',
-  message: 'They appear here as soon as the kitchen gives them to you.',
-};
-
-const allDone = ({ delivered, failed }) => ({
-  icon: 'checkmark-done',
-  tone: 'good',
-  title: 'All done',
-  message: `${counted(delivered, 'drop')} delivered today${failed ? `, ${failed} failed` : ''}.\nRide back safely.`,
-});
-
 export default function DropList({ drops }) {
   const tally = useDropTally(drops);
-  if (!drops.length) {
-    return <EmptyState {...(tally?.delivered || tally?.failed ? allDone(tally) : NOTHING_YET)} />;
-  }
+  if (!drops.length) return <DayAtRest tally={tally} />;
   const rounds = roundsOf(drops);
   const leaving = rounds.find(({ orders }) => orders.some(isPacked));
   return (

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { dropsFateInWords, STAFF_ROLES, staffNameOf } from '#domain/staff';
+import { firstNameOf } from '#domain/wording';
 import Button from '../../../components/Button';
+import CallCard from '../../../components/CallCard';
 import Notice from '../../../components/Notice';
 import Sheet from '../../../components/Sheet';
 import { useAccount } from '../../../context/AccountContext';
@@ -67,6 +69,7 @@ export default function MemberSheet({ member, onClose }) {
       footer={footer}
       onClose={onClose}
     >
+      {!isSelf && <CallCard who={firstNameOf(member.name ?? 'them')} phone={member.phone} />}
       <RoleChoice value={role} onChange={setRole} />
       {Boolean(dropsFate) && (
         <Notice tone="warning" icon="bicycle" title="If they stop riding now" message={dropsFate} />
