@@ -4,10 +4,10 @@ import DishPicture from '../../../components/DishPicture';
 import Stack from '../../../components/Stack';
 
 /** A card of the editor's lists: the picture of `item`, and `children` beside it. */
-export default function PictureCard({ item, plateStyle = styles.plate, onPress, children }) {
+export default function PictureCard({ item, onPress, children }) {
   return (
     <Card flush onPress={onPress} style={styles.card}>
-      <DishPicture item={item} style={styles.picture} plateStyle={plateStyle} />
+      <DishPicture item={item} style={styles.picture} plateStyle={styles.plate} />
       <Stack gap={2} grow style={styles.words}>
         {children}
       </Stack>

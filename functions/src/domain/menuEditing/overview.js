@@ -2,9 +2,8 @@
 import { sumOf } from '../booking/book.js';
 import { BOWL_TYPES } from '../bowls.js';
 import { daysBetween, mondayOf, weekOf } from '../calendar.js';
-import { factsAbout } from '../menu.js';
 import { dayAndMonth, weekInWords } from '../wording.js';
-import { closureOn, dishesOn } from './changes.js';
+import { closureOn, dishesOn, hasName } from './changes.js';
 
 /** "Next week", "In 3 weeks", "4 weeks ago" */
 export function relativeWeek(monday, today) {
@@ -65,9 +64,13 @@ export function dishesMatching(items, search) {
   });
 }
 
-/** The dishes on which customers read `fact`. */
-export const dishesShowing = (fact, items) =>
-  inNameOrder(items.filter((item) => factsAbout(item, [fact]).length));
+/** The dishes on which customers read `fact`, starting with those that name its fruit first. */
+export function dishesShowing(fact, items) {
+  const placeIn = ({ fruitNames }) => fruitNames.findIndex((name) => hasName(name)(fact));
+  return inNameOrder(items.filter((item) => placeIn(item) >= 0)).sort(
+    (a, b) => placeIn(a) - placeIn(b),
+  );
+}
 
 /** The fruits that dishes name and no fact covers. */
 export function fruitsWithNoFact(items, facts) {

@@ -13,7 +13,7 @@ export default function FactCard({ fact, dishes, onPress }) {
   return (
     <PictureCard
       item={dishes[0] ?? { type: 'fruit' }}
-      plateStyle={styles.closeUp}
+
       onPress={onPress}
     >
       <FruitFact fact={fact} />
@@ -25,6 +25,5 @@ export default function FactCard({ fact, dishes, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  closeUp: { width: 170, right: 6 },
   where: { marginTop: 2 },
 });
