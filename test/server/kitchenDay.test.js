@@ -149,9 +149,12 @@ test('the fortnight counts bowls by type, without skips or Sundays', async () =>
   await asha.grant('fruit-5');
   await asha.extra(FRIDAY, { type: 'fruit', qty: 3 });
   await asha.act('skipDelivery', jan(11));
-  const { days } = await (await addStaff(kitchen)).nirav.call('countBowlsAhead');
+  const { nirav } = await addStaff(kitchen);
+  const { days } = await nirav.call('countBowlsAhead');
   assert.deepEqual(days[1], { date: FRIDAY, salad: 2, fruit: 3 });
   assert.equal(days.map(({ salad }) => salad).join(''), '020002020202');
+  const later = await nirav.call('countBowlsAhead', { from: jan(11) });
+  assert.deepEqual(later.days.slice(0, 9), days.slice(3));
 });
 
 test("the kitchen's calls say what is wrong with their input", async () => {

@@ -175,8 +175,8 @@ test('a customer is found however their number is typed, and shown without priva
   assert.equal(unfinished.length, 6);
   const { buyers } = await nirav.call('getRecentBuyers');
   assert.deepEqual(
-    buyers.map(({ id, passName }) => [id, passName]),
-    [[asha.uid, 'Salad 20']],
+    buyers.map(({ id, passName, passType }) => [id, passName, passType]),
+    [[asha.uid, 'Salad 20', 'salad']],
   );
 
   const balances = async (before) =>
