@@ -77,8 +77,8 @@ describe('messages', { concurrency: true }, () => {
 
   test('meals about to lapse are told of 7 and 2 days before', async () => {
     assert.deepEqual(await warnings(await openWith('salad-5'), datesFrom('2027-01-14', 10)), [
-      ['2027-01-15', '5 meals will lapse in 7 days'],
-      ['2027-01-20', '5 meals will lapse in 2 days'],
+      ['2027-01-15', '5 meals will lapse on Fri 22 Jan'],
+      ['2027-01-20', '5 meals will lapse on Fri 22 Jan'],
     ]);
   });
 

@@ -42,11 +42,10 @@ function lapseWarning(book, world, pass) {
   const warning = LAPSE_WARNINGS.find((days) => daysLeft <= days);
   const lapsing = warning && forecastOf(book, world, pass.type, pass.id).lapsing;
   if (!lapsing) return null;
-  const when = ['tonight', 'tomorrow night'][daysLeft] ?? `in ${daysLeft} days`;
   return {
     key: `lapsing_${pass.id}_${lastDate}_${warning}`,
-    title: `${counted(lapsing, 'meal')} will lapse ${when}`,
-    body: `${pass.name} ends on ${shortDate(lastDate)}. Add a day, or share a bowl with a colleague.`,
+    title: `${counted(lapsing, 'meal')} will lapse on ${shortDate(lastDate)}`,
+    body: `${pass.name} ends that night. Add a day, or share a bowl with a colleague.`,
     link: `passes/${pass.id}`,
   };
 }
