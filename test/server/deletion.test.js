@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { creditFateInWords } from '#domain/booking/words';
+import { DAY } from '#domain/calendar';
 import { runJobs } from '../../dev/functions/runJobs.js';
 import { callerWith, tokenOf } from '../../dev/seed/people.js';
 import { addCustomer, openWithSchedule } from '../support/booking.js';
@@ -24,15 +26,16 @@ test('deletion says what would be lost, and cancels only what has not left the k
 
   const { serverNow, passes, ...preview } = await asha.call('previewDeletion');
   assert.deepEqual(preview, {
-    credits: 23,
+    credits: 22,
     cancelled: 7,
+    tooLate: 1,
     onTheWay: 1,
     openPayments: 0,
     obstacle: null,
   });
   assert.deepEqual(
     passes.map(({ name, credits }) => `${name}: ${credits}`),
-    ['Salad 20: 18', 'Fruit 5: 5'],
+    ['Salad 20: 18', 'Fruit 5: 4'],
   );
   assert.deepEqual(await asha.deliveries({ status: 'cancelled' }), []);
 
@@ -41,7 +44,7 @@ test('deletion says what would be lost, and cancels only what has not left the k
     ...Array(7).fill('cancelled'),
     'out_for_delivery',
   ]);
-  assert.deepEqual([await asha.creditsLeft(), await asha.creditsLeft('fruit')], [18, 5]);
+  assert.deepEqual([await asha.creditsLeft(), await asha.creditsLeft('fruit')], [18, 4]);
   const requests = await kitchen.all('dataRequests', { userId: asha.uid, kind: 'delete' });
   assert.deepEqual(statusesOf(requests), ['pending']);
   await assertBooksBalance(kitchen);
@@ -85,6 +88,37 @@ test('a new sign-in within 28 days keeps the account with its credits, and an ol
   await assertBooksBalance(kitchen);
 });
 
+test('leaving and coming back is no way to skip after the cutoff', async () => {
+  const { kitchen, asha } = await openWithSchedule();
+  await kitchen.setClock(FRIDAY, '09:00');
+  await asha.call('requestDeletion');
+  await asha.call('keepAccount');
+  assert.equal(creditFateInWords(await asha.on(FRIDAY)), '1 credit was used');
+  assert.equal(await asha.creditsLeft(), 19);
+
+  await asha.extra('2027-01-12');
+  assert.equal(await asha.creditsLeft(), 18, 'Nor does a later booking bring the credit back');
+  await assertBooksBalance(kitchen);
+});
+
+test('a sign-in that never got a profile is removed after 28 days, unless it was invited', async () => {
+  const kitchen = await openKitchen({ catalogue: false });
+  const { auth, store, providers } = kitchen;
+  const regular = await kitchen.addPerson();
+  await auth.createUser({ uid: 'gave-up', phoneNumber: '+919898011111' });
+  await auth.createUser({ uid: 'invited', phoneNumber: '+919898022222' });
+  await store.set('staffInvites', 'invited', { phone: '+919898022222', role: 'rider' });
+
+  // Auth stamps its records by the real clock.
+  async function leftAfter(days) {
+    await providers.clock.set(Date.now() + days * DAY);
+    await kitchen.runJobs('removeAccounts');
+    return (await auth.listUsers()).users.map(({ uid }) => uid).sort();
+  }
+  assert.deepEqual(await leftAfter(27), ['gave-up', 'invited', regular.uid]);
+  assert.deepEqual(await leftAfter(29), ['invited', regular.uid]);
+});
+
 test('after 28 days it cannot be kept, and a removal that breaks off is finished by the next run', async () => {
   const { kitchen, asha } = await openWithSchedule();
   await asha.call('requestDeletion');
@@ -121,7 +155,7 @@ test("a removed customer leaves nothing open that could trip the kitchen's work"
   await assertBooksBalance(kitchen);
 });
 
-test('money that arrives after the request goes to the kitchen to refund', async () => {
+async function payAfterLeaving() {
   const shop = await openShop();
   const nirav = await addOperator(shop);
   const placed = await order(shop.asha);
@@ -129,7 +163,11 @@ test('money that arrives after the request goes to the kitchen to refund', async
   await shop.asha.call('requestDeletion');
   await shop.settle(placed, 'paid');
   await shop.runJobs('settleOpenOrders', 'retryMessages');
+  return { shop, nirav, placed };
+}
 
+test('money that arrives after the request goes to the kitchen to refund', async () => {
+  const { shop, nirav, placed } = await payAfterLeaving();
   const { status, problem, needsReview, amountPaise } = await shop.paymentOf(placed);
   assert.deepEqual([status, problem, needsReview], ['paid', 'account-closed', true]);
   assert.deepEqual(await shop.counts('invoices', 'deliveries', 'notifications'), [1, 0, 0]);
@@ -139,6 +177,23 @@ test('money that arrives after the request goes to the kitchen to refund', async
     reason: 'Left',
   });
   assert.equal((await shop.paymentOf(placed)).needsReview, false);
+});
+
+test('it can still be refunded, with one credit note, once the removal has erased the pass', async () => {
+  const { shop, nirav, placed } = await payAfterLeaving();
+  const refund = () =>
+    nirav.call('settlePaymentReview', { paymentId: placed.orderId, settledAs: 'refunded' });
+  await assert.rejects(refund(), { message: 'The customer still has this pass, so void it.' });
+
+  await shop.setClock('2027-02-06', '02:30');
+  await shop.runJobs('removeAccounts');
+  await Promise.all([refund(), refund()]);
+  const { needsReview, refundedPaise, amountPaise } = await shop.paymentOf(placed);
+  assert.deepEqual([needsReview, refundedPaise], [false, amountPaise]);
+  assert.deepEqual(
+    (await shop.all('creditNotes')).map(({ number, totalPaise }) => [number, totalPaise]),
+    [['CN/26-27/000001', amountPaise]],
+  );
 });
 
 test('a rider finishes their trip first, and their waiting drops go back to the kitchen', async () => {

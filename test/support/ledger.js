@@ -37,7 +37,8 @@ function assertPassBalances(pass, lines, draws) {
 
 function assertDeliveryIsPaid(delivery, lines, passesById) {
   const name = `The ${delivery.status} delivery of ${delivery.date} (${delivery.id})`;
-  const owed = isDropped(delivery) && !delivery.madeGoodAt ? 0 : delivery.qty;
+  const staysSpent = delivery.madeGoodAt || delivery.cancelReason === 'account_closed_late';
+  const owed = isDropped(delivery) && !staysSpent ? 0 : delivery.qty;
   const { true: madeGood = [], false: paid = [] } = groupBy(lines, (l) => l.reason === 'made_good');
   assert.equal(sum(delivery.draws.map((draw) => draw.credits)), owed, `${name} is mispaid`);
   assert.equal(sum(paid.map(({ delta }) => delta)) + owed, 0, `${name} differs from the ledger`);

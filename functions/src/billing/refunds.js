@@ -31,6 +31,14 @@ function tellCustomer(tx, now, { userId, paymentId, item, totalPaise }, cancelle
   });
 }
 
+/** The transaction must have peeked at the note's place, and found it empty. */
+export async function issueCreditNote(tx, now, invoice, refund) {
+  const number = await takeCreditNoteNumber(tx, now);
+  const note = creditNoteRecord({ ...refund, invoice, number, issuedAt: now });
+  tx.swap('creditNotes', invoice.paymentId, note);
+  return note;
+}
+
 /** Ends an unused pass and records the money that the operator has sent back. */
 export const voidAndRefund = (ctx, { passId, ...refund }) =>
   ctx.store.transact(async (tx) => {
@@ -49,14 +57,12 @@ export const voidAndRefund = (ctx, { passId, ...refund }) =>
     const problem = refundProblem(refund.refundPaise, invoice.totalPaise);
     if (problem) throw new Refusal('bad-input', problem, { field: 'refundPaise' });
 
-    const number = await takeCreditNoteNumber(tx, now);
-    const note = creditNoteRecord({ ...refund, invoice, number, issuedAt: now });
-    tx.swap('creditNotes', paymentId, note);
+    const note = await issueCreditNote(tx, now, invoice, refund);
     tx.update('payments', paymentId, { refundedPaise: note.totalPaise, needsReview: false });
     tellCustomer(tx, now, note, cancelledDates);
     recordStaffAction(tx, ctx, {
       action: 'voidPass',
-      summary: `Voided ${name} and returned ${rupees(note.totalPaise)} (${number}): ${note.reason}`,
+      summary: `Voided ${name} and returned ${rupees(note.totalPaise)} (${note.number}): ${note.reason}`,
       customerId: userId,
     });
     return answerFor(note);

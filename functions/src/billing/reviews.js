@@ -6,6 +6,7 @@ import { foundFor } from '../platform/found.js';
 import { queueMessage } from '../platform/outbox.js';
 import { inTurn } from './inTurn.js';
 import { savePayments } from './payments.js';
+import { issueCreditNote } from './refunds.js';
 import { completeSale } from './sale.js';
 
 function tellOfReturn(tx, now, { id, userId, product, amountPaise, receivedPaise }, paise) {
@@ -25,6 +26,20 @@ const WAYS = {
     payment: { ...payment, needsReview: false },
     summary: `Left a ${payment.problem === 'paid-twice' ? 'second' : 'late'} ${payment.product.name} pass with the customer`,
   }),
+
+  // Removing an account erases its passes, which leaves nothing to void.
+  async refunded({ now }, tx, payment) {
+    const [pass, invoice] = await Promise.all(
+      ['passes', 'invoices', 'creditNotes'].map((name) => tx.peek(name, payment.id)),
+    );
+    if (pass) throw new Refusal('bad-input', 'The customer still has this pass, so void it.');
+    const refund = { refundPaise: invoice.totalPaise, reason: 'Account deleted', reference: null };
+    const { number, totalPaise } = await issueCreditNote(tx, now, invoice, refund);
+    return {
+      payment: { ...payment, needsReview: false, refundedPaise: totalPaise },
+      summary: `Returned ${rupees(totalPaise)} for a deleted account's ${payment.product.name} (${number})`,
+    };
+  },
 
   returned(ctx, tx, payment) {
     const { receivedPaise, product } = payment;

@@ -1,4 +1,4 @@
-import { isLive, lastDateOf, sumOf } from './booking/book.js';
+import { isForfeited, isLive, lastDateOf, sumOf } from './booking/book.js';
 import { closeBook } from './booking/upkeep.js';
 import { DAY } from './calendar.js';
 import { form, requestId } from './fields.js';
@@ -15,9 +15,11 @@ export const keepUntil = (requestedAt) => requestedAt + KEEP_DAYS * DAY;
 export const canKeep = ({ deletionRequestedAt, removalStartedAt }, now) =>
   !removalStartedAt && now <= keepUntil(deletionRequestedAt);
 
-/** What leaving costs: the deliveries `cancelled`, and the `credits` then left on each pass. */
+/** What leaving costs: the deliveries `cancelled`, those of them `tooLate`, and the `credits` left. */
 export function lossOf(book, now) {
   const closed = closeBook(book, { now });
+  const { cancelledIds } = closed.report;
+  const cancelled = closed.book.deliveries.filter(({ id }) => cancelledIds.includes(id));
   const passes = closed.book.passes
     .filter((pass) => isLive(pass, now) && pass.creditsLeft > 0)
     .sort((a, b) => b.creditsLeft - a.creditsLeft)
@@ -31,6 +33,7 @@ export function lossOf(book, now) {
   return {
     passes,
     credits: sumOf(passes, ({ credits }) => credits),
-    cancelled: closed.report.cancelledIds.length,
+    cancelled: cancelled.length,
+    tooLate: cancelled.filter(isForfeited).length,
   };
 }

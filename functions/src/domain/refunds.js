@@ -9,6 +9,7 @@ const TEN_LAKH_RUPEES = 100_000_000;
 /** Each way to settle a payment under review, bar voiding its pass, with the problem that it suits. */
 export const SETTLEMENTS = {
   kept: ['paid-twice', 'account-closed'],
+  refunded: ['paid-twice', 'account-closed'],
   returned: ['wrong-amount'],
   completed: ['wrong-amount'],
 };

@@ -1,9 +1,11 @@
 import { closeBook } from '../booking/upkeep.js';
 import { DAY } from '../domain/calendar.js';
-import { canKeep, KEEP_DAYS } from '../domain/privacy.js';
+import { canKeep, KEEP_DAYS, keepUntil } from '../domain/privacy.js';
 import { UNFINISHED } from '../domain/statuses.js';
 import { sweep } from '../platform/sweep.js';
 import { holdings } from './holdings.js';
+
+const SIGN_INS_A_PAGE = 1000;
 
 /** From this commit on the account can't be kept. False if its owner got there first. */
 const begin = (ctx, userId) =>
@@ -41,8 +43,29 @@ async function removeAccount(ctx, userId) {
   }
 }
 
-export function removeAccounts(ctx) {
+const lastSeenAt = ({ creationTime, lastSignInTime, lastRefreshTime }) =>
+  Math.max(...[creationTime, lastSignInTime, lastRefreshTime].filter(Boolean).map(Date.parse));
+
+/** Someone who signed in but never gave their name has no Settings from which to ask for this. */
+async function removeAbandonedSignIns({ store, auth, now }) {
+  let page;
+  do {
+    page = await auth.listUsers(SIGN_INS_A_PAGE, page?.pageToken);
+    const ids = page.users
+      .filter(({ metadata }) => now > keepUntil(lastSeenAt(metadata)))
+      .map(({ uid }) => uid);
+    const { users, staffInvites } = await store.getEach({ users: ids, staffInvites: ids });
+    const known = new Set([...users, ...staffInvites].map(({ id }) => id));
+    await auth.deleteUsers(ids.filter((id) => !known.has(id)));
+  } while (page.pageToken);
+}
+
+export async function removeAccounts(ctx) {
   const askedBefore = new Date(ctx.now - KEEP_DAYS * DAY);
   const query = ctx.store.query('users').where('deletionRequestedAt', '<', askedBefore);
-  return sweep(ctx.store, { name: 'removeAccounts', query }, ({ id }) => removeAccount(ctx, id));
+  const tally = await sweep(ctx.store, { name: 'removeAccounts', query }, ({ id }) =>
+    removeAccount(ctx, id),
+  );
+  await removeAbandonedSignIns(ctx);
+  return tally;
 }

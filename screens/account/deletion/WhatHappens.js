@@ -12,9 +12,10 @@ const AT_ONCE = {
   rider: 'Your waiting drops go back to the kitchen.',
 };
 
-const atOnce = (role, { cancelled, onTheWay }) =>
+const atOnce = (role, { cancelled, tooLate, onTheWay }) =>
   [
     cancelled > 0 && `${counted(cancelled, 'delivery is', 'deliveries are')} cancelled.`,
+    tooLate > 0 && `${counted(tooLate, 'is', 'are')} past the cutoff, and still paid for.`,
     onTheWay > 0 && 'What has left the kitchen still comes.',
     AT_ONCE[role],
     "You're signed out everywhere.",

@@ -24,7 +24,41 @@ const paidTwice = ({ product, amountPaise }) => ({
 const accountClosed = (payment) => ({
   ...paidTwice(payment),
   title: 'Paid after leaving',
-  story: `${rupees(payment.amountPaise)} arrived after they asked to delete their account. Unless they have come back, refund it now: the pass is erased with the account.`,
+  story: `${rupees(payment.amountPaise)} arrived after they asked to delete their account. Refund it, unless they have come back.`,
+});
+
+const passErased = ({ product, amountPaise }) => ({
+  story: `They paid ${rupees(amountPaise)} for ${product.name}, and the pass was then erased with their account.`,
+  ways: [
+    {
+      settledAs: 'refunded',
+      row: {
+        icon: 'arrow-undo-outline',
+        tone: 'warning',
+        title: `I refunded ${rupees(amountPaise)}`,
+        detail: 'A credit note records it',
+      },
+      question: {
+        title: `Have you refunded ${rupees(amountPaise)}?`,
+        message: "Send it from your payment provider's dashboard first.",
+        yes: 'Yes, it is refunded',
+      },
+    },
+    {
+      settledAs: 'kept',
+      row: {
+        icon: 'checkmark',
+        tone: 'good',
+        title: 'Nothing is owed',
+        detail: 'They had used it',
+      },
+      question: {
+        title: 'Close it with no refund?',
+        message: 'The sale stays in your register as it is.',
+        yes: 'Yes, close it',
+      },
+    },
+  ],
 });
 
 function wrongAmount({ product, amountPaise, receivedPaise }) {
@@ -76,4 +110,7 @@ const WORDS = {
 };
 
 /** What is wrong with a payment under review, and the `ways` to settle it without voiding a pass. */
-export const reviewInWords = (payment) => WORDS[payment.problem](payment);
+export const reviewInWords = (payment, isRemoved) => ({
+  ...WORDS[payment.problem](payment),
+  ...(isRemoved && payment.passId && passErased(payment)),
+});

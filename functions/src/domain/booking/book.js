@@ -20,6 +20,9 @@ export const holdsPlace = ({ status }) => status !== 'skipped' && status !== 'ca
 /** The kitchen cancelled this one drop, so the schedule must not quietly book its date again. */
 export const isCalledOff = ({ cancelReason }) => cancelReason === 'kitchen';
 
+/** Its customer left after the cutoff, so it is cancelled but its credits stay spent. */
+export const isForfeited = ({ cancelReason }) => cancelReason === 'account_closed_late';
+
 /** Why the kitchen may cancel a delivery that is still to come. */
 export const KITCHEN_CANCEL_REASONS = ['kitchen', 'closed_day'];
 

@@ -1,9 +1,11 @@
 import { isOpen } from '../statuses.js';
-import { creditsIn, heldFrom, isBooked, lastDateOf, livePasses } from './book.js';
+import { creditsIn, heldFrom, isBooked, isForfeited, lastDateOf, livePasses } from './book.js';
 
 /** Credits are spent once the cutoff passes or they are made good. Until then they can move. */
 export const canRedraw = (delivery, now) =>
-  !delivery.madeGoodAt && (delivery.status === 'cancelled' || isOpen(delivery, now));
+  !delivery.madeGoodAt &&
+  !isForfeited(delivery) &&
+  (delivery.status === 'cancelled' || isOpen(delivery, now));
 
 /** Every unspent credit of one bowl type, to count and draw on without touching the book. */
 export function fullPurse(book, type, now) {

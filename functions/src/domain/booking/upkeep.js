@@ -60,10 +60,12 @@ export const moveOffSlot = operation((draft, { now }, { slotId, replacement }) =
   return { moved: moved.length, kept: open.length - moved.length };
 });
 
-/** For a deletion request. The credits go back to their passes, in case the account is kept. */
+/** For a deletion request. As with a skip, credits go back to their passes only before the cutoff. */
 export const closeBook = operation((draft, { now }, { statuses = IN_KITCHEN } = {}) => {
   draft.schedules.forEach(turnOff);
   const cancelled = draft.deliveries.filter(({ status }) => statuses.includes(status));
-  cancelled.forEach((delivery) => cancel(delivery, now, 'account_closed'));
+  for (const delivery of cancelled) {
+    cancel(delivery, now, isOpen(delivery, now) ? 'account_closed' : 'account_closed_late');
+  }
   return { cancelledIds: cancelled.map(({ id }) => id) };
 });

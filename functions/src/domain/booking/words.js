@@ -1,6 +1,7 @@
 // What happened to a credit, as a person says it.
 import { daysBetween } from '../calendar.js';
 import { counted, shortDate } from '../wording.js';
+import { holdsPlace, isForfeited } from './book.js';
 
 const ENTRY_TITLES = {
   bought: 'Pass bought',
@@ -24,6 +25,7 @@ const CANCEL_REASONS = {
   credits_moved: 'You needed its credits for another day',
   pass_refunded: 'Its pass was refunded',
   account_closed: 'You asked to delete your account',
+  account_closed_late: 'You asked to delete your account after its cutoff',
   closed_day: 'The kitchen is closed that day',
   kitchen: 'The kitchen had to cancel it',
   dish_clash: 'The dish changed to one you avoid',
@@ -62,11 +64,14 @@ export const cancelReasonInWords = ({ cancelReason, cancelNote }) =>
   `${CANCEL_REASONS[cancelReason]}${cancelNote ? ` (${cancelNote.replace(/\.$/, '')})` : ''}`;
 
 /** What became of a delivery's credits, or null when they simply paid for its bowls. */
-export function creditFateInWords({ status, qty, madeGoodAt }) {
+export function creditFateInWords(delivery) {
+  const { status, qty, madeGoodAt } = delivery;
   const credits = counted(qty, 'credit');
   if (madeGoodAt) return `${credits} came back on a make-good pass`;
-  if (status === 'skipped' || status === 'cancelled') return `${credits} went back to your pass`;
-  return status === 'failed' ? `${counted(qty, 'credit was', 'credits were')} used` : null;
+  if (status === 'failed' || isForfeited(delivery)) {
+    return `${counted(qty, 'credit was', 'credits were')} used`;
+  }
+  return holdsPlace(delivery) ? null : `${credits} went back to your pass`;
 }
 
 function marginInWords(days) {
