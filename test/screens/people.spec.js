@@ -27,7 +27,7 @@ test('looking after a customer', async ({ page, demo: _demo }) => {
 
   await page.goto(`/customers/${LOGINS.customer.uid}`);
   await openShelf(page, 'Deliveries');
-  await captureWith(page, 'Week of 4 Jan', 'kitchen-customer-deliveries');
+  await captureWith(page, 'This week', 'kitchen-customer-deliveries');
   await button(page, /^Make good/)
     .first()
     .click();

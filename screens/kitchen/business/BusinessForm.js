@@ -79,7 +79,7 @@ export default function BusinessForm({ title, business }) {
           inputMode="decimal"
         />
       </FieldPair>
-      <Section title="Support contact" aside="Shown to customers">
+      <Section title="Support contact" aside="For customers and riders">
         <FormField
           optional
           form={form}
