@@ -218,3 +218,22 @@ test('a day that the kitchen cancels is explained on Home, and not offered again
   await expect(plan(page)).toContainText('5 deliveries now, 15 credits left');
   await expect(button(page, 'Book Fri 8 Jan now')).toBeHidden();
 });
+
+test('days picked for salads outlast buying and scheduling a fruit pass', async ({
+  page,
+  kitchen,
+}) => {
+  await openAs(page, await addCustomer(kitchen, ['salad-20']), '/schedule');
+  await button(page, 'Every weekday').click();
+  await choice(page, /^Fruit/).click();
+  await button(page, 'Buy a fruit pass').click();
+  await button(page, /^Continue/).click();
+  await payWith(page, /^Pay ₹/, 'Pay by UPI');
+  await button(page, 'Set up my schedule').click();
+  await button(page, 'Mon/Wed/Fri').click();
+  await button(page, 'Save schedule').click();
+
+  await button(page, 'Finish your salad schedule').click();
+  await button(page, 'Save schedule').click();
+  await expect(toast(page)).toContainText('10 deliveries now, 10 credits left');
+});

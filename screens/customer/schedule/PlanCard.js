@@ -22,7 +22,7 @@ export default function PlanCard({ book, world, settings, outcome, isSaved, buyP
   const showReport = useReportToast();
   const { type, days } = settings;
   if (!days.length) {
-    return <Notice icon="calendar" message="Pick at least one day to see what will be booked." />;
+    return <Notice icon="calendar" message="Pick your days to see what gets booked." />;
   }
   if (!settings.addressId) return null;
   if (outcome.refusal) return <Notice tone="warning" message={outcome.refusal.message} />;

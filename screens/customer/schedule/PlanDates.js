@@ -35,7 +35,7 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingVertical: 4,
     borderRadius: RADIUS.pill,
     borderWidth: 1,
-    borderColor: colors.card,
+    borderColor: colors.line,
     backgroundColor: colors.card,
   },
   leftOut: { borderStyle: 'dashed', borderColor: colors.hint, backgroundColor: 'transparent' },

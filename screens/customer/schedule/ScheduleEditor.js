@@ -25,19 +25,24 @@ export default function ScheduleEditor({ title, book, world }) {
   const [firstType] = useState(() => likelyType(book, world.now));
   const type = BOWL_TYPES.includes(asked) ? asked : firstType;
   const schedule = scheduleOf(book, type);
-  const { settings, outcome, isSaved, anyEdited, edit } = useScheduleDraft(book, world, type);
+  const { settings, outcome, isSaved, editedType, edit } = useScheduleDraft(book, world, type);
   const save = useSaveSchedule();
   const showReport = useReportToast();
   const animated = !useReducedMotion();
   const scroller = useRef(null);
   const formHeight = useRef(0);
-  useLeaveGuard(anyEdited);
+  useLeaveGuard(Boolean(editedType));
 
   const buyPass = {
     label: `Buy a ${type} pass`,
     onPress: () => navigation.navigate('BuyPass', { type }),
   };
   const needsPass = !schedule?.active && !livePasses(book, type, world.now).length;
+
+  function show(next) {
+    navigation.setParams({ type: next });
+    scroller.current?.scrollTo({ y: 0, animated });
+  }
 
   function submit() {
     save.run(settings, {
@@ -54,6 +59,11 @@ export default function ScheduleEditor({ title, book, world }) {
       return <Button label="Add an address" onPress={() => navigation.navigate('AddressForm')} />;
     }
     if (isSaved && !save.pending) {
+      if (editedType) {
+        return (
+          <Button label={`Finish your ${editedType} schedule`} onPress={() => show(editedType)} />
+        );
+      }
       return save.input && <Button label="Done" onPress={() => navigation.goBack()} />;
     }
     return (
@@ -75,7 +85,7 @@ export default function ScheduleEditor({ title, book, world }) {
           previewed={isSaved ? book : outcome.book}
           now={world.now}
           value={type}
-          onChange={(next) => navigation.setParams({ type: next })}
+          onChange={show}
         />
         {schedule && !needsPass && <BreakNotice schedule={schedule} />}
         {!needsPass && (

@@ -43,7 +43,7 @@ export function useScheduleDraft(book, world, type) {
     settings,
     outcome,
     isSaved: Boolean(scheduleOf(book, type)?.active) && !edited,
-    anyEdited: BOWL_TYPES.some((each) => draftOf(book, world, each, edits).edited),
+    editedType: BOWL_TYPES.find((each) => draftOf(book, world, each, edits).edited),
     edit: (more) => setChanges(type, { slotId: settings.slotId, ...changes, ...more }),
   };
 }
