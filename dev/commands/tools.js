@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { execa } from 'execa';
 import which from 'which';
@@ -20,23 +21,33 @@ export async function runOrExit(...command) {
 }
 
 // Inspecting puts every function in one process; the default is a 120 MB worker for each.
-export const EMULATOR_FLAGS = [
+const EMULATOR_FLAGS = [
   ...['--config', 'firebase.dev.json', '--project', PROJECT_ID],
   ...['--only', 'auth,firestore,functions', '--inspect-functions', '9229'],
   ...['--log-verbosity', 'QUIET'],
 ];
 
-// The functions log a line for every call that goes well, which would bury a test run's results.
+// The functions log a line for every call that goes well, which would bury the lines that matter.
 function* withoutChatter(line) {
   if (!line.includes('Callable request verification passed')) yield line;
 }
 
-/** Starts empty emulators, runs a shell `script` against them, and stops them. */
-export const runOnEmulators = (script) =>
-  runOrExit('firebase', ['emulators:exec', ...EMULATOR_FLAGS, script], {
-    stdout: [withoutChatter, 'inherit'],
+/** The arguments of `run` for `firebase emulators:start` or `emulators:exec`. */
+export const emulatorCommand = (verb, args) => [
+  'firebase',
+  [`emulators:${verb}`, ...EMULATOR_FLAGS, ...args],
+  {
+    stdio: ['ignore', [withoutChatter, 'inherit'], 'inherit'],
     buffer: false,
-  });
+    env: {
+      NODE_OPTIONS: `--require ${JSON.stringify(join(import.meta.dirname, 'freshConnections.cjs'))}`,
+      FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+    },
+  },
+];
+
+/** Starts empty emulators, runs a shell `script` against them, and stops them. */
+export const runOnEmulators = (script) => runOrExit(...emulatorCommand('exec', [script]));
 
 const PREREQUISITES = {
   java: 'Java 17 or newer, which runs the Firestore emulator',
