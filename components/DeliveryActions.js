@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { canCancelForClash } from '#domain/booking/deliveryChanges';
 import { isOpen } from '#domain/statuses';
+import { isLate } from '#domain/statusPath';
 import { cutoffInWords, shortDate } from '#domain/wording';
 import { useDeliveryActions } from '../hooks/useDeliveryActions';
 import { useNow } from '../hooks/useNow';
@@ -24,6 +25,9 @@ function choiceOn(delivery, profile, now) {
   }
   const wayOut = delivery.isExtra ? 'cancel' : 'skip';
   const verb = delivery.status === 'skipped' ? 'unskip' : wayOut;
+  if (isLate(delivery, now)) {
+    return { verb, allowed: false, words: ['Sorry, this is late', 'Report it from Track order'] };
+  }
   const cutoff = cutoffInWords(delivery.cutoffAt, now);
   return isOpen(delivery, now)
     ? { verb, allowed: true, words: [`Free to ${verb} until`, cutoff] }
