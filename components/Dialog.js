@@ -1,29 +1,18 @@
-import { useState } from 'react';
-import { Modal, Platform, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { themedStyles } from '../context/ThemeContext';
 import { RADIUS } from '../utils/theme';
 import Button from './Button';
 import Card from './Card';
 import IconDisc from './IconDisc';
+import Layer from './Layer';
 import Stack from './Stack';
 import Text from './Text';
 
 /** The question that `useConfirm` asks. Its answer is true, false, or null for Android's Back. */
 export default function Dialog({ title, message, yes, no = 'Not now', danger, icon, answer }) {
   const styles = useStyles();
-  const [chosen, setChosen] = useState(undefined);
-  // iOS dismisses one modal at a time, so a sheet closed along with its dialog would stay up.
-  const choose = Platform.OS === 'ios' ? setChosen : answer;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      visible={chosen === undefined}
-      onDismiss={() => chosen !== undefined && answer(chosen)}
-      onRequestClose={() => choose(null)}
-    >
+    <Layer label={title} onBack={() => answer(null)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.stage}>
         <Card gap={20} style={styles.dialog}>
           <Stack gap={8} align="center">
@@ -40,12 +29,12 @@ export default function Dialog({ title, message, yes, no = 'Not now', danger, ic
             </Text>
           </Stack>
           <Stack gap={8}>
-            <Button label={yes} kind={danger ? 'danger' : 'action'} onPress={() => choose(true)} />
-            <Button label={no} kind="outline" onPress={() => choose(false)} />
+            <Button label={yes} kind={danger ? 'danger' : 'action'} onPress={() => answer(true)} />
+            <Button label={no} kind="outline" onPress={() => answer(false)} />
           </Stack>
         </Card>
       </ScrollView>
-    </Modal>
+    </Layer>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -10,6 +10,7 @@ import { useOnline } from '../hooks/useOnline';
 import { COLUMN, GAP, GUTTER, RADIUS } from '../utils/theme';
 import Footer from './Footer';
 import IconButton from './IconButton';
+import Layer from './Layer';
 import OfflineStrip from './OfflineStrip';
 import OverlayHost from './OverlayHost';
 import Row from './Row';
@@ -39,13 +40,7 @@ export default function Sheet({ title, subtitle, footer, onClose, children }) {
     });
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={() => onClose()}
-    >
+    <Layer label={title} onBack={onClose}>
       <GestureHandlerRootView style={styles.stage}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, dimming]} />
         <KeyboardAvoidingView behavior="padding" style={styles.stage}>
@@ -93,7 +88,7 @@ export default function Sheet({ title, subtitle, footer, onClose, children }) {
         </KeyboardAvoidingView>
         <OverlayHost overSheet />
       </GestureHandlerRootView>
-    </Modal>
+    </Layer>
   );
 }
 

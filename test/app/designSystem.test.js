@@ -1,8 +1,12 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Modal, Platform } from 'react-native';
 import Button from '../../components/Button';
 import DateSheet from '../../components/DateSheet';
 import Loaded from '../../components/Loaded';
+import Sheet from '../../components/Sheet';
 import Text from '../../components/Text';
+import { useConfirm } from '../../context/OverlayContext';
 import { useAction } from '../../hooks/useAction';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { PATIENCE_MS, tooSlow } from '../../utils/problem';
@@ -62,4 +66,52 @@ test('live queries share one listener, outlast a slow start, and stop with the l
 
   await screen.unmountAsync();
   expect([watcher.mock.calls.length, stop.mock.calls.length]).toEqual([1, 1]);
+});
+
+describe('sheets and questions', () => {
+  const onIos = Platform.OS === 'ios';
+  const presented = () =>
+    screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible !== false);
+  const press = (label) => userEvent.press(screen.getByText(label));
+
+  function Order({ onAnswer }) {
+    const [title, setTitle] = useState('Order');
+    const confirm = useConfirm();
+    const ask = () => confirm({ title: 'Really?', yes: 'Yes' }).then(onAnswer);
+    return (
+      <Sheet key={title} title={title} onClose={() => {}}>
+        <Button label="Next" onPress={() => setTitle('Rider')} />
+        <Button label="Ask" onPress={ask} />
+      </Sheet>
+    );
+  }
+
+  test('on iOS a sheet waits for the one that it replaces to leave', async () => {
+    await renderWithFakes(<Order />);
+    await fireEventAsync.press(screen.getByText('Next'));
+    expect(presented()).toHaveLength(onIos ? 0 : 1);
+    expect(await screen.findByText('Rider')).toBeOnTheScreen();
+  });
+
+  test("on iOS a question shares its sheet's modal, so both can close at once", async () => {
+    const onAnswer = jest.fn();
+    await renderWithFakes(<Order onAnswer={onAnswer} />);
+    await press('Ask');
+    expect(presented()).toHaveLength(onIos ? 1 : 2);
+    await press('Not now');
+    expect(onAnswer.mock.calls).toEqual([[false]]);
+    expect(screen.queryByText('Really?')).toBeNull();
+    expect(screen.getByText('Order')).toBeOnTheScreen();
+  });
+
+  if (!onIos) {
+    test("Android's Back leaves a question with neither of its answers", async () => {
+      const onAnswer = jest.fn();
+      await renderWithFakes(<Order onAnswer={onAnswer} />);
+      await press('Ask');
+      await act(async () => presented().at(-1).props.onRequestClose());
+      expect(onAnswer.mock.calls).toEqual([[null]]);
+      expect(presented()).toHaveLength(1);
+    });
+  }
 });

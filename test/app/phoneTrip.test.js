@@ -1,6 +1,6 @@
 // The JavaScript of expo-location and expo-task-manager runs here, over stand-ins for their native modules.
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { Linking, Modal, Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { MINUTE, SECOND } from '#domain/calendar';
 import SharingStatus from '../../screens/rider/SharingStatus';
 import StartTripButton from '../../screens/rider/StartTripButton';
@@ -210,8 +210,6 @@ test.each([
   await press('Start trip');
   expect(screen.getByText(title)).toBeOnTheScreen();
   await press('Open settings');
-  if (Platform.OS === 'ios')
-    await act(async () => screen.UNSAFE_getByType(Modal).props.onDismiss());
   const isSystemWide = Platform.OS === 'android' && !phone.switchedOn;
   expect(isSystemWide ? Linking.sendIntent : Linking.openSettings).toHaveBeenCalledTimes(1);
   expect(drops.startTrip).not.toHaveBeenCalled();
