@@ -1,7 +1,8 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import Constants from 'expo-constants';
 
 const STORAGE_KEY = 'katori.saved';
+// Raise it when a saved query's data changes shape; see docs/data-model.md.
+const FORMAT = 1;
 
 export const isSaved = ({ meta, state }) => Boolean(meta?.saved) && state.data !== undefined;
 
@@ -11,7 +12,7 @@ const withoutFailure = (query) => ({
 });
 
 /**
- * The phone's one saved copy. It is stamped with its account and the app's version, and restoring
+ * The phone's one saved copy. It is stamped with its account and its format, and restoring
  * erases a copy with any other stamp. Nothing is written except between `open()` and its undoing.
  */
 export function createSavedCopy(storage, uid) {
@@ -43,7 +44,7 @@ export function createSavedCopy(storage, uid) {
     },
     persistOptions: {
       persister: { ...persister, persistClient },
-      buster: `${uid} ${Constants.expoConfig.version}`,
+      buster: `${uid} format ${FORMAT}`,
       maxAge: Infinity,
       hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
       dehydrateOptions: { shouldDehydrateQuery: isSaved, shouldDehydrateMutation: () => false },

@@ -1,6 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { useAssets } from 'expo-asset';
-import PdfPages from '../../screens/customer/invoice/PdfPages';
+import PdfPages from '../../components/PdfPages';
 import PdfView from '../../services/pdf/PdfView';
 import { renderWithFakes } from './support/renderWithFakes';
 

@@ -12,7 +12,6 @@ import { useFilling } from '../../hooks/useSavedCopy';
 import { NOW, renderWithFakes } from './support/renderWithFakes';
 
 jest.useFakeTimers();
-jest.mock('expo-constants', () => ({ expoConfig: { version: '1.0.0' } }));
 
 const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 const copy = () => AsyncStorage.getItem('katori.saved');
