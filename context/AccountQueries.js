@@ -1,4 +1,4 @@
-import { onlineManager, QueryClient } from '@tanstack/react-query';
+import { onlineManager, QueryClient, useIsRestoring } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect, useState } from 'react';
 import { useAccount } from './AccountContext';
@@ -11,6 +11,9 @@ const defaultOptions = {
   mutations: { networkMode: 'always' },
 };
 
+// Launch goes from the splash screen straight to the saved copy, with no skeleton drawn between.
+const OnceRestored = ({ children }) => !useIsRestoring() && children;
+
 function Cache({ uid, children }) {
   const { signInStorage } = useServices();
   const [client] = useState(() => new QueryClient({ defaultOptions }));
@@ -19,7 +22,7 @@ function Cache({ uid, children }) {
 
   return (
     <PersistQueryClientProvider client={client} persistOptions={copy.persistOptions}>
-      {children}
+      <OnceRestored>{children}</OnceRestored>
     </PersistQueryClientProvider>
   );
 }
