@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { firstDayOf, monthAfter, monthBefore, monthOf } from '#domain/sales';
 import { monthAndYear } from '#domain/wording';
+import Card from '../../../components/Card';
 import CreditNoteLine from '../../../components/CreditNoteLine';
 import EmptyState from '../../../components/EmptyState';
 import FileButtons from '../../../components/FileButtons';
@@ -40,15 +41,17 @@ export default function SalesScreen() {
     <Screen
       title="Sales"
       pinned={
-        <PeriodStepper
-          title={name}
-          back={{ label: 'Previous month', onPress: () => setPicked(monthBefore(month)) }}
-          forward={{
-            label: 'Next month',
-            disabled: month >= thisMonth,
-            onPress: () => setPicked(monthAfter(month)),
-          }}
-        />
+        <Card style={{ padding: 6 }}>
+          <PeriodStepper
+            title={name}
+            back={{ label: 'Previous month', onPress: () => setPicked(monthBefore(month)) }}
+            forward={{
+              label: 'Next month',
+              disabled: month >= thisMonth,
+              onPress: () => setPicked(monthAfter(month)),
+            }}
+          />
+        </Card>
       }
       footer={footer}
     >
