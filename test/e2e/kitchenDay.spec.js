@@ -135,3 +135,16 @@ test("drops show as late when their slot ends, and one rider's round goes to ano
   await expect(radio(page, 'With Kajal · 2')).toBeVisible();
   expect(await kitchen.all('deliveries', { riderId: kajal.uid })).toHaveLength(2);
 });
+
+test('on a Sunday the list opens on Monday, and an empty day leads to the next', async ({
+  page,
+  kitchen,
+}) => {
+  const nirav = await kitchen.addPerson(LOGINS.kitchen);
+  await fillDay(kitchen, jan(12), 2);
+  await kitchen.setClock(jan(10), '18:00');
+  await openAs(page, nirav, '/prep');
+  await expect(shown(page, 'No bowls are booked for Mon 11 Jan')).toBeVisible();
+  await button(page, 'See Tue 12 Jan').click();
+  await expect(radio(page, /^All day, 2 drops/)).toBeVisible();
+});

@@ -1,6 +1,7 @@
 // A day's deliveries as the kitchen counts and packs them.
 import { holdsPlace, sumOf } from './booking/book.js';
 import { BOWL_TYPES, dishNameOf } from './bowls.js';
+import { laterOf, mondayOf } from './calendar.js';
 import { counted } from './wording.js';
 
 const { compare } = new Intl.Collator('en', { numeric: true });
@@ -15,6 +16,9 @@ export function groupsOf(records, keyOf) {
   }
   return [...groups.values()];
 }
+
+/** `date` itself, or the Monday after a Sunday. */
+export const workingDayFrom = (date) => laterOf(date, mondayOf(date));
 
 export const idsOf = (records) => records.map(({ id }) => id);
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { workingDayFrom } from '#domain/prep';
 import { dayAndMonth, namedDate } from '#domain/wording';
 import Button from '../../../components/Button';
 import DateSheet from '../../../components/DateSheet';
@@ -15,7 +16,7 @@ export default function DayControls({ date, slotId, canPrint }) {
   // Today is left unnamed, so that a list left open overnight turns to the new day.
   const goTo = (picked) =>
     navigation.setParams({
-      date: picked === today ? undefined : picked,
+      date: picked === workingDayFrom(today) ? undefined : picked,
       slotId: undefined,
       show: undefined,
     });

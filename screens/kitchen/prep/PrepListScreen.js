@@ -1,4 +1,7 @@
 import { useEffect, useRef } from 'react';
+import { addDays } from '#domain/calendar';
+import { workingDayFrom } from '#domain/prep';
+import { shortDate } from '#domain/wording';
 import EmptyState from '../../../components/EmptyState';
 import ListScreen from '../../../components/ListScreen';
 import SkeletonCards from '../../../components/SkeletonCards';
@@ -47,6 +50,7 @@ export default function PrepListScreen({ route, navigation }) {
     return <Line row={item} view={view} work={work} />;
   }
 
+  const nextDay = workingDayFrom(addDays(date, 1));
   const empty = hasOrders ? (
     <EmptyState
       icon="checkmark-done"
@@ -59,7 +63,11 @@ export default function PrepListScreen({ route, navigation }) {
     <EmptyState
       icon="clipboard-outline"
       title="Nothing to prepare"
-      message="No bowls are booked for this day. Pick another date above."
+      message={`No bowls are booked for ${shortDate(date)}.`}
+      action={{
+        label: `See ${shortDate(nextDay)}`,
+        onPress: () => navigation.setParams({ date: nextDay, slotId: undefined, show: undefined }),
+      }}
     />
   );
 

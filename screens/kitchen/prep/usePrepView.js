@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { isDate } from '#domain/calendar';
+import { workingDayFrom } from '#domain/prep';
 import { isUnfinished } from '#domain/statuses';
 import { useToday } from '../../../hooks/useNow';
 import { useDayOrders } from '../../../hooks/usePrep';
@@ -11,7 +12,7 @@ const NONE = new Set();
 /** What the route's `date`, `slotId` and `show` put in view, and which of those orders are ticked. */
 export function usePrepView(params) {
   const today = useToday();
-  const date = isDate(params?.date) ? params.date : today;
+  const date = isDate(params?.date) ? params.date : workingDayFrom(today);
   const day = useDayOrders(date);
   const slotId = day.data?.find((order) => order.slotId === params?.slotId)?.slotId;
   const filters = useMemo(() => filtersOf(day.data ?? []), [day.data]);
