@@ -4,6 +4,9 @@ import EmptyState from './EmptyState';
 import SkeletonCards from './SkeletonCards';
 import Stack from './Stack';
 
+const FAILED = { icon: 'alert-circle-outline', tone: 'danger', title: "That didn't load" };
+const NOT_THERE = { icon: 'search-outline', title: 'Nothing here' };
+
 /** Calls `children` with the data of each of `queries`. Until then: loading, offline or the error. */
 export default function Loaded({ queries, skeleton = <SkeletonCards />, children }) {
   const online = useOnline();
@@ -21,13 +24,13 @@ export default function Loaded({ queries, skeleton = <SkeletonCards />, children
   }
   const failed = waiting.filter(({ isError }) => isError);
   if (failed.length) {
+    const { message, reason, canRetry } = problemOf(failed[0].error);
+    const onPress = () => failed.forEach((query) => query.refetch());
     return (
       <EmptyState
-        icon="alert-circle-outline"
-        tone="danger"
-        title="That didn't load"
-        message={problemOf(failed[0].error).message}
-        action={{ label: 'Try again', onPress: () => failed.forEach((query) => query.refetch()) }}
+        {...(reason === 'not-found' ? NOT_THERE : FAILED)}
+        message={message}
+        action={{ label: 'Try again', onPress, ...(!canRetry && { kind: 'soft' }) }}
       />
     );
   }

@@ -8,12 +8,12 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useTheme } from '../context/ThemeContext';
-import { RADIUS } from '../utils/theme';
+import { GUTTER, RADIUS } from '../utils/theme';
 
 const CLEAR = 'rgba(255, 255, 255, 0)';
 
-/** A shimmering block. Lay several out in the shape of what is loading. */
-export default function Skeleton({ height, width, radius = RADIUS.card, grow }) {
+/** A shimmering block, or a card around `children`. Lay several out in the shape of what is loading. */
+export default function Skeleton({ height, width, radius = RADIUS.card, grow, children }) {
   const { colors } = useTheme();
   const sweep = useSharedValue(-100);
   useEffect(() => sweep.set(withRepeat(withTiming(100, { duration: 1200 }), -1)), [sweep]);
@@ -24,10 +24,12 @@ export default function Skeleton({ height, width, radius = RADIUS.card, grow }) 
       style={[
         styles.block,
         { height, width, borderRadius: radius, backgroundColor: colors.line },
+        children && { ...styles.card, backgroundColor: colors.card, borderColor: colors.line },
         grow && styles.fill,
       ]}
     >
-      <Animated.View style={[styles.fill, moving]}>
+      {children}
+      <Animated.View style={[StyleSheet.absoluteFill, moving]}>
         <LinearGradient
           colors={[CLEAR, colors.shimmer, CLEAR]}
           start={[0, 0]}
@@ -41,5 +43,6 @@ export default function Skeleton({ height, width, radius = RADIUS.card, grow }) 
 
 const styles = StyleSheet.create({
   block: { overflow: 'hidden', opacity: 0.7 },
+  card: { justifyContent: 'space-evenly', paddingHorizontal: GUTTER, borderWidth: 1 },
   fill: { flex: 1 },
 });

@@ -49,6 +49,12 @@ export function hasUsablePass(book, { type, date }, now) {
   );
 }
 
+/** Each dish that is planned from `today` on, once, in the order of its first day. */
+export function dishesToCome(menuDays, items, today) {
+  const ids = menuDays.filter(({ date }) => date >= today).flatMap(({ itemIds }) => itemIds);
+  return [...new Set(ids)].flatMap((id) => items.find((item) => item.id === id) ?? []);
+}
+
 export const factsAbout = ({ fruitNames }, facts) =>
   [...new Set(fruitNames.map((name) => name.toLowerCase()))].flatMap((fruit) =>
     facts.filter(({ name }) => name.toLowerCase() === fruit),

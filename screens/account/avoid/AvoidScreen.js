@@ -1,15 +1,17 @@
-import { ALLERGEN_NAMES, ALLERGENS } from '#domain/bowls';
+import { ALLERGENS } from '#domain/bowls';
 import { bookedClashes } from '#domain/clashes';
 import ListCard from '../../../components/ListCard';
 import Notice from '../../../components/Notice';
+import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
 import SwitchRow from '../../../components/SwitchRow';
-import Text from '../../../components/Text';
 import { useCurrentDeliveries } from '../../../hooks/useDeliveries';
 import { useOnline } from '../../../hooks/useOnline';
 import { useProfile, useSetPreferences } from '../../../hooks/useProfile';
+import AllergenTile from './AllergenTile';
 import BookedClashes from './BookedClashes';
+import MenuFit from './MenuFit';
 
 export default function AvoidScreen() {
   const { avoid, jainOnly } = useProfile();
@@ -24,9 +26,7 @@ export default function AvoidScreen() {
 
   return (
     <Screen title="What I avoid" footer={clashes.length > 0 && <BookedClashes clashes={clashes} />}>
-      <Text color="soft">
-        {"We'll flag any dish that doesn't suit you: on the menu, on your orders and in reminders."}
-      </Text>
+      <MenuFit />
       <ListCard>
         <SwitchRow
           icon="leaf-outline"
@@ -38,18 +38,18 @@ export default function AvoidScreen() {
           onChange={(wanted) => preferences.run({ jainOnly: wanted })}
         />
       </ListCard>
-      <Section title="Allergens">
-        <ListCard>
+      <Section title="Allergens" aside="Tap any that you avoid">
+        <Row align="stretch" wrap>
           {ALLERGENS.map((allergen) => (
-            <SwitchRow
+            <AllergenTile
               key={allergen}
-              {...ALLERGEN_NAMES[allergen]}
-              value={avoid.includes(allergen)}
+              allergen={allergen}
+              avoided={avoid.includes(allergen)}
               disabled={offline}
               onChange={(avoided) => setAvoided(allergen, avoided)}
             />
           ))}
-        </ListCard>
+        </Row>
       </Section>
       <Notice message="Every bowl is made in one kitchen, so any of them may carry traces of these." />
     </Screen>

@@ -5,7 +5,7 @@ import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import IconLine from '../../../components/IconLine';
 import Screen from '../../../components/Screen';
-import Skeleton from '../../../components/Skeleton';
+import SkeletonCards from '../../../components/SkeletonCards';
 import Text from '../../../components/Text';
 import { useToast } from '../../../context/OverlayContext';
 import { useNow } from '../../../hooks/useNow';
@@ -65,7 +65,7 @@ export default function KeepAccountScreen() {
         On {shortDate(dateOf(askedAt))} you asked us to delete it. You can change your mind until{' '}
         <Text type="strong">{deadline(keepUntil(askedAt), now)}</Text>.
       </Text>
-      {isLoading && <Skeleton height={246} />}
+      {isLoading && <SkeletonCards heights={[246]} />}
       {!isLoading && !preview?.credits && <BowlsHero />}
       {preview?.credits > 0 && (
         <>

@@ -1,10 +1,12 @@
 import { useState } from 'react';
+import Disclosure from '../../../components/Disclosure';
 import ListCard from '../../../components/ListCard';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
+import Text from '../../../components/Text';
 import { useRole } from '../../../hooks/useProfile';
+import Cutoffs from './Cutoffs';
 import SupportCard from './SupportCard';
-import Topic from './Topic';
 import { CREDIT_TOPICS, RIDER_TOPICS } from './topics';
 
 const BY_ROLE = {
@@ -22,12 +24,17 @@ export default function HelpScreen() {
       <Section title={title}>
         <ListCard>
           {topics.map((topic) => (
-            <Topic
+            <Disclosure
               key={topic.question}
-              topic={topic}
+              icon={topic.icon}
+              tone={topic.tone}
+              title={topic.question}
               open={topic === opened}
               onPress={() => setOpened(topic === opened ? null : topic)}
-            />
+            >
+              <Text color="soft">{topic.answer}</Text>
+              {topic.withCutoffs && <Cutoffs />}
+            </Disclosure>
           ))}
         </ListCard>
       </Section>

@@ -4,7 +4,7 @@ import BowlBanner from '../../../components/BowlBanner';
 import Card from '../../../components/Card';
 import Divider from '../../../components/Divider';
 import ListRow from '../../../components/ListRow';
-import Skeleton from '../../../components/Skeleton';
+import SkeletonCards from '../../../components/SkeletonCards';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import { useReach } from '../../../hooks/useReach';
@@ -16,7 +16,7 @@ export default function SupportCard() {
   const { data, isLoading } = useSettings('business');
   const { supportPhone: phone, supportEmail: email } = data ?? {};
   const { call, mail } = useReach();
-  if (isLoading) return <Skeleton height={306} />;
+  if (isLoading) return <SkeletonCards heights={[306]} />;
   if (!phone && !email) return null;
 
   return (

@@ -10,6 +10,7 @@ import Text from '../../../components/Text';
 import { useInbox, useMarkAllRead, useUnreadCount } from '../../../hooks/useInbox';
 import { useMessageLinks } from '../../../hooks/useMessageLinks';
 import { useNow } from '../../../hooks/useNow';
+import { useRole } from '../../../hooks/useProfile';
 import InboxLine from './InboxLine';
 
 const END_OF_LIST = (
@@ -24,6 +25,7 @@ export default function InboxScreen({ navigation }) {
   const markAllRead = useMarkAllRead();
   const { open } = useMessageLinks();
   const now = useNow();
+  const isCustomer = useRole() === 'customer';
 
   // Offline, the saved page knows of more than the count does.
   const unread = Math.max(counted, inbox.data?.filter(({ read }) => !read).length ?? 0);
@@ -52,7 +54,7 @@ export default function InboxScreen({ navigation }) {
         <EmptyState
           icon="notifications-outline"
           title="No messages yet"
-          message="News of your bowls and your passes will come here."
+          message={`News of ${isCustomer ? 'your bowls and your passes' : 'your account'} will come here.`}
           action={{
             kind: 'soft',
             label: 'Choose what you hear',

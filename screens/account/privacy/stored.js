@@ -1,6 +1,15 @@
 import { INBOX_DAYS } from '#domain/inbox';
 
-const UNTIL_DELETED = 'Until you delete your account';
+/** How long a thing can be `kept`. */
+export const SPANS = {
+  withAccount: { title: 'Until you delete your account', icon: 'person-circle', tone: 'good' },
+  briefly: { title: 'Only for a while', icon: 'hourglass', tone: 'info' },
+  afterwards: {
+    title: "In the kitchen's records, after you leave",
+    icon: 'archive',
+    tone: 'warning',
+  },
+};
 
 const STORED = [
   {
@@ -9,7 +18,7 @@ const STORED = [
     what: 'Your profile',
     holds: 'Name, number, e-mail and settings',
     why: 'To sign you in, and so that the kitchen can reach you. Between customers and riders, only first names are shown.',
-    kept: UNTIL_DELETED,
+    kept: 'withAccount',
   },
   {
     roles: ['customer'],
@@ -18,7 +27,7 @@ const STORED = [
     what: 'Addresses',
     holds: 'Building, desk and map pin',
     why: "So that the rider finds you. They see it only until your drop ends. We read your phone's location only when you ask us to place the pin.",
-    kept: UNTIL_DELETED,
+    kept: 'withAccount',
   },
   {
     roles: ['customer'],
@@ -27,15 +36,15 @@ const STORED = [
     what: 'Passes and plans',
     holds: 'Credits, schedules and what you avoid',
     why: "To book your bowls, flag a dish that doesn't suit you, and show where every credit went.",
-    kept: UNTIL_DELETED,
+    kept: 'withAccount',
   },
   {
     roles: ['customer'],
     icon: 'bicycle',
     what: 'Deliveries',
     holds: 'Orders, ratings and problem reports',
-    why: "To make the right bowls, and put things right when we don't.",
-    kept: 'Orders stay, with nothing that says whose',
+    why: "To make the right bowls, and put things right when we don't. Once you leave, orders stay with nothing that says whose.",
+    kept: 'afterwards',
   },
   {
     roles: ['customer'],
@@ -44,7 +53,7 @@ const STORED = [
     what: 'Payments and invoices',
     holds: 'Amounts, invoices and credit notes',
     why: 'Tax records need them. An invoice shows your name, number, e-mail and address. Card and UPI details never reach us.',
-    kept: 'Kept after your account is deleted',
+    kept: 'afterwards',
   },
   {
     roles: ['rider'],
@@ -52,8 +61,8 @@ const STORED = [
     tone: 'salad',
     what: 'Your drops',
     holds: 'What you carried, and how it ended',
-    why: 'So that the kitchen knows who has each order, and can look into a problem.',
-    kept: 'Your name goes with your account',
+    why: 'So that the kitchen knows who has each order, and can look into a problem. Your name comes off them when you leave.',
+    kept: 'afterwards',
   },
   {
     roles: ['rider'],
@@ -61,8 +70,8 @@ const STORED = [
     tone: 'fruit',
     what: 'Your position',
     holds: 'The latest one, and only on a trip',
-    why: 'So that a customer can see their bowl coming. We keep no trail of where you have been.',
-    kept: 'Until each drop ends',
+    why: 'So that a customer can see their bowl coming. It goes as each drop ends, and we keep no trail of where you have been.',
+    kept: 'briefly',
   },
   {
     roles: ['kitchen'],
@@ -70,16 +79,16 @@ const STORED = [
     tone: 'salad',
     what: 'Your activity',
     holds: 'What you changed or answered, and when',
-    why: 'So that every change to an order, a credit or a price can be traced.',
-    kept: 'Your name goes with your account',
+    why: 'So that every change to an order, a credit or a price can be traced. Your name comes off it when you leave.',
+    kept: 'afterwards',
   },
   {
     roles: ['customer', 'kitchen', 'rider'],
     icon: 'notifications',
     what: 'Notifications',
     holds: 'What we sent, and whether you read it',
-    why: 'So that you can read them again, and never get one twice.',
-    kept: `For ${INBOX_DAYS} days`,
+    why: `So that you can read them again, and never get one twice. Each goes after ${INBOX_DAYS} days.`,
+    kept: 'briefly',
   },
 ];
 

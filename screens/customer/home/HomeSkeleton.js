@@ -1,5 +1,6 @@
 import Row from '../../../components/Row';
 import Skeleton from '../../../components/Skeleton';
+import SkeletonCards from '../../../components/SkeletonCards';
 import { RADIUS } from '../../../utils/theme';
 
 const across = (count, shape) =>
@@ -8,7 +9,7 @@ const across = (count, shape) =>
 export default function HomeSkeleton() {
   return (
     <>
-      <Skeleton height={242} />
+      <SkeletonCards heights={[242]} />
       <Skeleton height={22} width={96} />
       <Row gap={6}>{across(6, { height: 78, radius: RADIUS.control })}</Row>
       <Skeleton height={22} width={112} />

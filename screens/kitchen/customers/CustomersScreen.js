@@ -6,7 +6,7 @@ import FormField from '../../../components/FormField';
 import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
-import Skeleton from '../../../components/Skeleton';
+import SkeletonCards from '../../../components/SkeletonCards';
 import { useFindCustomer, useRecentBuyers } from '../../../hooks/useCustomers';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { GUTTER } from '../../../utils/theme';
@@ -51,7 +51,7 @@ export default function CustomersScreen({ navigation }) {
         </View>
       </Card>
       <Section title="Recent buyers">
-        <Loaded queries={[recent]} skeleton={<Skeleton height={320} />}>
+        <Loaded queries={[recent]} skeleton={<SkeletonCards heights={[320]} />}>
           {(buyers) => <RecentBuyers buyers={buyers} onOpen={open} />}
         </Loaded>
       </Section>

@@ -31,7 +31,9 @@ export default function ReviewCard({ payment, onVoid }) {
   const { contact, passes, unfinished: deliveries } = customer.data ?? {};
   const pass = passes?.find(({ id }) => id === passId);
   const spent = pass && spentFrom(pass, deliveries, now);
-  const { title, story, ways } = reviewInWords(payment);
+  const problem = customer.isError ? problemOf(customer.error) : null;
+  const isRemoved = problem?.reason === 'not-found';
+  const { title, story, ways } = reviewInWords(payment, isRemoved);
 
   async function settleAs({ settledAs, row, question }) {
     if (await confirm({ ...question, icon: row.icon })) settle.run({ paymentId, settledAs });
@@ -56,9 +58,9 @@ export default function ReviewCard({ payment, onVoid }) {
         ) : (
           <ListRow
             icon="person-outline"
-            title="Customer"
-            detail={customer.isError ? problemOf(customer.error).message : 'Looking them up…'}
-            onPress={customer.refetch}
+            title={isRemoved ? 'A deleted account' : 'Customer'}
+            detail={!isRemoved && (problem?.message ?? 'Looking them up…')}
+            onPress={isRemoved ? undefined : customer.refetch}
           />
         )}
         <Text>{story}</Text>
