@@ -3,6 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useTheme } from '../context/ThemeContext';
+import CrashGuard from './CrashGuard';
 import TabBar from './TabBar';
 
 const Stack = createNativeStackNavigator();
@@ -10,9 +11,11 @@ const Tab = createBottomTabNavigator();
 const NO_HEADER = { headerShown: false };
 const TITLE = { formatter: () => 'Katori' };
 
+const guarded = ({ children }) => <CrashGuard>{children}</CrashGuard>;
+
 const screensOf = (Navigator, routes) =>
   Object.entries(routes).map(([name, { screen }]) => (
-    <Navigator.Screen key={name} name={name} getComponent={screen} />
+    <Navigator.Screen key={name} name={name} getComponent={screen} layout={guarded} />
   ));
 
 const pathsOf = (routes) =>
