@@ -1,53 +1,70 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
+import { comeToRest, namelessControls, scrollBack, scrollToEnd } from './inPage.js';
 
 const OUT = 'screens-out';
-const PHONE = { width: 390, height: 844 };
-const SMALL_PHONE = { width: 320, height: 640 };
 const MARGIN = 16;
+const TALL = 1280;
+const QUICK = process.env.QUICK;
 
-const scrollAll = (page, top) =>
-  page.evaluate((to) => {
-    const scrollers = [...document.querySelectorAll('div')].filter(
-      (div) => getComputedStyle(div).overflowY === 'auto',
-    );
-    scrollers.forEach((div) => {
-      div.dataset.was ??= div.scrollTop;
-      div.scrollTop = to ?? Number(div.dataset.was);
-      if (to === null) delete div.dataset.was;
-    });
-  }, top);
+export const PHONE = { width: 390, height: 844 };
+export const SMALL_PHONE = { width: 320, height: 640 };
 
-async function picture(page, file, colorScheme, size) {
-  await page.emulateMedia({ colorScheme });
-  await page.setViewportSize(size);
-  await page.waitForFunction(() =>
-    [...document.images].every((image) => image.complete || image.loading === 'lazy'),
-  );
-  await page.waitForTimeout(250);
+/** `QUICK=<pattern>` keeps only the names that match, and takes one picture of each, without axe. */
+export const isWanted = (name) => new RegExp(QUICK ?? '').test(name);
+
+/** A quick picture is the only one, so where there is content it shows below the fold too. */
+export const roomyIfQuick = (size) => (QUICK ? { ...size, height: TALL } : size);
+
+async function picture(page, file, scale = 'device') {
+  await page.evaluate(comeToRest);
   const style = '[data-testid="dev-handle"] { display: none !important }';
-  const png = await page.screenshot({ path: `${OUT}/${file}.png`, style });
-  return { width: size.width, input: await sharp(png).resize(size.width).toBuffer() };
+  const png = await page.screenshot({ path: `${OUT}/${file}.png`, style, scale, caret: 'initial' });
+  return { png, width: page.viewportSize().width };
 }
 
-async function expectAccessible(page, name) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+async function expectNoFindings(axe, name) {
+  const { violations } = await axe.setLegacyMode().analyze();
   const findings = violations
     .filter(({ impact }) => ['serious', 'critical'].includes(impact))
     .map(({ id, nodes: [first] }) => `${id}: ${first.html.slice(0, 200)} ${first.failureSummary}`);
   expect.soft(findings, `axe on ${name}`).toEqual([]);
 }
 
-function laySideBySide(pictures, file) {
-  let width = MARGIN;
-  const layers = pictures.map(({ input, width: own }) => {
-    const left = width;
-    width += own + MARGIN;
-    return { input, left, top: MARGIN };
-  });
-  const create = { width, height: PHONE.height + 2 * MARGIN, channels: 3, background: '#94a3b8' };
-  return sharp({ create }).composite(layers).toFile(file);
+const axeOn = (page) => new AxeBuilder({ page }).options({ resultTypes: ['violations'] });
+
+async function laySideBySide(pictures, file) {
+  const layers = [];
+  let left = MARGIN;
+  for (const { png, width } of pictures) {
+    layers.push({ input: await sharp(png).resize(width).toBuffer(), left, top: MARGIN });
+    left += width + MARGIN;
+  }
+  const height = PHONE.height + 2 * MARGIN;
+  const create = { width: left, height, channels: 3, background: '#94a3b8' };
+  await sharp({ create }).composite(layers).toFile(file);
+}
+
+async function pictureEveryWay(page, name) {
+  await page.setViewportSize(SMALL_PHONE);
+  const smallLight = await picture(page, `320/${name}-light`, 'css');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await picture(page, `320/${name}-dark`, 'css');
+
+  await page.setViewportSize(PHONE);
+  const darks = [await picture(page, `390/${name}-dark`)];
+  // Only the colours differ between the themes.
+  await expectNoFindings(axeOn(page).withRules('color-contrast'), `${name}, dark`);
+  if (await page.evaluate(scrollToEnd)) {
+    darks.push(await picture(page, `390/${name}-dark-end`, 'css'));
+    await page.evaluate(scrollBack);
+  }
+
+  await page.emulateMedia({ colorScheme: 'light' });
+  const light = await picture(page, `390/${name}-light`);
+  await expectNoFindings(axeOn(page), `${name}, light`);
+  await laySideBySide([light, ...darks, smallLight], `${OUT}/${name}.png`);
 }
 
 /**
@@ -55,14 +72,7 @@ function laySideBySide(pictures, file) {
  * `screens-out/<name>.png` shows light, dark, dark scrolled to the end, and the small phone together.
  */
 export async function capture(page, name) {
-  const smallLight = await picture(page, `320/${name}-light`, 'light', SMALL_PHONE);
-  await picture(page, `320/${name}-dark`, 'dark', SMALL_PHONE);
-  const dark = await picture(page, `390/${name}-dark`, 'dark', PHONE);
-  await expectAccessible(page, `${name}, dark`);
-  await scrollAll(page, 100_000);
-  const end = await picture(page, `390/${name}-dark-end`, 'dark', PHONE);
-  await scrollAll(page, null);
-  const light = await picture(page, `390/${name}-light`, 'light', PHONE);
-  await expectAccessible(page, `${name}, light`);
-  await laySideBySide([light, dark, end, smallLight], `${OUT}/${name}.png`);
+  if (!isWanted(name)) return;
+  await (QUICK ? picture(page, `quick/${name}`, 'css') : pictureEveryWay(page, name));
+  expect.soft(await page.evaluate(namelessControls), `no role or no name on ${name}`).toEqual([]);
 }
