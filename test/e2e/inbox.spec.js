@@ -37,7 +37,7 @@ test('the evening reminder leads to Skip, and later news waits for Undo', async 
   await kitchen.runJobs('remindOfCutoffs');
   await expect(toast(page)).toContainText("Chef's pick on Friday");
   await bell(page).click();
-  await expect(messages(page).first()).toContainText('Free to skip until 12:30 am on Friday');
+  await expect(messages(page).first()).toContainText('Free to skip until 12:30 am on Thu night');
   await messages(page).first().click();
   await button(page, 'Skip Fri 8 Jan').click();
   await expect(button(toast(page), 'Undo')).toBeVisible();

@@ -48,7 +48,7 @@ describe('messages', { concurrency: true }, () => {
     );
     assert.equal(
       told[0].body,
-      '1 salad to Office, 12:30 – 1:30 pm. Free to skip until 12:30 am on Friday.',
+      '1 salad to Office, 12:30 – 1:30 pm. Free to skip until 12:30 am on Thu night.',
     );
   });
 

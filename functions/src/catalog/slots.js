@@ -1,5 +1,5 @@
 import { Refusal } from '../domain/refusal.js';
-import { cutoffInWords, slotChoiceInput, slotInput } from '../domain/slots.js';
+import { slotCutoffInWords, slotChoiceInput, slotInput } from '../domain/slots.js';
 import { counted, timeRange } from '../domain/wording.js';
 import { recordStaffAction } from '../platform/audit.js';
 import { saveListed } from './saveListed.js';
@@ -19,7 +19,7 @@ export const saveSlot = {
     const slotId = await saveListed(ctx, 'timeSlots', { id, requestId }, (tx, found) => {
       refuseTwin(slot, found.others);
       tx.set('timeSlots', found.id, { active: true, ...found.before, ...slot });
-      const terms = `${timeRange(slot)}, ${counted(slot.capacity, 'drop')}, cutoff ${cutoffInWords(slot)}`;
+      const terms = `${timeRange(slot)}, ${counted(slot.capacity, 'drop')}, cutoff ${slotCutoffInWords(slot)}`;
       const summary = `${found.before ? 'Edited' : 'Added'} the ${slot.label} slot: ${terms}`;
       recordStaffAction(tx, ctx, { action: 'saveSlot', summary });
     });

@@ -3,11 +3,11 @@ import { isLive, lastDateOf, livePasses } from './booking/book.js';
 import { forecastOf } from './booking/forecast.js';
 import { bowlsInWords } from './booking/planWords.js';
 import { BOWL_NAMES, BOWL_TYPES, dishNameOf } from './bowls.js';
-import { dateOf, daysBetween, timeOf, weekdayOf } from './calendar.js';
+import { dateOf, daysBetween, weekdayOf } from './calendar.js';
 import { clashOf } from './clashes.js';
 import { aboutDelivery } from './inbox.js';
 import { renewalPrompt } from './prompts.js';
-import { clockTime, counted, shortDate, timeRange, weekdayName } from './wording.js';
+import { counted, shortDate, timeOnWeekday, timeRange, weekdayName } from './wording.js';
 
 export const REMINDER_TIME = '19:00';
 
@@ -19,7 +19,6 @@ const dayOf = (date) => weekdayName(weekdayOf(date));
 
 export function cutoffReminder(delivery, customer) {
   const { id, type, date, qty, slot, address, dish, cutoffAt } = delivery;
-  const deadline = `${clockTime(timeOf(cutoffAt))} on ${dayOf(dateOf(cutoffAt))}`;
   const clash = clashOf(dish, customer);
   const facts = clash
     ? `${dish.name}: ${clash}`
@@ -30,7 +29,7 @@ export function cutoffReminder(delivery, customer) {
     title: clash
       ? `${dayOf(date)}'s ${BOWL_NAMES[type].one} may not suit you`
       : `${dishNameOf(delivery)} on ${dayOf(date)}`,
-    body: `${facts}. Free to skip until ${deadline}.`,
+    body: `${facts}. Free to skip until ${timeOnWeekday(cutoffAt)}.`,
     staleAt: cutoffAt,
   };
 }

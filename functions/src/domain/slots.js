@@ -36,7 +36,7 @@ export const slotChoiceInput = form({ slotId });
 export const slotRetirementInput = form({ slotId, replacementId: optional(slotId) });
 
 /** "12:30 am the same day", "9 pm the day before" */
-export function cutoffInWords(slot) {
+export function slotCutoffInWords(slot) {
   const cutoff = cutoffOf(ANY_DATE, slot);
   const days = daysBetween(dateOf(cutoff), ANY_DATE);
   const day = ['the same day', 'the day before'][days] ?? `${days} days before`;

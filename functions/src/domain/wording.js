@@ -72,14 +72,20 @@ export function deadline(instant, now) {
   return `${clockTime(time)} ${near ?? `on ${shortDate(dateOf(instant))}`}`;
 }
 
-/**
- * A deadline beside its delivery's date. Tuesday's lunch closes at "12:30 am on Mon night", since
- * "12:30 am on Tue" is read as lunchtime.
- */
+/** "9 pm on Monday", or "12:30 am on Mon night", since "12:30 am on Tuesday" is read as lunchtime. */
+export function timeOnWeekday(instant) {
+  const day =
+    timeOf(instant) < DAWN
+      ? `${weekdayShort(weekdayOf(dateOf(instant - DAY)))} night`
+      : weekdayName(weekdayOf(dateOf(instant)));
+  return `${clockTime(timeOf(instant))} on ${day}`;
+}
+
+/** A deadline beside its delivery's date, where the small hours must not be taken for midday. */
 export function cutoffInWords(instant, now) {
   const words = deadline(instant, now);
-  if (instant <= now || timeOf(instant) >= DAWN || words.endsWith('tonight')) return words;
-  return `${clockTime(timeOf(instant))} on ${weekdayShort(weekdayOf(dateOf(instant - DAY)))} night`;
+  const isClear = instant <= now || timeOf(instant) >= DAWN || words.endsWith('tonight');
+  return isClear ? words : timeOnWeekday(instant);
 }
 
 /** "₹1,23,450", "₹2,699.10" */

@@ -1,4 +1,4 @@
-import { cutoffInWords } from '#domain/slots';
+import { slotCutoffInWords } from '#domain/slots';
 import IconLine from '../../../components/IconLine';
 import { useSlots } from '../../../hooks/useSlots';
 
@@ -11,7 +11,7 @@ export default function Cutoffs() {
         key={slot.id}
         icon="time-outline"
         color="link"
-        text={`${slot.label}: until ${cutoffInWords(slot)}`}
+        text={`${slot.label}: until ${slotCutoffInWords(slot)}`}
       />
     ));
 }

@@ -1,4 +1,4 @@
-import { cutoffInWords } from '#domain/slots';
+import { slotCutoffInWords } from '#domain/slots';
 import { counted, timeRange } from '#domain/wording';
 import IconDisc from '../../../components/IconDisc';
 import IconLine from '../../../components/IconLine';
@@ -37,7 +37,7 @@ export default function SlotSummary({ slot }) {
       <IconLine
         icon="lock-closed-outline"
         color="link"
-        text={`Changes close at ${cutoffInWords(slot)}`}
+        text={`Changes close at ${slotCutoffInWords(slot)}`}
       />
     </>
   );
