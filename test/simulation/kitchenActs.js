@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { hasSpentCredits } from '#domain/booking/book';
 import { addDays } from '#domain/calendar';
 import { FAIL_REASONS } from '#domain/failReasons';
 import { SETTLEMENTS } from '#domain/refunds';
@@ -66,7 +67,7 @@ export const KITCHEN_ACTS = {
 
   makeGood: about(
     'deliveries',
-    ({ cutoffAt }, { now }) => cutoffAt <= now,
+    (one, { now, today }) => hasSpentCredits(one, now) && one.date >= addDays(today, -7),
     'makeDeliveryGood',
     ({ id }) => ({ deliveryId: id, note: 'It was spilt' }),
   ),

@@ -20,7 +20,7 @@ const step = fc.record({
   hoursLater: mostly(fc.constant(0), 5, fc.integer({ min: 1, max: 96 })),
   seat: fc.nat(11),
   acts: mostly(fc.tuple(anyAct), 3, fc.array(anyAct, { minLength: 2, maxLength: 3 })),
-  repeat: mostly(fc.constant(null), 4, fc.constantFrom('at once', 'afterwards')),
+  repeat: mostly(fc.constant(null), 2, fc.constantFrom('at once', 'afterwards')),
 });
 
 /** In a step some time may pass, and then up to three things are done at once, perhaps twice. */
