@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { TextInput } from 'react-native';
+import { PixelRatio, TextInput } from 'react-native';
 import { themedStyles, useTheme } from '../context/ThemeContext';
 import { RADIUS, TYPE } from '../utils/theme';
 import FieldError from './FieldError';
@@ -97,5 +97,9 @@ const useStyles = themedStyles(({ colors }) => ({
     outlineWidth: 0,
   },
   afterPrefix: { paddingLeft: 8 },
-  tall: { minHeight: 96, paddingVertical: 12, textAlignVertical: 'top' },
+  tall: {
+    minHeight: 96 * PixelRatio.getFontScale(),
+    paddingVertical: 12,
+    textAlignVertical: 'top',
+  },
 }));

@@ -1,5 +1,5 @@
 import { Children } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import Row from './Row';
 
 /** Two short fields side by side, or one over the other where they wouldn't fit. */
@@ -14,5 +14,5 @@ export default function FieldPair({ children }) {
 }
 
 const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexBasis: 136 },
+  half: { flexGrow: 1, flexBasis: 136 * PixelRatio.getFontScale() },
 });

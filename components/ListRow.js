@@ -21,7 +21,7 @@ export default function ListRow({ icon, tone, leading, title, detail, value, chi
         )}
       </View>
       {Boolean(value) && (
-        <Text type="small" color="soft" align="right" numberOfLines={2} grow>
+        <Text type="small" color="soft" align="right" numberOfLines={3} grow>
           {value}
         </Text>
       )}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { creditsOf, lastDateOf, livePasses, scheduleOf, sumOf } from '#domain/booking/book';
 import { rhythmInWords } from '#domain/booking/scheduleWords';
 import { BOWL_NAMES, BOWL_TYPES } from '#domain/bowls';
@@ -66,14 +66,14 @@ export default function PassChoice({ book, previewed = book, now, value, onChang
   }
 
   return (
-    <Row role="radiogroup" aria-label="Kind of bowl" align="stretch">
+    <Row role="radiogroup" aria-label="Kind of bowl" align="stretch" wrap>
       {BOWL_TYPES.map(renderType)}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flex: 1, padding: 11 },
+  card: { flexGrow: 1, flexBasis: 120 * PixelRatio.getFontScale(), padding: 11 },
   credits: { marginRight: 8 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
 });

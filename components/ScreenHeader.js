@@ -26,7 +26,7 @@ export default function ScreenHeader({ title, subtitle, aside }) {
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text type="small" color="soft" numberOfLines={2}>
+          <Text type="small" color="soft" maxFontSizeMultiplier={1.4} numberOfLines={2}>
             {subtitle}
           </Text>
         )}

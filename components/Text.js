@@ -11,7 +11,7 @@ export default function Text({ type = 'body', color = 'ink', align, grow, style,
       style={[
         TYPE[type],
         { color: colors[color] ?? color, textAlign: align, flexShrink: 1 },
-        grow && { flex: 1 },
+        grow && { flex: 1, minWidth: 0 },
         style,
       ]}
       {...props}

@@ -69,7 +69,9 @@
 
       async function showPdf(base64) {
         const options = { data: atob(base64), isEvalSupported: false, disableFontFace: true };
-        const pdf = await pdfjsLib.getDocument(options).promise;
+        // One file can't hold a separate worker, which pdf.js would otherwise warn of.
+        const verbosity = pdfjsLib.VerbosityLevel.ERRORS;
+        const pdf = await pdfjsLib.getDocument({ ...options, verbosity }).promise;
         const sheets = [];
         for (let number = 1; number <= pdf.numPages; number += 1) {
           sheets.push(sheetFor(await pdf.getPage(number), `Page ${number} of ${pdf.numPages}`));

@@ -6,7 +6,7 @@ import { wipe } from '../../dev/seed/wipe.js';
 import { PATIENCE_MS } from '../../utils/problem.js';
 import { test } from '../support/browser.js';
 import { PHONE, roomyIfQuick, SMALL_PHONE } from '../support/capture.js';
-import { doubleText, withholdData } from '../support/inPage.js';
+import { comeToRest, doubleText, withholdData } from '../support/inPage.js';
 import { THURSDAY } from '../support/kitchen.js';
 import { lengthenNames } from '../support/longNames.js';
 import { banner } from '../support/offline.js';
@@ -26,6 +26,8 @@ const OFFLINE = {
   name: 'offline-unsaved',
   ...withheld(false),
   async after(page) {
+    // A phone has the app's own pictures, which a browser must first fetch.
+    await page.evaluate(comeToRest);
     await page.context().setOffline(true);
     await banner(page).waitFor();
   },
@@ -34,7 +36,7 @@ const EMPTY = { name: 'bare', viewport: PHONE };
 const LARGE_TEXT = {
   name: 'doubled-text',
   viewport: roomyIfQuick(PHONE),
-  after: (page) => page.evaluate(doubleText),
+  before: (page) => page.addInitScript(doubleText),
 };
 const LONG_NAMES = { name: 'long-names', viewport: roomyIfQuick(SMALL_PHONE) };
 

@@ -71,9 +71,15 @@ export function withholdData({ fails, patience }) {
   });
 }
 
-/** Does from now on what a phone set to 200% text does, which a browser has no setting for. */
+/** Does what a phone set to 200% text does. It too must run before the app. */
 export function doubleText() {
-  globalThis.katori.PixelRatio.getFontScale = () => 2;
+  Object.defineProperty(globalThis, 'katori', {
+    configurable: true,
+    set(katori) {
+      katori.PixelRatio.getFontScale = () => 2;
+      Object.defineProperty(globalThis, 'katori', { value: katori });
+    },
+  });
   const sheet = new CSSStyleSheet();
   sheet.insertRule(
     '[data-doubled] { font-size: var(--size) !important; line-height: var(--line) !important }',
@@ -104,6 +110,5 @@ export function doubleText() {
       node.dataset.doubled = '';
     }
   }
-  enlarge();
-  new MutationObserver(enlarge).observe(document.body, { subtree: true, childList: true });
+  new MutationObserver(enlarge).observe(document, { subtree: true, childList: true });
 }

@@ -1,3 +1,4 @@
+import { PixelRatio } from 'react-native';
 import Badge from '../../../components/Badge';
 import PinMap from '../../../components/PinMap';
 import Touchable from '../../../components/Touchable';
@@ -9,7 +10,12 @@ export default function PinPreview({ pin, frame, onPress }) {
   const label = pin ? 'Move the pin' : 'Place a pin';
   return (
     <Touchable aria-label={label} onPress={onPress}>
-      <PinMap still height={132} pins={pin ? [{ kind: 'desk', ...pin }] : []} frame={frame} />
+      <PinMap
+        still
+        height={132 * PixelRatio.getFontScale()}
+        pins={pin ? [{ kind: 'desk', ...pin }] : []}
+        frame={frame}
+      />
       <Badge raised icon="location" label={label} style={styles.invitation} />
     </Touchable>
   );

@@ -22,7 +22,7 @@ export default function SupportCard() {
   return (
     <Card flush>
       <BowlBanner type="fruit">
-        <Text type="title" role="heading" aria-level={2}>
+        <Text type="title" role="heading" aria-level={2} maxFontSizeMultiplier={1.4}>
           Talk to the kitchen
         </Text>
         <Text type="small">The people who make the bowls also answer for them.</Text>

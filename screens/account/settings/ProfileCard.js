@@ -42,7 +42,11 @@ export default function ProfileCard({ role }) {
           <Text type="title" role="heading" aria-level={2}>
             {name}
           </Text>
-          {Boolean(email) && <Text type="smallStrong">{email}</Text>}
+          {Boolean(email) && (
+            <Text type="smallStrong" numberOfLines={1} ellipsizeMode="middle">
+              {email}
+            </Text>
+          )}
           <Text type="small" color="soft">
             {facts.filter(Boolean).join(' · ')}
           </Text>

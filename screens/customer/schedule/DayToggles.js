@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import { DELIVERY_WEEKDAYS } from '#domain/calendar';
 import { counted, weekdayName, weekdayShort } from '#domain/wording';
 import Button from '../../../components/Button';
@@ -49,6 +49,10 @@ const styles = StyleSheet.create({
     marginVertical: (TYPE.heading.lineHeight - TOUCH) / 2,
     marginRight: -8,
   },
-  week: { justifyContent: 'space-between', rowGap: 6 },
-  day: { flexGrow: 0, minWidth: '15.3%' },
+  week: { justifyContent: 'space-between', marginVertical: -3 },
+  day: {
+    flexGrow: 0,
+    marginVertical: 3,
+    minWidth: PixelRatio.getFontScale() > 1.4 ? '32%' : '15.3%',
+  },
 });

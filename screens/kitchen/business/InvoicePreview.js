@@ -31,7 +31,7 @@ export default function InvoicePreview({ business }) {
       </Row>
       <Stack gap={4} style={styles.numbers}>
         {Object.entries({ GSTIN: gstin, FSSAI: fssai, SAC: sac }).map(([label, number]) => (
-          <Row key={label} justify="space-between">
+          <Row key={label} gap={4} justify="space-between" wrap>
             <Text type="small" color="soft">
               {label}
             </Text>

@@ -39,7 +39,9 @@ export default function CouponCard({ coupon, ...card }) {
         </Text>
       </View>
       <Stack gap={3} grow style={styles.face}>
-        <Text type="title">{code}</Text>
+        <Text type="title" maxFontSizeMultiplier={1.4}>
+          {code}
+        </Text>
         <Text type="small" color="soft">
           {termsOf(coupon)}
         </Text>

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { PixelRatio, StyleSheet } from 'react-native';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import IconDisc from '../../../components/IconDisc';
@@ -33,6 +33,6 @@ export default function Destination({ tile, icon, tone, title, summary, onPress 
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '40%', padding: 14 },
+  tile: { flexGrow: 1, flexBasis: 130 * PixelRatio.getFontScale(), padding: 14 },
   row: { paddingVertical: 10, flexDirection: 'row', alignItems: 'center', gap: 12 },
 });

@@ -30,7 +30,9 @@ export default function TodayCard({ date, orders }) {
     <Card flush>
       <BowlBanner type={dishes[0]?.type ?? 'salad'} photoUrl={dishes[0]?.photoUrl} faded={!drops}>
         <Badge raised tone="good" label="Today" />
-        <Text type="display">{drops ? counted(bowls, 'bowl') : 'No bowls'}</Text>
+        <Text type="display" maxFontSizeMultiplier={1.4}>
+          {drops ? counted(bowls, 'bowl') : 'No bowls'}
+        </Text>
         {dishes.map((dish) => (
           <Text key={dish.id} type="small">
             <Text type="heading" color={dish.type}>
