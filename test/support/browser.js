@@ -5,6 +5,7 @@ import { recordMailIn, startMailCatcher } from '../../dev/mailCatcher.js';
 import { seedCatalogue } from '../../dev/seed/catalogue.js';
 import { seedDemoKitchen } from '../../dev/seed/index.js';
 import { wipe } from '../../dev/seed/wipe.js';
+import { complaintsOf } from './console.js';
 import { kitchenOn, THURSDAY } from './kitchen.js';
 
 const backend = openDevBackend();
@@ -56,12 +57,16 @@ export const test = base.extend({
     await provide(kitchenOn(backend));
   },
 
-  async page({ page }, provide) {
-    const crashes = [];
-    page.on('pageerror', (error) => crashes.push(error.stack));
-    await provide(page);
-    expect(crashes).toEqual([]);
-  },
+  complaints: [({ browser }, provide) => provide(complaintsOf(browser)), { scope: 'worker' }],
+
+  /** Fails a test in which any page crashed, or wrote an error or a warning to its console. */
+  quietConsole: [
+    async ({ complaints }, provide) => {
+      await provide();
+      expect([...new Set(complaints.splice(0))], 'the console').toEqual([]);
+    },
+    { auto: true },
+  ],
 });
 
 export { expect };
