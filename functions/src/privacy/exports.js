@@ -90,9 +90,11 @@ export async function makeExport(ctx, exportId) {
   if (!userId) return;
   const expiresAt = now + EXPORT_DAYS * DAY;
   const file = await writeFile(ctx, userId, expiresAt);
+  // Dated from the start, it would pass for news that its owner saw before leaving the screen.
+  const finishedAt = await ctx.providers.clock.now();
   await store.batch((batch) => {
     batch.update('dataRequests', exportId, { ...file, status: 'ready', readyAt: now, expiresAt });
-    queueMessage(batch, now, {
+    queueMessage(batch, finishedAt, {
       key: `export_${exportId}`,
       userId,
       kind: 'account',
