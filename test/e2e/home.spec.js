@@ -60,6 +60,16 @@ test('Skip is one tap with Undo, before and after the next cutoff', async ({ pag
   await expect(page.getByRole('radio', { name: 'Sat 9 Jan' })).toBeChecked();
 });
 
+test('a bowl that missed its slot says so, and leads to a report', async ({ page, kitchen }) => {
+  const asha = await addCustomer(kitchen, ['salad-20']);
+  await asha.extra('2027-01-08');
+  await kitchen.setClock('2027-01-08', '23:50');
+  await openAs(page, asha);
+  await expect(next(page)).toContainText('Sorry, this is late');
+  await next(page).getByText("Chef's pick").click();
+  await expect(button(page, /Report a problem/)).toBeEnabled();
+});
+
 test("a second tap can't reach the Skip that takes the first one's place", async ({
   page,
   kitchen,
