@@ -1,4 +1,4 @@
-import { addressInWords, streetInWords } from '#domain/address';
+import { addressInWords, streetInWords } from '#domain/accounts/address';
 import OptionList from './OptionList';
 
 export default function AddressOptions({ addresses, value, onChange }) {

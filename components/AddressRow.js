@@ -1,6 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { addressInWords, MOST_ADDRESSES } from '#domain/address';
+import { addressInWords, MOST_ADDRESSES } from '#domain/accounts/address';
 import AddressOptions from './AddressOptions';
 import Button from './Button';
 import ListRow from './ListRow';

@@ -1,4 +1,4 @@
-import { phoneInWords } from '#domain/phone';
+import { phoneInWords } from '#domain/accounts/phone';
 import { useReach } from '../hooks/useReach';
 import ListCard from './ListCard';
 import ListRow from './ListRow';

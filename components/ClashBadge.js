@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { clashOf } from '#domain/clashes';
+import { clashOf } from '#domain/menu/clashes';
 import { useProfile } from '../hooks/useProfile';
 import Badge from './Badge';
 

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
-import { phoneInWords } from '#domain/phone';
-import { CODE_LENGTH, codeInput } from '#domain/signInCode';
+import { phoneInWords } from '#domain/accounts/phone';
+import { CODE_LENGTH, codeInput } from '#domain/accounts/signInCode';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useCountdown } from '../hooks/useCountdown';
 import { useServerForm } from '../hooks/useServerForm';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { CODE_LENGTH, codeAfterTyping } from '#domain/signInCode';
+import { CODE_LENGTH, codeAfterTyping } from '#domain/accounts/signInCode';
 import { themedStyles, useTheme } from '../context/ThemeContext';
 import { RADIUS } from '../utils/theme';
 import FieldError from './FieldError';

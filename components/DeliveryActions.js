@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { canCancelForClash } from '#domain/booking/deliveryChanges';
 import { isOpen } from '#domain/statuses';
-import { isLate } from '#domain/statusPath';
+import { isLate } from '#domain/fulfilment/statusPath';
 import { cutoffInWords, shortDate } from '#domain/wording';
 import { useDeliveryActions } from '../hooks/useDeliveryActions';
 import { useNow } from '../hooks/useNow';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { addressInWords } from '#domain/address';
+import { addressInWords } from '#domain/accounts/address';
 import { holdsPlace } from '#domain/booking/book';
 import { bowlsInWords } from '#domain/booking/planWords';
 import { cancelReasonInWords, creditFateInWords } from '#domain/booking/words';

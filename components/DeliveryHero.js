@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { holdsPlace } from '#domain/booking/book';
 import { dishNameOf } from '#domain/bowls';
-import { nutritionLine } from '#domain/nutrition';
+import { nutritionLine } from '#domain/menu/nutrition';
 import { isOpen, isUnfinished } from '#domain/statuses';
 import { counted } from '#domain/wording';
 import { useNow } from '../hooks/useNow';

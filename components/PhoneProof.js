@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { SECOND } from '#domain/calendar';
-import { codeRequestInput, RESEND_WAIT } from '#domain/signInCode';
+import { codeRequestInput, RESEND_WAIT } from '#domain/accounts/signInCode';
 import { useServerForm } from '../hooks/useServerForm';
 import { useRequestCode } from '../hooks/useSession';
 import Button from './Button';

@@ -1,4 +1,4 @@
-import { perBowlPaise } from '#domain/pricing';
+import { perBowlPaise } from '#domain/billing/pricing';
 import { counted, rupees } from '#domain/wording';
 import Badge from './Badge';
 import Icon from './Icon';

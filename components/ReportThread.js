@@ -1,4 +1,4 @@
-import { REPORT_TOPICS } from '#domain/feedback';
+import { REPORT_TOPICS } from '#domain/support/feedback';
 import { counted, moment } from '#domain/wording';
 import { themedStyles } from '../context/ThemeContext';
 import { useNow } from '../hooks/useNow';

@@ -1,6 +1,6 @@
 import { heldFrom } from '#domain/booking/book';
 import { rupeesAsTyped } from '#domain/fields';
-import { voidInput } from '#domain/refunds';
+import { voidInput } from '#domain/billing/refunds';
 import { counted, firstNameOf, rupees } from '#domain/wording';
 import { useVoidPass } from '../hooks/useSales';
 import { useServerForm } from '../hooks/useServerForm';

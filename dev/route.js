@@ -1,4 +1,4 @@
-import { kmBetween } from '../functions/src/domain/arrival.js';
+import { kmBetween } from '../functions/src/domain/fulfilment/arrival.js';
 
 /** Where the dev panel's ride has got to, so that a rider's own tab reports the same place. */
 export const RIDE_KEY = 'katori.dev.ride';

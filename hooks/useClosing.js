@@ -1,4 +1,4 @@
-import { effectOfClosing } from '#domain/closedDays';
+import { effectOfClosing } from '#domain/catalog/closedDays';
 import { useApis } from '../context/PlatformContext';
 import { useAction } from './useAction';
 import { useLiveQuery } from './useLiveQuery';

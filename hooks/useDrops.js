@@ -1,7 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect } from 'react';
-import { isOut } from '#domain/drops';
-import { idsOf } from '#domain/prep';
+import { isOut } from '#domain/fulfilment/drops';
+import { idsOf } from '#domain/fulfilment/prep';
 import { useAccount } from '../context/AccountContext';
 import { useApis } from '../context/PlatformContext';
 import { useAction } from './useAction';

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
-import { arrivalOf, isFresh } from '#domain/arrival';
+import { arrivalOf, isFresh } from '#domain/fulfilment/arrival';
 import { SECOND } from '#domain/calendar';
 import { useApis, useServices } from '../context/PlatformContext';
 import { useLiveQuery } from './useLiveQuery';

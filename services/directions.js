@@ -1,5 +1,5 @@
 import { Linking, Platform } from 'react-native';
-import { pinOf, streetInWords } from '#domain/address';
+import { pinOf, streetInWords } from '#domain/accounts/address';
 
 const MAPS_APP = Platform.select({
   ios: 'https://maps.apple.com/?daddr=',

@@ -1,7 +1,7 @@
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
-import { SHARE_EVERY } from '#domain/arrival';
+import { SHARE_EVERY } from '#domain/fulfilment/arrival';
 import { THEMES } from '../utils/theme';
 
 const TASK = 'katori.trip';

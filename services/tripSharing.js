@@ -1,4 +1,4 @@
-import { realTimeOf, SHARE_EVERY } from '#domain/arrival';
+import { realTimeOf, SHARE_EVERY } from '#domain/fulfilment/arrival';
 import { dateOf, SECOND } from '#domain/calendar';
 
 // iOS reports every second. Android keeps the pace itself, and a fix a moment early must still count.

@@ -1,5 +1,5 @@
-import { FAIL_REASONS } from '#domain/failReasons';
-import { DELIVERED_TO } from '#domain/statusPath';
+import { FAIL_REASONS } from '#domain/fulfilment/failReasons';
+import { DELIVERED_TO } from '#domain/fulfilment/statusPath';
 
 const ICONS = {
   desk: 'person',

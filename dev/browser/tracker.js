@@ -1,4 +1,4 @@
-import { SHARE_EVERY } from '../../functions/src/domain/arrival';
+import { SHARE_EVERY } from '../../functions/src/domain/fulfilment/arrival';
 import { isInCity } from '../../functions/src/domain/city';
 import { KITCHEN, RIDE_KEY } from '../route';
 

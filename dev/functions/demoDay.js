@@ -1,9 +1,9 @@
 // Plays the kitchen and its rider, so that one person can watch a customer's days go by.
 import { dateOf, HOUR, instantOf } from '../../functions/src/domain/calendar.js';
-import { idsOf } from '../../functions/src/domain/prep.js';
+import { idsOf } from '../../functions/src/domain/fulfilment/prep.js';
 import { Refusal } from '../../functions/src/domain/refusal.js';
 import { UNFINISHED } from '../../functions/src/domain/statuses.js';
-import { PATH } from '../../functions/src/domain/statusPath.js';
+import { PATH } from '../../functions/src/domain/fulfilment/statusPath.js';
 import { LOGINS } from '../logins.js';
 import { callerWith, tokenOf } from '../seed/people.js';
 

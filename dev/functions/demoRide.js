@@ -1,8 +1,8 @@
-import { pinOf } from '../../functions/src/domain/address.js';
+import { pinOf } from '../../functions/src/domain/accounts/address.js';
 import { dateOf } from '../../functions/src/domain/calendar.js';
 import { CITY_CENTRE } from '../../functions/src/domain/city.js';
-import { isPacked, isReady } from '../../functions/src/domain/drops.js';
-import { idsOf } from '../../functions/src/domain/prep.js';
+import { isPacked, isReady } from '../../functions/src/domain/fulfilment/drops.js';
+import { idsOf } from '../../functions/src/domain/fulfilment/prep.js';
 import { LOGINS } from '../logins.js';
 import { pointOnRoute } from '../route.js';
 import { callerWith, tokenOf } from '../seed/people.js';

@@ -1,5 +1,5 @@
 import { addDays, dateOf } from '../../functions/src/domain/calendar.js';
-import { areaOf, CITY_PINCODES } from '../../functions/src/domain/pincodeDirectory.js';
+import { areaOf, CITY_PINCODES } from '../../functions/src/domain/catalog/pincodeDirectory.js';
 
 const product = (type, name, meals, validityDays, price) => ({
   type,

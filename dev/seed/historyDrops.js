@@ -1,5 +1,5 @@
 import { instantOf, MINUTE } from '../../functions/src/domain/calendar.js';
-import { moveFields, PATH, riderFields } from '../../functions/src/domain/statusPath.js';
+import { moveFields, PATH, riderFields } from '../../functions/src/domain/fulfilment/statusPath.js';
 import { LOGINS } from '../logins.js';
 
 // When each step is taken on an ordinary day, in minutes from the start of the slot.

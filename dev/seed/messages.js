@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, dateOf, DAY, instantOf } from '../../functions/src/domain/calendar.js';
-import { dropMessageOf } from '../../functions/src/domain/dropMessages.js';
-import { cutoffReminder, REMINDER_TIME } from '../../functions/src/domain/reminders.js';
+import { dropMessageOf } from '../../functions/src/domain/fulfilment/dropMessages.js';
+import { cutoffReminder, REMINDER_TIME } from '../../functions/src/domain/messaging/reminders.js';
 import { queueMessage } from '../../functions/src/platform/outbox.js';
 import { withProviders } from '../functions/devBackend.js';
 import { runJobs } from '../functions/runJobs.js';

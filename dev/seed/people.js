@@ -1,5 +1,5 @@
 import { definitions } from '../../functions/src/definitions.js';
-import { newUser } from '../../functions/src/domain/newUser.js';
+import { newUser } from '../../functions/src/domain/accounts/newUser.js';
 import { invoke } from '../../functions/src/platform/invoke.js';
 
 /** The claims of someone who signed in with a phone code. */

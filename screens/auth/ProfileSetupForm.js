@@ -1,4 +1,4 @@
-import { profileInput } from '#domain/profile';
+import { profileInput } from '#domain/accounts/profile';
 import Button from '../../components/Button';
 import ProfileFields from '../../components/ProfileFields';
 import { useSaveProfile } from '../../hooks/useProfile';

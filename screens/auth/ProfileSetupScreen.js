@@ -1,4 +1,4 @@
-import { phoneInWords } from '#domain/phone';
+import { phoneInWords } from '#domain/accounts/phone';
 import Button from '../../components/Button';
 import Loaded from '../../components/Loaded';
 import Row from '../../components/Row';

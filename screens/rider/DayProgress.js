@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { bagOf } from '#domain/drops';
+import { bagOf } from '#domain/fulfilment/drops';
 import Badge from '../../components/Badge';
 import BowlBanner from '../../components/BowlBanner';
 import Card from '../../components/Card';

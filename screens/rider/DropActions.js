@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { isOut, isPacked } from '#domain/drops';
+import { isOut, isPacked } from '#domain/fulfilment/drops';
 import Notice from '../../components/Notice';
 import Row from '../../components/Row';
 import BigButton from './BigButton';

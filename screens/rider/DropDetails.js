@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { pinOf } from '#domain/address';
+import { pinOf } from '#domain/accounts/address';
 import { bowlsInWords } from '#domain/booking/planWords';
 import { dishNameOf } from '#domain/bowls';
 import BowlBanner from '../../components/BowlBanner';

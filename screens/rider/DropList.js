@@ -1,4 +1,4 @@
-import { isPacked, roundsOf } from '#domain/drops';
+import { isPacked, roundsOf } from '#domain/fulfilment/drops';
 import { useDropTally } from '../../hooks/useDrops';
 import DayAtRest from './DayAtRest';
 import DayProgress from './DayProgress';

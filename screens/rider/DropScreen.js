@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { neighboursOf } from '#domain/drops';
+import { neighboursOf } from '#domain/fulfilment/drops';
 import { timeRange } from '#domain/wording';
 import EmptyState from '../../components/EmptyState';
 import Loaded from '../../components/Loaded';

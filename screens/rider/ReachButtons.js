@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { isReady } from '#domain/drops';
+import { isReady } from '#domain/fulfilment/drops';
 import Row from '../../components/Row';
 import { useToast } from '../../context/OverlayContext';
 import { useServices } from '../../context/PlatformContext';

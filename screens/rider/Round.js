@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isPacked } from '#domain/drops';
+import { isPacked } from '#domain/fulfilment/drops';
 import { counted, timeRange } from '#domain/wording';
 import Section from '../../components/Section';
 import BuildingCard from './BuildingCard';

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { isOut } from '#domain/drops';
+import { isOut } from '#domain/fulfilment/drops';
 import Button from '../../components/Button';
 import Icon from '../../components/Icon';
 import Row from '../../components/Row';

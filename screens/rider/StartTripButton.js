@@ -1,4 +1,4 @@
-import { idsOf } from '#domain/prep';
+import { idsOf } from '#domain/fulfilment/prep';
 import { counted } from '#domain/wording';
 import { useToast } from '../../context/OverlayContext';
 import { useStartTrip } from '../../hooks/useDrops';

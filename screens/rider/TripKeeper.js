@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
-import { isOut } from '#domain/drops';
+import { isOut } from '#domain/fulfilment/drops';
 import { useServices } from '../../context/PlatformContext';
 import { useDrops } from '../../hooks/useDrops';
 import { useLocationObstacle } from '../../hooks/useTracking';

@@ -2,10 +2,16 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import * as v from 'valibot';
-import { addressInput, addressInWords, pinOf, servedAreaOf, streetInWords } from '#domain/address';
-import { mobileNumber, phoneInWords } from '#domain/phone';
-import { profileInput } from '#domain/profile';
-import { codeAfterTyping } from '#domain/signInCode';
+import {
+  addressInput,
+  addressInWords,
+  pinOf,
+  servedAreaOf,
+  streetInWords,
+} from '#domain/accounts/address';
+import { mobileNumber, phoneInWords } from '#domain/accounts/phone';
+import { profileInput } from '#domain/accounts/profile';
+import { codeAfterTyping } from '#domain/accounts/signInCode';
 
 const OFFICE = {
   label: 'Office',

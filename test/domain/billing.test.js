@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import * as v from 'valibot';
-import { companyForm } from '#domain/checkout';
-import { couponCode, whyNotCoupon } from '#domain/coupons';
-import { gstin } from '#domain/gstin';
-import { canInvoice, financialYearOf, invoiceNumber } from '#domain/invoiceRecord';
-import { perBowlPaise, quoteOf, savingPercent } from '#domain/pricing';
-import { taxIn } from '#domain/tax';
+import { companyForm } from '#domain/billing/checkout';
+import { couponCode, whyNotCoupon } from '#domain/billing/coupons';
+import { gstin } from '#domain/billing/gstin';
+import { canInvoice, financialYearOf, invoiceNumber } from '#domain/billing/invoiceRecord';
+import { perBowlPaise, quoteOf, savingPercent } from '#domain/billing/pricing';
+import { taxIn } from '#domain/billing/tax';
 
 const SEEDED = { seed: 2027 };
 const paise = fc.integer({ min: 0, max: 10_000_000 });

@@ -1,21 +1,21 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as v from 'valibot';
-import { businessInput } from '#domain/business';
+import { businessInput } from '#domain/catalog/business';
 import { instantOf } from '#domain/calendar';
 import { isInCity } from '#domain/city';
-import { couponInput, couponStateOf } from '#domain/couponTerms';
-import { areaOf, CITY_PINCODES } from '#domain/pincodeDirectory';
-import { productInput } from '#domain/products';
-import { pincodesInput } from '#domain/serviceArea';
-import { readinessOf } from '#domain/setup';
+import { couponInput, couponStateOf } from '#domain/billing/couponTerms';
+import { areaOf, CITY_PINCODES } from '#domain/catalog/pincodeDirectory';
+import { productInput } from '#domain/catalog/products';
+import { pincodesInput } from '#domain/catalog/serviceArea';
+import { readinessOf } from '#domain/catalog/setup';
 import {
   comingLoadsOf,
   slotCutoffInWords,
   daysOverfilled,
   endAfterMove,
   slotInput,
-} from '#domain/slots';
+} from '#domain/catalog/slots';
 
 const requestId = 'r1';
 const FORMS = {

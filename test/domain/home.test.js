@@ -3,9 +3,9 @@ import { test } from 'node:test';
 import { addExtraDelivery, skipDelivery, unskipDelivery } from '#domain/booking/deliveryChanges';
 import { cancelAsOurFault } from '#domain/booking/ourFault';
 import { pauseSchedule, stopSchedule } from '#domain/booking/scheduleChanges';
-import { isPast, nextDeliveries, timelineOf } from '#domain/orders';
-import { promptsOf } from '#domain/prompts';
-import { thisWeekOf } from '#domain/week';
+import { isPast, nextDeliveries, timelineOf } from '#domain/fulfilment/orders';
+import { promptsOf } from '#domain/booking/prompts';
+import { thisWeekOf } from '#domain/booking/week';
 import { jan, openPaperBook, scheduledPaperBook } from '../support/paperBook.js';
 
 const coming = ({ book, world }) =>

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { endOfDate, instantOf } from '#domain/calendar';
-import { avoidedInWords, bookedClashes, clashOf } from '#domain/clashes';
+import { avoidedInWords, bookedClashes, clashOf } from '#domain/menu/clashes';
 import {
   bookingMarks,
   dateToBook,
@@ -9,8 +9,8 @@ import {
   hasUsablePass,
   menuOn,
   servingDatesOf,
-} from '#domain/menu';
-import { daysWorthBooking, isHighProtein, mismatchOf } from '#domain/menuFilters';
+} from '#domain/menu/menu';
+import { daysWorthBooking, isHighProtein, mismatchOf } from '#domain/menu/menuFilters';
 
 const [WED, THU, FRI, SAT] = ['2027-01-06', '2027-01-07', '2027-01-08', '2027-01-09'];
 const tikka = { id: 'tikka', type: 'salad', proteinG: 29, jain: false, allergens: ['milk', 'soy'] };

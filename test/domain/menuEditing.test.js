@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import * as v from 'valibot';
 import { canCancelForClash } from '#domain/booking/deliveryChanges';
 import { dishOf } from '#domain/bowls';
-import { effectOfClosing } from '#domain/closedDays';
+import { effectOfClosing } from '#domain/catalog/closedDays';
 import { copyWeek, deleteDish, planDish, saveDish } from '#domain/menuEditing/changes';
 import { catchUp } from '#domain/menuEditing/following';
 import { dishInput } from '#domain/menuEditing/inputs';

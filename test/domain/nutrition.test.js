@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { eatenInWeek, energySharesOf, nutritionLine, recentMondays } from '#domain/nutrition';
+import { eatenInWeek, energySharesOf, nutritionLine, recentMondays } from '#domain/menu/nutrition';
 import { weekInWords } from '#domain/wording';
 
 const dish = { calories: 400, proteinG: 18.4, carbsG: 40, fatG: 10, fiberG: 9.5 };

@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { instantOf } from '#domain/calendar';
-import { loadOf, nextStepOf, shareOut } from '#domain/dispatch';
-import { menuGapsOf } from '#domain/menuGaps';
-import { areasOf, countInWords, dishesOf, idsOf, isFinal, slotsOf } from '#domain/prep';
+import { loadOf, nextStepOf, shareOut } from '#domain/messaging/dispatch';
+import { menuGapsOf } from '#domain/menu/menuGaps';
+import { areasOf, countInWords, dishesOf, idsOf, isFinal, slotsOf } from '#domain/fulfilment/prep';
 import { STATUS_NAMES } from '#domain/statuses';
-import { moveProblem } from '#domain/statusPath';
+import { moveProblem } from '#domain/fulfilment/statusPath';
 
 const DATE = '2027-01-08';
 const CUTOFF = instantOf(DATE, '00:30');

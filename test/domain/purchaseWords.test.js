@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '#domain/calendar';
-import { purchaseInWords } from '#domain/purchaseWords';
+import { purchaseInWords } from '#domain/billing/purchaseWords';
 
 test('a failed order promises a late pass only while its money is still looked for', () => {
   const failed = { status: 'failed', createdAt: 0 };

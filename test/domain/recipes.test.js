@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { statSync } from 'node:fs';
 import { test } from 'node:test';
 import { datesFrom, isSunday, weekOf } from '#domain/calendar';
-import { MENU_FILTERS } from '#domain/menuFilters';
+import { MENU_FILTERS } from '#domain/menu/menuFilters';
 import { drawBowl } from '../../dev/art/bowl.js';
 import { LOOKS } from '../../dev/art/looks.js';
 import { readTable } from '../../dev/data/readTable.js';

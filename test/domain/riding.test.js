@@ -1,9 +1,15 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
-import { arrivalOf, isFresh, kmBetween, realTimeOf, riderInWords } from '#domain/arrival';
+import {
+  arrivalOf,
+  isFresh,
+  kmBetween,
+  realTimeOf,
+  riderInWords,
+} from '#domain/fulfilment/arrival';
 import { instantOf, MINUTE, SECOND } from '#domain/calendar';
-import { bagOf, neighboursOf, roundsOf } from '#domain/drops';
-import { idsOf } from '#domain/prep';
+import { bagOf, neighboursOf, roundsOf } from '#domain/fulfilment/drops';
+import { idsOf } from '#domain/fulfilment/prep';
 import { timeRange } from '#domain/wording';
 import { DESK, UP_THE_ROAD } from '../support/ride.js';
 

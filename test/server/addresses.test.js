@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MOST_ADDRESSES } from '#domain/address';
+import { MOST_ADDRESSES } from '#domain/accounts/address';
 import { addCustomer, OFFICE } from '../support/booking.js';
 import { openKitchen } from '../support/kitchen.js';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
-import { newUser } from '#domain/newUser';
+import { newUser } from '#domain/accounts/newUser';
 import { openKitchen, THURSDAY } from '../support/kitchen.js';
 import { allowOffers } from '../support/messages.js';
 

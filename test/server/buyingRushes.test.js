@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { invoiceNumber } from '#domain/invoiceRecord';
+import { invoiceNumber } from '#domain/billing/invoiceRecord';
 import { confirm, openShop, order } from '../support/shop.js';
 
 const shop = await openShop();

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { amountInWords } from '#domain/amountInWords';
+import { amountInWords } from '#domain/billing/amountInWords';
 import { instantOf } from '#domain/calendar';
-import { invoiceRecord } from '#domain/invoiceRecord';
+import { invoiceRecord } from '#domain/billing/invoiceRecord';
 import { invoiceContent } from '../../functions/src/billing/invoicePdf/content.js';
 import { taxDocumentPdf } from '../../functions/src/billing/invoicePdf/layout.js';
 import { renderPdf } from '../../functions/src/platform/pdf/document.js';

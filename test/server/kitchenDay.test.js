@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { instantOf } from '#domain/calendar';
-import { idsOf } from '#domain/prep';
+import { idsOf } from '#domain/fulfilment/prep';
 import { openWithSchedule } from '../support/booking.js';
 import { addStaff, fillDay, FRIDAY, openFriday } from '../support/day.js';
 import { assertBooksBalance } from '../support/ledger.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { purchaseInWords } from '#domain/purchaseWords';
+import { purchaseInWords } from '#domain/billing/purchaseWords';
 import { buyPass } from '../../dev/seed/purchases.js';
 import { addCustomer } from '../support/booking.js';
 import { openKitchen } from '../support/kitchen.js';

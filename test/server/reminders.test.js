@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 import { datesFrom } from '#domain/calendar';
-import { PATH } from '#domain/statusPath';
+import { PATH } from '#domain/fulfilment/statusPath';
 import { buyPass } from '../../dev/seed/purchases.js';
 import { addCustomer, openWithSchedule } from '../support/booking.js';
 import { liveUntil } from '../support/days.js';

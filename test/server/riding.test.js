@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { idsOf } from '#domain/prep';
+import { idsOf } from '#domain/fulfilment/prep';
 import { fillDay, FRIDAY, openFriday } from '../support/day.js';
 import { assertBooksBalance } from '../support/ledger.js';
 import { DESK } from '../support/ride.js';

@@ -1,7 +1,7 @@
 // An act takes a scene and its dice. It gives a function that sends the same request each time it is
 // called, or nothing when the kitchen holds nothing to do it to.
 import { addDays, DAY } from '#domain/calendar';
-import { RECHECK_DAYS } from '#domain/checkout';
+import { RECHECK_DAYS } from '#domain/billing/checkout';
 import { OFFICE } from '../support/booking.js';
 import { inputFor, OPERATIONS, pickFrom } from '../support/bookingSteps.js';
 

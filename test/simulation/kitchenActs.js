@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { hasSpentCredits } from '#domain/booking/book';
 import { addDays } from '#domain/calendar';
-import { FAIL_REASONS } from '#domain/failReasons';
-import { SETTLEMENTS } from '#domain/refunds';
+import { FAIL_REASONS } from '#domain/fulfilment/failReasons';
+import { SETTLEMENTS } from '#domain/billing/refunds';
 import { isUnfinished } from '#domain/statuses';
-import { extensionRange } from '#domain/support';
+import { extensionRange } from '#domain/support/support';
 import { pickFrom } from '../support/bookingSteps.js';
 import { SPROUT_CHAAT } from '../support/menuEditor.js';
 import { onOneOf } from './customerActs.js';

@@ -1,5 +1,5 @@
 import { addDelivery } from '#domain/booking/delivery';
-import { idsOf } from '#domain/prep';
+import { idsOf } from '#domain/fulfilment/prep';
 import { addCustomer } from './booking.js';
 import { openKitchen, THURSDAY } from './kitchen.js';
 

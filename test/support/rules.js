@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { after } from 'node:test';
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
-import { newUser } from '#domain/newUser';
+import { newUser } from '#domain/accounts/newUser';
 import { HOST, PORTS } from '../../dev/emulators.js';
 
 const byCode = { firebase: { sign_in_provider: 'custom' } };

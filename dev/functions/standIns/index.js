@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { mobileNumber } from '../../../functions/src/domain/phone.js';
+import { mobileNumber } from '../../../functions/src/domain/accounts/phone.js';
 import { createSmtpMail } from '../../../functions/src/platform/smtpMail.js';
 import { HOST, PORTS } from '../../emulators.js';
 import { createSettableClock } from './clock.js';

@@ -7,7 +7,7 @@ import {
   OUT_OF_AREA,
   servedAreaOf,
   TOO_MANY_ADDRESSES,
-} from '../domain/address.js';
+} from '../domain/accounts/address.js';
 import { Refusal } from '../domain/refusal.js';
 import { idForRequest } from '../platform/requestIds.js';
 

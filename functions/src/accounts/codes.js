@@ -3,7 +3,7 @@ import { error as logError } from 'firebase-functions/logger';
 import pTimeout from 'p-timeout';
 import { DAY, MINUTE, SECOND } from '../domain/calendar.js';
 import { Refusal } from '../domain/refusal.js';
-import { CODE_LENGTH, CODE_LIFE, CODE_TRIES, RESEND_WAIT } from '../domain/signInCode.js';
+import { CODE_LENGTH, CODE_LIFE, CODE_TRIES, RESEND_WAIT } from '../domain/accounts/signInCode.js';
 import { counted } from '../domain/wording.js';
 import { checkDailyCaps, returnDailyUse } from '../platform/dailyCaps.js';
 import { textsFromAddress, textsInAll, textsToNumber, wrongGuesses } from './codeCaps.js';

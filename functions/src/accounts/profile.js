@@ -1,5 +1,5 @@
-import { newUser } from '../domain/newUser.js';
-import { profileInput } from '../domain/profile.js';
+import { newUser } from '../domain/accounts/newUser.js';
+import { profileInput } from '../domain/accounts/profile.js';
 import { Refusal } from '../domain/refusal.js';
 import { isOpen, isUnfinished, UNFINISHED } from '../domain/statuses.js';
 import { firstNameOf } from '../domain/wording.js';

@@ -1,5 +1,5 @@
 import { Refusal } from '../domain/refusal.js';
-import { codeInput, codeRequestInput } from '../domain/signInCode.js';
+import { codeInput, codeRequestInput } from '../domain/accounts/signInCode.js';
 import { redeemCode, sendCode } from './codes.js';
 
 const holderOf = async (auth, phoneNumber) => (await auth.getUsers([{ phoneNumber }])).users[0];

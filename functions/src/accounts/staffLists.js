@@ -1,5 +1,5 @@
 import { FieldPath } from 'firebase-admin/firestore';
-import { activityPageInput, STAFF_ROLES, staffNameOf } from '../domain/staff.js';
+import { activityPageInput, STAFF_ROLES, staffNameOf } from '../domain/accounts/staff.js';
 import { countDrops } from './staffDrops.js';
 
 const ACTIONS_PER_PAGE = 30;

@@ -9,7 +9,7 @@ import {
   roleRemovalInput,
   STAFF_ROLES,
   staffNameOf,
-} from '../domain/staff.js';
+} from '../domain/accounts/staff.js';
 import { UNFINISHED } from '../domain/statuses.js';
 import { recordStaffAction } from '../platform/audit.js';
 import { authUserFor } from './signIn.js';

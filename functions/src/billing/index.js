@@ -1,6 +1,6 @@
-import { confirmationInput, orderInput, quoteInput } from '../domain/checkout.js';
-import { creditNoteInput, settlementInput, voidInput } from '../domain/refunds.js';
-import { monthInput } from '../domain/sales.js';
+import { confirmationInput, orderInput, quoteInput } from '../domain/billing/checkout.js';
+import { creditNoteInput, settlementInput, voidInput } from '../domain/billing/refunds.js';
+import { monthInput } from '../domain/billing/sales.js';
 import { PDF_FUNCTION } from '../platform/pdf/document.js';
 import { confirmPayment } from './confirmation.js';
 import { retryInvoices, sendInvoice } from './invoicePdf/send.js';

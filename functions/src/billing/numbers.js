@@ -1,5 +1,9 @@
 import { dateOf } from '../domain/calendar.js';
-import { creditNoteNumber, financialYearOf, invoiceNumber } from '../domain/invoiceRecord.js';
+import {
+  creditNoteNumber,
+  financialYearOf,
+  invoiceNumber,
+} from '../domain/billing/invoiceRecord.js';
 
 // A number is taken in the commit that makes its document, so a series has no gaps.
 const nextIn = (counters, numberOf) => async (tx, now) => {

@@ -1,6 +1,6 @@
 import { DAY } from '../domain/calendar.js';
-import { RECHECK_DAYS } from '../domain/checkout.js';
-import { canInvoice } from '../domain/invoiceRecord.js';
+import { RECHECK_DAYS } from '../domain/billing/checkout.js';
+import { canInvoice } from '../domain/billing/invoiceRecord.js';
 import { Refusal } from '../domain/refusal.js';
 import { rupees } from '../domain/wording.js';
 import { checkDailyCaps } from '../platform/dailyCaps.js';

@@ -1,6 +1,6 @@
 import { dateOf } from '../domain/calendar.js';
-import { whyNotCoupon } from '../domain/coupons.js';
-import { quoteOf } from '../domain/pricing.js';
+import { whyNotCoupon } from '../domain/billing/coupons.js';
+import { quoteOf } from '../domain/billing/pricing.js';
 import { Refusal } from '../domain/refusal.js';
 import { checkDailyCaps } from '../platform/dailyCaps.js';
 import { isOpenOrder, isPaid, paymentsOf } from './payments.js';

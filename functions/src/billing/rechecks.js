@@ -1,5 +1,5 @@
 import { DAY, MINUTE } from '../domain/calendar.js';
-import { IDLE_MINUTES, RECHECK_DAYS } from '../domain/checkout.js';
+import { IDLE_MINUTES, RECHECK_DAYS } from '../domain/billing/checkout.js';
 import { sweep } from '../platform/sweep.js';
 import { markFailed, recheck } from './confirmation.js';
 

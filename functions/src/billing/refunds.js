@@ -1,5 +1,5 @@
 import { voidPass } from '../booking/passes.js';
-import { creditNoteRecord, refundProblem } from '../domain/refunds.js';
+import { creditNoteRecord, refundProblem } from '../domain/billing/refunds.js';
 import { Refusal } from '../domain/refusal.js';
 import { counted, rupees } from '../domain/wording.js';
 import { recordStaffAction } from '../platform/audit.js';

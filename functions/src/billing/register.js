@@ -1,6 +1,6 @@
 import { stringify } from 'csv-stringify/sync';
 import { dateOf, instantOf } from '../domain/calendar.js';
-import { firstDayOf, monthAfter, salesSummary } from '../domain/sales.js';
+import { firstDayOf, monthAfter, salesSummary } from '../domain/billing/sales.js';
 
 const startOf = (month) => new Date(instantOf(firstDayOf(month)));
 

@@ -1,4 +1,4 @@
-import { SETTLEMENTS } from '../domain/refunds.js';
+import { SETTLEMENTS } from '../domain/billing/refunds.js';
 import { Refusal } from '../domain/refusal.js';
 import { rupees } from '../domain/wording.js';
 import { recordStaffAction } from '../platform/audit.js';

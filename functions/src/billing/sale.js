@@ -1,5 +1,5 @@
 import { grantPass } from '../booking/passes.js';
-import { invoiceRecord } from '../domain/invoiceRecord.js';
+import { invoiceRecord } from '../domain/billing/invoiceRecord.js';
 import { counted, rupees } from '../domain/wording.js';
 import { queueMessage } from '../platform/outbox.js';
 import { takeInvoiceNumber } from './numbers.js';

@@ -1,4 +1,4 @@
-import { businessInput } from '../domain/business.js';
+import { businessInput } from '../domain/catalog/business.js';
 import { recordStaffAction } from '../platform/audit.js';
 
 /** Each invoice carries its own copy of these, so no edit reaches one that was issued. */

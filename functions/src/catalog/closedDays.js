@@ -1,6 +1,6 @@
 import { cancelAllAsOurFault } from '../booking/ourFault.js';
 import { addDays, dateOf } from '../domain/calendar.js';
-import { closeDayInput, reopenDayInput, requireComingDay } from '../domain/closedDays.js';
+import { closeDayInput, reopenDayInput, requireComingDay } from '../domain/catalog/closedDays.js';
 import { IN_KITCHEN } from '../domain/statuses.js';
 import { counted, shortDate } from '../domain/wording.js';
 import { recordStaffAction } from '../platform/audit.js';

@@ -1,5 +1,5 @@
 import { addDays, dateOf } from '../domain/calendar.js';
-import { couponChoiceInput, couponInput, discountInWords } from '../domain/couponTerms.js';
+import { couponChoiceInput, couponInput, discountInWords } from '../domain/billing/couponTerms.js';
 import { Refusal } from '../domain/refusal.js';
 import { counted, fullDate } from '../domain/wording.js';
 import { recordStaffAction } from '../platform/audit.js';

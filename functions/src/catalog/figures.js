@@ -1,5 +1,5 @@
 import { dateOf, instantOf } from '../domain/calendar.js';
-import { firstDayOf, monthOf } from '../domain/sales.js';
+import { firstDayOf, monthOf } from '../domain/billing/sales.js';
 
 /** Counts for the Manage tab, of records that the kitchen may not read for itself. */
 export const getKitchenFigures = {

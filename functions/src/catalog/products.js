@@ -1,4 +1,4 @@
-import { productInput } from '../domain/products.js';
+import { productInput } from '../domain/catalog/products.js';
 import { Refusal } from '../domain/refusal.js';
 import { counted, rupees } from '../domain/wording.js';
 import { recordStaffAction } from '../platform/audit.js';

@@ -1,6 +1,6 @@
-import { areaOf } from '../domain/pincodeDirectory.js';
+import { areaOf } from '../domain/catalog/pincodeDirectory.js';
 import { Refusal } from '../domain/refusal.js';
-import { MOST_PINCODES, pincodesInput, pincodesInWords } from '../domain/serviceArea.js';
+import { MOST_PINCODES, pincodesInput, pincodesInWords } from '../domain/catalog/serviceArea.js';
 import { recordStaffAction } from '../platform/audit.js';
 
 // Each call names only what it changes, so two operators at once never undo each other.

@@ -1,7 +1,7 @@
 import { moveOffSlot } from '../booking/upkeep.js';
 import { cutoffOf } from '../domain/booking/places.js';
 import { Refusal } from '../domain/refusal.js';
-import { slotRetirementInput } from '../domain/slots.js';
+import { slotRetirementInput } from '../domain/catalog/slots.js';
 import { isOpen } from '../domain/statuses.js';
 import { recordStaffAction } from '../platform/audit.js';
 

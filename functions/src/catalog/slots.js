@@ -1,5 +1,5 @@
 import { Refusal } from '../domain/refusal.js';
-import { slotCutoffInWords, slotChoiceInput, slotInput } from '../domain/slots.js';
+import { slotCutoffInWords, slotChoiceInput, slotInput } from '../domain/catalog/slots.js';
 import { counted, timeRange } from '../domain/wording.js';
 import { recordStaffAction } from '../platform/audit.js';
 import { saveListed } from './saveListed.js';

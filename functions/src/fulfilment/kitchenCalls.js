@@ -3,10 +3,15 @@ import pMap from 'p-map';
 import { cancelAsOurFault } from '../booking/ourFault.js';
 import { BOWL_TYPES } from '../domain/bowls.js';
 import { dateOf, datesFrom, isSunday } from '../domain/calendar.js';
-import { assignInput, cancelInput, fortnightInput, moveInput } from '../domain/dispatch.js';
+import {
+  assignInput,
+  cancelInput,
+  fortnightInput,
+  moveInput,
+} from '../domain/messaging/dispatch.js';
 import { Refusal } from '../domain/refusal.js';
 import { COUNTED, isUnfinished } from '../domain/statuses.js';
-import { alreadyMoved, riderFields } from '../domain/statusPath.js';
+import { alreadyMoved, riderFields } from '../domain/fulfilment/statusPath.js';
 import { lostRace } from '../platform/store.js';
 import { changeDrops } from './changeDrops.js';
 import { moveDeliveries, ordersInWords } from './moveDeliveries.js';

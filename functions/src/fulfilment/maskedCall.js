@@ -1,7 +1,7 @@
 import { error as logError } from 'firebase-functions/logger';
 import pTimeout, { TimeoutError } from 'p-timeout';
 import { dateOf, SECOND } from '../domain/calendar.js';
-import { isReady } from '../domain/drops.js';
+import { isReady } from '../domain/fulfilment/drops.js';
 import { Refusal } from '../domain/refusal.js';
 import { checkDailyCaps, returnDailyUse } from '../platform/dailyCaps.js';
 

@@ -1,10 +1,10 @@
 // The one way a delivery moves along its path, for the kitchen and for riders.
 import { makeDeliveryGood } from '../booking/ourFault.js';
-import { dropMessageOf } from '../domain/dropMessages.js';
-import { FAIL_REASONS } from '../domain/failReasons.js';
+import { dropMessageOf } from '../domain/fulfilment/dropMessages.js';
+import { FAIL_REASONS } from '../domain/fulfilment/failReasons.js';
 import { Refusal } from '../domain/refusal.js';
 import { STATUS_NAMES } from '../domain/statuses.js';
-import { moveFields, moveProblem } from '../domain/statusPath.js';
+import { moveFields, moveProblem } from '../domain/fulfilment/statusPath.js';
 import { counted, shortDate } from '../domain/wording.js';
 import { queueMessage } from '../platform/outbox.js';
 import { changeDrops } from './changeDrops.js';

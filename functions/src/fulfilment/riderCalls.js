@@ -1,5 +1,5 @@
 import { dateOf } from '../domain/calendar.js';
-import { deliveredInput, dropInput, failedInput, tripInput } from '../domain/drops.js';
+import { deliveredInput, dropInput, failedInput, tripInput } from '../domain/fulfilment/drops.js';
 import { Refusal } from '../domain/refusal.js';
 import { COUNTED, IN_KITCHEN } from '../domain/statuses.js';
 import { callCustomer } from './maskedCall.js';

@@ -1,5 +1,5 @@
 import { FieldPath, FieldValue } from 'firebase-admin/firestore';
-import { ANNOUNCEMENTS_A_DAY } from '../domain/announcements.js';
+import { ANNOUNCEMENTS_A_DAY } from '../domain/messaging/announcements.js';
 import { Refusal } from '../domain/refusal.js';
 import { counted } from '../domain/wording.js';
 import { recordStaffAction } from '../platform/audit.js';

@@ -1,6 +1,6 @@
 // This runs after the change behind a message is committed, so nothing here can fail that change.
 import { DAY } from '../domain/calendar.js';
-import { INBOX_DAYS } from '../domain/inbox.js';
+import { INBOX_DAYS } from '../domain/messaging/inbox.js';
 import { contextOf } from '../platform/invoke.js';
 import { sweep, sweepPages } from '../platform/sweep.js';
 import { claimTry, push } from './push.js';

@@ -1,5 +1,5 @@
-import { announcementInput } from '../domain/announcements.js';
-import { REMINDER_TIME } from '../domain/reminders.js';
+import { announcementInput } from '../domain/messaging/announcements.js';
+import { REMINDER_TIME } from '../domain/messaging/reminders.js';
 import { countAudience, finishAnnouncements, sendAnnouncement, takeStep } from './announcements.js';
 import { clearOldMessages, sendBundle, sendLeftovers } from './dispatch.js';
 import { retryPushes } from './push.js';

@@ -2,7 +2,7 @@ import { readBooks } from '../booking/books.js';
 import { readSlots } from '../booking/world.js';
 import { MAX_QTY } from '../domain/booking/inputs.js';
 import { addDays, dateOf, DAY, endOfDate } from '../domain/calendar.js';
-import { creditWarnings, cutoffReminder, LAPSE_WARNINGS } from '../domain/reminders.js';
+import { creditWarnings, cutoffReminder, LAPSE_WARNINGS } from '../domain/messaging/reminders.js';
 import { queueMessage } from '../platform/outbox.js';
 import { sweepPages } from '../platform/sweep.js';
 

@@ -1,5 +1,5 @@
 import { DAY, SECOND } from '../domain/calendar.js';
-import { EXPORT_DAYS, EXPORTS_A_DAY } from '../domain/privacy.js';
+import { EXPORT_DAYS, EXPORTS_A_DAY } from '../domain/accounts/privacy.js';
 import { checkDailyCaps } from '../platform/dailyCaps.js';
 import { queueMessage } from '../platform/outbox.js';
 import { idForRequest } from '../platform/requestIds.js';

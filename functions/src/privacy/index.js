@@ -1,4 +1,4 @@
-import { exportInput } from '../domain/privacy.js';
+import { exportInput } from '../domain/accounts/privacy.js';
 import { keepAccount, previewDeletion, requestDeletion } from './deletion.js';
 import {
   ATTEMPT_SECONDS,

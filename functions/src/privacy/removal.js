@@ -1,6 +1,6 @@
 import { closeBook } from '../booking/upkeep.js';
 import { DAY } from '../domain/calendar.js';
-import { canKeep, KEEP_DAYS, keepUntil } from '../domain/privacy.js';
+import { canKeep, KEEP_DAYS, keepUntil } from '../domain/accounts/privacy.js';
 import { UNFINISHED } from '../domain/statuses.js';
 import { sweep } from '../platform/sweep.js';
 import { holdings } from './holdings.js';

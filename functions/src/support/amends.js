@@ -3,7 +3,7 @@ import { extendPass } from '../booking/passes.js';
 import { lastDateOf } from '../domain/booking/book.js';
 import { creditsAre } from '../domain/booking/planWords.js';
 import { Refusal } from '../domain/refusal.js';
-import { extensionRange } from '../domain/support.js';
+import { extensionRange } from '../domain/support/support.js';
 import { counted, shortDate } from '../domain/wording.js';
 import { recordStaffAction } from '../platform/audit.js';
 import { foundFor } from '../platform/found.js';

@@ -1,5 +1,5 @@
 // The kitchen's only way to a customer's profile, passes and statement.
-import { phoneInWords } from '../domain/phone.js';
+import { phoneInWords } from '../domain/accounts/phone.js';
 import { Refusal } from '../domain/refusal.js';
 import { UNFINISHED } from '../domain/statuses.js';
 import { foundFor } from '../platform/found.js';

@@ -1,11 +1,11 @@
-import { answerInput, ratingInput, reportInput } from '../domain/feedback.js';
+import { answerInput, ratingInput, reportInput } from '../domain/support/feedback.js';
 import {
   customerInput,
   extensionInput,
   makeGoodInput,
   searchInput,
   statementInput,
-} from '../domain/support.js';
+} from '../domain/support/support.js';
 import { extendWithNote, makeGoodWithNote } from './amends.js';
 import { findCustomer, getCustomer, getPassStatement, getRecentBuyers } from './customers.js';
 import { rateDelivery } from './ratings.js';

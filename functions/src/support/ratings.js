@@ -1,4 +1,4 @@
-import { canRate } from '../domain/feedback.js';
+import { canRate } from '../domain/support/feedback.js';
 import { Refusal } from '../domain/refusal.js';
 import { foundFor } from '../platform/found.js';
 

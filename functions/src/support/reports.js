@@ -1,5 +1,5 @@
 import { makeDeliveryGood } from '../booking/ourFault.js';
-import { canReport, lastDayToReport, wasDue } from '../domain/feedback.js';
+import { canReport, lastDayToReport, wasDue } from '../domain/support/feedback.js';
 import { Refusal } from '../domain/refusal.js';
 import { counted, firstNameOf, shortDate } from '../domain/wording.js';
 import { recordStaffAction } from '../platform/audit.js';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { streetInWords } from '#domain/address';
+import { streetInWords } from '#domain/accounts/address';
 import Badge from '../../../components/Badge';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { addressInput } from '#domain/address';
+import { addressInput } from '#domain/accounts/address';
 import Button from '../../../components/Button';
 import FormField from '../../../components/FormField';
 import Screen from '../../../components/Screen';

@@ -1,4 +1,4 @@
-import { MOST_ADDRESSES, pinOf, TOO_MANY_ADDRESSES } from '#domain/address';
+import { MOST_ADDRESSES, pinOf, TOO_MANY_ADDRESSES } from '#domain/accounts/address';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import Loaded from '../../../components/Loaded';

@@ -1,5 +1,5 @@
 import { useFormState, useWatch } from 'react-hook-form';
-import { isPincode, OUT_OF_AREA, servedAreaOf } from '#domain/address';
+import { isPincode, OUT_OF_AREA, servedAreaOf } from '#domain/accounts/address';
 import ChipGroup from '../../../components/ChipGroup';
 import FormField from '../../../components/FormField';
 

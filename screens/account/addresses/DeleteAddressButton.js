@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { streetInWords } from '#domain/address';
+import { streetInWords } from '#domain/accounts/address';
 import Button from '../../../components/Button';
 import { useConfirm, useToast } from '../../../context/OverlayContext';
 import { useDeleteAddress } from '../../../hooks/useAddresses';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { pinOf, servedAreaOf } from '#domain/address';
+import { pinOf, servedAreaOf } from '#domain/accounts/address';
 import Button from '../../../components/Button';
 import FieldError from '../../../components/FieldError';
 import Notice from '../../../components/Notice';

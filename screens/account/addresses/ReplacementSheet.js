@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { streetInWords } from '#domain/address';
+import { streetInWords } from '#domain/accounts/address';
 import Button from '../../../components/Button';
 import OptionList from '../../../components/OptionList';
 import Sheet from '../../../components/Sheet';

@@ -1,5 +1,5 @@
 import { ALLERGENS } from '#domain/bowls';
-import { bookedClashes } from '#domain/clashes';
+import { bookedClashes } from '#domain/menu/clashes';
 import ListCard from '../../../components/ListCard';
 import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';

@@ -1,5 +1,5 @@
-import { clashOf } from '#domain/clashes';
-import { dishesToCome } from '#domain/menu';
+import { clashOf } from '#domain/menu/clashes';
+import { dishesToCome } from '#domain/menu/menu';
 import BowlBanner from '../../../components/BowlBanner';
 import Card from '../../../components/Card';
 import Text from '../../../components/Text';

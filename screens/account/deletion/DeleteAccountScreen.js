@@ -1,4 +1,4 @@
-import { KEEP_DAYS } from '#domain/privacy';
+import { KEEP_DAYS } from '#domain/accounts/privacy';
 import { counted } from '#domain/wording';
 import Button from '../../../components/Button';
 import ListCard from '../../../components/ListCard';

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { keepUntil } from '#domain/privacy';
+import { keepUntil } from '#domain/accounts/privacy';
 import { deadline } from '#domain/wording';
 import { useToast } from '../../../context/OverlayContext';
 import { useApis } from '../../../context/PlatformContext';

@@ -1,5 +1,5 @@
 import { dateOf } from '#domain/calendar';
-import { canKeep, KEEP_DAYS, keepUntil } from '#domain/privacy';
+import { canKeep, KEEP_DAYS, keepUntil } from '#domain/accounts/privacy';
 import { deadline, firstNameOf, shortDate } from '#domain/wording';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';

@@ -1,4 +1,4 @@
-import { KEEP_DAYS, keepUntil } from '#domain/privacy';
+import { KEEP_DAYS, keepUntil } from '#domain/accounts/privacy';
 import { counted, deadline } from '#domain/wording';
 import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';

@@ -1,4 +1,4 @@
-import { slotCutoffInWords } from '#domain/slots';
+import { slotCutoffInWords } from '#domain/catalog/slots';
 import IconLine from '../../../components/IconLine';
 import { useSlots } from '../../../hooks/useSlots';
 

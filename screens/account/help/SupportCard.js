@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { phoneInWords } from '#domain/phone';
+import { phoneInWords } from '#domain/accounts/phone';
 import BowlBanner from '../../../components/BowlBanner';
 import Card from '../../../components/Card';
 import Divider from '../../../components/Divider';

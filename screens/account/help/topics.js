@@ -1,10 +1,10 @@
-import { SHARE_EVERY } from '#domain/arrival';
+import { SHARE_EVERY } from '#domain/fulfilment/arrival';
 import { MAX_QTY } from '#domain/booking/inputs';
 import { GRACE_DAYS } from '#domain/booking/ourFault';
 import { WINDOW_DAYS } from '#domain/booking/planner';
 import { SECOND } from '#domain/calendar';
-import { RECHECK_DAYS } from '#domain/checkout';
-import { REPORT_DAYS } from '#domain/feedback';
+import { RECHECK_DAYS } from '#domain/billing/checkout';
+import { REPORT_DAYS } from '#domain/support/feedback';
 
 export const CREDIT_TOPICS = [
   {

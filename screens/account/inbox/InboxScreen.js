@@ -1,5 +1,5 @@
 import { dateOf } from '#domain/calendar';
-import { INBOX_DAYS } from '#domain/inbox';
+import { INBOX_DAYS } from '#domain/messaging/inbox';
 import { relativeDate } from '#domain/wording';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';

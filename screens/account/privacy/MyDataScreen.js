@@ -1,4 +1,4 @@
-import { EXPORT_DAYS, EXPORTS_A_DAY } from '#domain/privacy';
+import { EXPORT_DAYS, EXPORTS_A_DAY } from '#domain/accounts/privacy';
 import Button from '../../../components/Button';
 import IconLine from '../../../components/IconLine';
 import ListCard from '../../../components/ListCard';

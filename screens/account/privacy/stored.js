@@ -1,4 +1,4 @@
-import { INBOX_DAYS } from '#domain/inbox';
+import { INBOX_DAYS } from '#domain/messaging/inbox';
 
 /** How long a thing can be `kept`. */
 export const SPANS = {

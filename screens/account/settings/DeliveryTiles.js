@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { PixelRatio, StyleSheet } from 'react-native';
-import { avoidedInWords } from '#domain/clashes';
+import { avoidedInWords } from '#domain/menu/clashes';
 import { listed } from '#domain/wording';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';

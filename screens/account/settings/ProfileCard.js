@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { dateOf } from '#domain/calendar';
-import { STAFF_ROLES } from '#domain/staff';
+import { STAFF_ROLES } from '#domain/accounts/staff';
 import { monthAndYear } from '#domain/wording';
 import Avatar from '../../../components/Avatar';
 import BowlPicture from '../../../components/BowlPicture';

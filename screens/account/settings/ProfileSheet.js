@@ -1,4 +1,4 @@
-import { profileInput } from '#domain/profile';
+import { profileInput } from '#domain/accounts/profile';
 import FormSheet from '../../../components/FormSheet';
 import ProfileFields from '../../../components/ProfileFields';
 import { useToast } from '../../../context/OverlayContext';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { phoneInWords } from '#domain/phone';
+import { phoneInWords } from '#domain/accounts/phone';
 import AddPhoneSheet from '../../../components/AddPhoneSheet';
 import Button from '../../../components/Button';
 import ListCard from '../../../components/ListCard';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { BOWL_NAMES, BOWL_TYPES } from '#domain/bowls';
-import { savingPercent } from '#domain/pricing';
+import { savingPercent } from '#domain/billing/pricing';
 import { rupees } from '#domain/wording';
 import Button from '../../../components/Button';
 import ChipGroup from '../../../components/ChipGroup';

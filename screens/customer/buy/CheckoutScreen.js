@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { canInvoice } from '#domain/invoiceRecord';
+import { canInvoice } from '#domain/billing/invoiceRecord';
 import EmptyState from '../../../components/EmptyState';
 import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';

@@ -1,4 +1,4 @@
-import { taxIn } from '#domain/tax';
+import { taxIn } from '#domain/billing/tax';
 import { rupees } from '#domain/wording';
 import Card from '../../../components/Card';
 import Divider from '../../../components/Divider';

@@ -1,6 +1,6 @@
 import { MINUTE, timeOf } from '#domain/calendar';
-import { IDLE_MINUTES } from '#domain/checkout';
-import { purchaseInWords } from '#domain/purchaseWords';
+import { IDLE_MINUTES } from '#domain/billing/checkout';
+import { purchaseInWords } from '#domain/billing/purchaseWords';
 import { clockTime } from '#domain/wording';
 import Notice from '../../../components/Notice';
 import { useNow } from '../../../hooks/useNow';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { companyForm, couponForm } from '#domain/checkout';
-import { quoteOf } from '#domain/pricing';
+import { companyForm, couponForm } from '#domain/billing/checkout';
+import { quoteOf } from '#domain/billing/pricing';
 import { usePayments, useQuote } from '../../../hooks/usePayments';
 import { usePurchase } from '../../../hooks/usePurchase';
 import { useServerForm } from '../../../hooks/useServerForm';

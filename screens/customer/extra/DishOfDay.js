@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { dishNameOf } from '#domain/bowls';
-import { nutritionLine } from '#domain/nutrition';
+import { nutritionLine } from '#domain/menu/nutrition';
 import BowlPicture from '../../../components/BowlPicture';
 import Card from '../../../components/Card';
 import ClashBadge from '../../../components/ClashBadge';

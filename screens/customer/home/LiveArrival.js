@@ -1,4 +1,4 @@
-import { riderInWords } from '#domain/arrival';
+import { riderInWords } from '#domain/fulfilment/arrival';
 import { timeRange } from '#domain/wording';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';

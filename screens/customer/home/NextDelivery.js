@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isOnItsWay } from '#domain/drops';
+import { isOnItsWay } from '#domain/fulfilment/drops';
 import { relativeDate, timeRange } from '#domain/wording';
 import DeliveryHero from '../../../components/DeliveryHero';
 import Stack from '../../../components/Stack';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
-import { perBowlPaise } from '#domain/pricing';
+import { perBowlPaise } from '#domain/billing/pricing';
 import { rupees } from '#domain/wording';
 import Badge from '../../../components/Badge';
 import BowlPicture from '../../../components/BowlPicture';

@@ -1,5 +1,5 @@
-import { nextDeliveries } from '#domain/orders';
-import { promptsOf } from '#domain/prompts';
+import { nextDeliveries } from '#domain/fulfilment/orders';
+import { promptsOf } from '#domain/booking/prompts';
 import ListCard from '../../../components/ListCard';
 import FollowingDelivery from './FollowingDelivery';
 import IdleCard from './IdleCard';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { dateOf, isSunday } from '#domain/calendar';
-import { eatenInWeek, grams } from '#domain/nutrition';
-import { thisWeekOf } from '#domain/week';
+import { eatenInWeek, grams } from '#domain/menu/nutrition';
+import { thisWeekOf } from '#domain/booking/week';
 import Row from '../../../components/Row';
 import Section from '../../../components/Section';
 import DaySheet from './DaySheet';

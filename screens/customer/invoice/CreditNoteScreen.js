@@ -1,4 +1,4 @@
-import { creditNoteFile } from '#domain/invoiceFile';
+import { creditNoteFile } from '#domain/billing/invoiceFile';
 import Loaded from '../../../components/Loaded';
 import { BLANK_PAGE } from '../../../components/PdfPages';
 import { useCreditNotePdf } from '../../../hooks/useCreditNotes';

@@ -1,4 +1,4 @@
-import { invoiceFile } from '#domain/invoiceFile';
+import { invoiceFile } from '#domain/billing/invoiceFile';
 import EmptyState from '../../../components/EmptyState';
 import Loaded from '../../../components/Loaded';
 import NotInWallet, { isDenied } from '../../../components/NotInWallet';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
-import { energySharesOf, kcal } from '#domain/nutrition';
+import { energySharesOf, kcal } from '#domain/menu/nutrition';
 import Text from '../../../components/Text';
 import { useTheme } from '../../../context/ThemeContext';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { clashOf } from '#domain/clashes';
-import { mismatchOf } from '#domain/menuFilters';
+import { clashOf } from '#domain/menu/clashes';
+import { mismatchOf } from '#domain/menu/menuFilters';
 import BowlPair from '../../../components/BowlPair';
 import { useProfile } from '../../../hooks/useProfile';
 import ChefsPickCard from './ChefsPickCard';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { bookingMarks, dateToBook, hasUsablePass } from '#domain/menu';
+import { bookingMarks, dateToBook, hasUsablePass } from '#domain/menu/menu';
 import { shortDate } from '#domain/wording';
 import Button from '../../../components/Button';
 import Text from '../../../components/Text';

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { nutritionLine } from '#domain/nutrition';
+import { nutritionLine } from '#domain/menu/nutrition';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import DishPicture from '../../../components/DishPicture';

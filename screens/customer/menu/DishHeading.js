@@ -1,6 +1,6 @@
 import { BOWL_NAMES } from '#domain/bowls';
-import { isHighProtein } from '#domain/menuFilters';
-import { grams } from '#domain/nutrition';
+import { isHighProtein } from '#domain/menu/menuFilters';
+import { grams } from '#domain/menu/nutrition';
 import { listed, shortDate } from '#domain/wording';
 import Badge from '../../../components/Badge';
 import Row from '../../../components/Row';

@@ -1,4 +1,4 @@
-import { clashOf } from '#domain/clashes';
+import { clashOf } from '#domain/menu/clashes';
 import Notice from '../../../components/Notice';
 import { useProfile } from '../../../hooks/useProfile';
 import DishAction from './DishAction';

@@ -1,4 +1,4 @@
-import { servingDatesOf } from '#domain/menu';
+import { servingDatesOf } from '#domain/menu/menu';
 import EmptyState from '../../../components/EmptyState';
 import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';

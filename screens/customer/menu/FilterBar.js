@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { ScrollView, StyleSheet } from 'react-native';
-import { MENU_FILTERS } from '#domain/menuFilters';
+import { MENU_FILTERS } from '#domain/menu/menuFilters';
 import Chip from '../../../components/Chip';
 import IconButton from '../../../components/IconButton';
 import { useProfile } from '../../../hooks/useProfile';

@@ -1,4 +1,4 @@
-import { factsAbout } from '#domain/menu';
+import { factsAbout } from '#domain/menu/menu';
 import FruitFact from '../../../components/FruitFact';
 import ListCard from '../../../components/ListCard';
 import Section from '../../../components/Section';

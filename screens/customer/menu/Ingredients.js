@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { containsInWords } from '#domain/clashes';
+import { containsInWords } from '#domain/menu/clashes';
 import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import Section from '../../../components/Section';

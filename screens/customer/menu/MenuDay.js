@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { bookedClashes } from '#domain/clashes';
-import { bookingMarks } from '#domain/menu';
+import { bookedClashes } from '#domain/menu/clashes';
+import { bookingMarks } from '#domain/menu/menu';
 import { namedDate } from '#domain/wording';
 import Badge from '../../../components/Badge';
 import Icon from '../../../components/Icon';

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { addDays, weekOf } from '#domain/calendar';
-import { menuOn } from '#domain/menu';
+import { menuOn } from '#domain/menu/menu';
 import ChipGroup from '../../../components/ChipGroup';
 import Loaded from '../../../components/Loaded';
 import Row from '../../../components/Row';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
 import { View } from 'react-native';
-import { avoidedInWords } from '#domain/clashes';
-import { daysWorthBooking } from '#domain/menuFilters';
+import { avoidedInWords } from '#domain/menu/clashes';
+import { daysWorthBooking } from '#domain/menu/menuFilters';
 import { counted, shortDate } from '#domain/wording';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { DAILY_CALORIES, kcal } from '#domain/nutrition';
+import { DAILY_CALORIES, kcal } from '#domain/menu/nutrition';
 import Card from '../../../components/Card';
 import Divider from '../../../components/Divider';
 import Row from '../../../components/Row';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { addDays } from '#domain/calendar';
-import { eatenInWeek, recentMondays } from '#domain/nutrition';
+import { eatenInWeek, recentMondays } from '#domain/menu/nutrition';
 import { dayAndMonth } from '#domain/wording';
 import EmptyState from '../../../components/EmptyState';
 import IconButton from '../../../components/IconButton';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { dishNameOf } from '#domain/bowls';
-import { grams, nutritionLine } from '#domain/nutrition';
+import { grams, nutritionLine } from '#domain/menu/nutrition';
 import { weekdayAndDay, weekInWords } from '#domain/wording';
 import BowlPicture from '../../../components/BowlPicture';
 import ListCard from '../../../components/ListCard';

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { grams, kcal } from '#domain/nutrition';
+import { grams, kcal } from '#domain/menu/nutrition';
 import { counted, dayAndMonth, weekInWords } from '#domain/wording';
 import BarChart from '../../../components/BarChart';
 import Card from '../../../components/Card';

@@ -1,4 +1,4 @@
-import { canRate, wasDue } from '#domain/feedback';
+import { canRate, wasDue } from '#domain/support/feedback';
 import { useNow } from '../../../hooks/useNow';
 import ProblemReport from './ProblemReport';
 import RatingCard from './RatingCard';

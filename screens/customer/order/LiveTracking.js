@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { pinOf } from '#domain/address';
-import { riderInWords } from '#domain/arrival';
+import { pinOf } from '#domain/accounts/address';
+import { riderInWords } from '#domain/fulfilment/arrival';
 import { counted, timeRange } from '#domain/wording';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';

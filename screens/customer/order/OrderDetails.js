@@ -1,4 +1,4 @@
-import { addressInWords, streetInWords } from '#domain/address';
+import { addressInWords, streetInWords } from '#domain/accounts/address';
 import { shortDate, timeRange } from '#domain/wording';
 import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';

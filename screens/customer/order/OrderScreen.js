@@ -1,4 +1,4 @@
-import { isOnItsWay } from '#domain/drops';
+import { isOnItsWay } from '#domain/fulfilment/drops';
 import { namedDate, timeRange } from '#domain/wording';
 import EmptyState from '../../../components/EmptyState';
 import Loaded from '../../../components/Loaded';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { canReport, lastDayToReport } from '#domain/feedback';
+import { canReport, lastDayToReport } from '#domain/support/feedback';
 import { shortDate } from '#domain/wording';
 import Card from '../../../components/Card';
 import IconLine from '../../../components/IconLine';

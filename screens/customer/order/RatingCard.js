@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { STAR_NAMES } from '#domain/feedback';
+import { STAR_NAMES } from '#domain/support/feedback';
 import { counted } from '#domain/wording';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { dishNameOf } from '#domain/bowls';
-import { REPORT_TOPICS, reportInput } from '#domain/feedback';
+import { REPORT_TOPICS, reportInput } from '#domain/support/feedback';
 import { shortDate } from '#domain/wording';
 import ChipGroup from '../../../components/ChipGroup';
 import FieldError from '../../../components/FieldError';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { kmBetween } from '#domain/arrival';
+import { kmBetween } from '#domain/fulfilment/arrival';
 import PinMap from '../../../components/PinMap';
 
 // How far the rider may get from where the map last framed them: less than its margin would hide.

@@ -1,8 +1,8 @@
 import { cancelReasonInWords } from '#domain/booking/words';
-import { failReasonInWords } from '#domain/failReasons';
-import { timelineOf } from '#domain/orders';
+import { failReasonInWords } from '#domain/fulfilment/failReasons';
+import { timelineOf } from '#domain/fulfilment/orders';
 import { isOpen } from '#domain/statuses';
-import { DELIVERED_TO, isOverdue } from '#domain/statusPath';
+import { DELIVERED_TO, isOverdue } from '#domain/fulfilment/statusPath';
 import Card from '../../../components/Card';
 import Section from '../../../components/Section';
 import { useNow } from '../../../hooks/useNow';

@@ -1,5 +1,5 @@
 import { dateOf } from '#domain/calendar';
-import { inArrivalOrder, isPast } from '#domain/orders';
+import { inArrivalOrder, isPast } from '#domain/fulfilment/orders';
 import { monthAndYear, weekInWords } from '#domain/wording';
 
 function underHeadings(orders, headingOf) {

@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { mondayOf } from '#domain/calendar';
-import { servingDatesOf } from '#domain/menu';
+import { servingDatesOf } from '#domain/menu/menu';
 import { useApis } from '../../../context/PlatformContext';
 import { useFruitFacts, useMenuDays, useMenuItems } from '../../../hooks/useMenu';
 import { useToday } from '../../../hooks/useNow';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { purchaseInWords } from '#domain/purchaseWords';
+import { purchaseInWords } from '#domain/billing/purchaseWords';
 import { moment, rupees } from '#domain/wording';
 import AmountRow from '../../../components/AmountRow';
 import { useNow } from '../../../hooks/useNow';

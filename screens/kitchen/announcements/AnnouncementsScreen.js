@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ANNOUNCEMENTS_A_DAY } from '#domain/announcements';
+import { ANNOUNCEMENTS_A_DAY } from '#domain/messaging/announcements';
 import { dateOf } from '#domain/calendar';
 import { relativeDate } from '#domain/wording';
 import Button from '../../../components/Button';

@@ -1,4 +1,4 @@
-import { ANNOUNCEMENTS_A_DAY } from '#domain/announcements';
+import { ANNOUNCEMENTS_A_DAY } from '#domain/messaging/announcements';
 import { counted } from '#domain/wording';
 import Card from '../../../components/Card';
 import IconDisc from '../../../components/IconDisc';

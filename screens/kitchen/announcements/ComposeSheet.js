@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import { announcementForm, DESTINATIONS, LONGEST } from '#domain/announcements';
+import { announcementForm, DESTINATIONS, LONGEST } from '#domain/messaging/announcements';
 import { counted } from '#domain/wording';
 import ChipGroup from '../../../components/ChipGroup';
 import FormField from '../../../components/FormField';

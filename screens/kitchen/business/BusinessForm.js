@@ -1,5 +1,5 @@
-import { businessFields, businessInput } from '#domain/business';
-import { phoneInWords } from '#domain/phone';
+import { businessFields, businessInput } from '#domain/catalog/business';
+import { phoneInWords } from '#domain/accounts/phone';
 import EditorScreen from '../../../components/EditorScreen';
 import FieldPair from '../../../components/FieldPair';
 import FormField from '../../../components/FormField';

@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import { closeDayInput } from '#domain/closedDays';
+import { closeDayInput } from '#domain/catalog/closedDays';
 import { shortDate } from '#domain/wording';
 import ChipGroup from '../../../components/ChipGroup';
 import FormField from '../../../components/FormField';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { lastDayToPlan } from '#domain/closedDays';
+import { lastDayToPlan } from '#domain/catalog/closedDays';
 import Card from '../../../components/Card';
 import DatePicker from '../../../components/DatePicker';
 import ListCard from '../../../components/ListCard';

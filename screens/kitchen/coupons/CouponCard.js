@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { couponStateOf, discountInWords } from '#domain/couponTerms';
+import { couponStateOf, discountInWords } from '#domain/billing/couponTerms';
 import { fullDate, rupees } from '#domain/wording';
 import Card from '../../../components/Card';
 import Meter from '../../../components/Meter';

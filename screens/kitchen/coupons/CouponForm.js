@@ -1,5 +1,5 @@
 import { addDays } from '#domain/calendar';
-import { couponFieldsFor, couponInput } from '#domain/couponTerms';
+import { couponFieldsFor, couponInput } from '#domain/billing/couponTerms';
 import { rupeesAsTyped } from '#domain/fields';
 import { fullDate } from '#domain/wording';
 import ChipGroup from '../../../components/ChipGroup';

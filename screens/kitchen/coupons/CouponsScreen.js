@@ -1,4 +1,4 @@
-import { couponStateOf } from '#domain/couponTerms';
+import { couponStateOf } from '#domain/billing/couponTerms';
 import Section from '../../../components/Section';
 import ShelfScreen from '../../../components/ShelfScreen';
 import { useCoupons } from '../../../hooks/useCoupons';

@@ -1,5 +1,5 @@
 import { dateOf } from '#domain/calendar';
-import { phoneInWords } from '#domain/phone';
+import { phoneInWords } from '#domain/accounts/phone';
 import { firstNameOf, fullDate } from '#domain/wording';
 import Avatar from '../../../components/Avatar';
 import Card from '../../../components/Card';

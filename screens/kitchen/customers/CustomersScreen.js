@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { searchInput } from '#domain/support';
+import { searchInput } from '#domain/support/support';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
 import FormField from '../../../components/FormField';

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { addressInWords } from '#domain/address';
+import { addressInWords } from '#domain/accounts/address';
 import { holdsPlace } from '#domain/booking/book';
 import { bowlsInWords } from '#domain/booking/planWords';
 import { dishNameOf } from '#domain/bowls';
-import { FAIL_REASONS } from '#domain/failReasons';
-import { wasDue } from '#domain/feedback';
+import { FAIL_REASONS } from '#domain/fulfilment/failReasons';
+import { wasDue } from '#domain/support/feedback';
 import { counted, shortDate } from '#domain/wording';
 import Badge from '../../../components/Badge';
 import BowlPicture from '../../../components/BowlPicture';

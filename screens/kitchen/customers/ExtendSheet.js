@@ -1,5 +1,5 @@
 import { useController } from 'react-hook-form';
-import { extensionInput, extensionRange } from '#domain/support';
+import { extensionInput, extensionRange } from '#domain/support/support';
 import { firstNameOf, shortDate } from '#domain/wording';
 import DatePicker from '../../../components/DatePicker';
 import FieldError from '../../../components/FieldError';

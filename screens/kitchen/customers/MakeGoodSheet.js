@@ -1,5 +1,5 @@
 import { dishNameOf } from '#domain/bowls';
-import { makeGoodInput } from '#domain/support';
+import { makeGoodInput } from '#domain/support/support';
 import { shortDate } from '#domain/wording';
 import FormSheet from '../../../components/FormSheet';
 import MakeGoodNotice, { makeGoodLabel } from '../../../components/MakeGoodNotice';

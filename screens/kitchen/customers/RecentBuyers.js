@@ -1,5 +1,5 @@
 import { dateOf } from '#domain/calendar';
-import { phoneInWords } from '#domain/phone';
+import { phoneInWords } from '#domain/accounts/phone';
 import { relativeDate } from '#domain/wording';
 import AmountRow from '../../../components/AmountRow';
 import Avatar from '../../../components/Avatar';

@@ -1,6 +1,6 @@
-import { couponStateOf } from '#domain/couponTerms';
-import { canInvoice } from '#domain/invoiceRecord';
-import { STAFF_ROLES } from '#domain/staff';
+import { couponStateOf } from '#domain/billing/couponTerms';
+import { canInvoice } from '#domain/billing/invoiceRecord';
+import { STAFF_ROLES } from '#domain/accounts/staff';
 import { counted, moment, relativeDate, rupees, timeRange } from '#domain/wording';
 import { useCoupons } from '../../../hooks/useCoupons';
 import { useMenuItems } from '../../../hooks/useMenu';

@@ -1,4 +1,4 @@
-import { countOf } from '#domain/prep';
+import { countOf } from '#domain/fulfilment/prep';
 import { counted } from '#domain/wording';
 import Text from '../../../components/Text';
 import { themedStyles } from '../../../context/ThemeContext';

@@ -1,5 +1,5 @@
-import { cancelInput } from '#domain/dispatch';
-import { countOf, idsOf } from '#domain/prep';
+import { cancelInput } from '#domain/messaging/dispatch';
+import { countOf, idsOf } from '#domain/fulfilment/prep';
 import { counted } from '#domain/wording';
 import FormField from '../../../components/FormField';
 import FormSheet from '../../../components/FormSheet';

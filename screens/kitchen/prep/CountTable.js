@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { weekdayOf } from '#domain/calendar';
-import { countOf, dishesOf, isFinal, slotsOf } from '#domain/prep';
+import { countOf, dishesOf, isFinal, slotsOf } from '#domain/fulfilment/prep';
 import { counted, dayAndMonth, timeRange, weekdayName } from '#domain/wording';
 import BowlPicture from '../../../components/BowlPicture';
 import Card from '../../../components/Card';

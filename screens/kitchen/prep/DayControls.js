@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { workingDayFrom } from '#domain/prep';
+import { workingDayFrom } from '#domain/fulfilment/prep';
 import { dayAndMonth, namedDate } from '#domain/wording';
 import Button from '../../../components/Button';
 import DateSheet from '../../../components/DateSheet';

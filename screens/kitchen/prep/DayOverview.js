@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isOverdue } from '#domain/statusPath';
+import { isOverdue } from '#domain/fulfilment/statusPath';
 import { counted } from '#domain/wording';
 import Notice from '../../../components/Notice';
 import Stack from '../../../components/Stack';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { FAIL_REASONS } from '#domain/failReasons';
+import { FAIL_REASONS } from '#domain/fulfilment/failReasons';
 import Button from '../../../components/Button';
 import OptionList from '../../../components/OptionList';
 import Sheet from '../../../components/Sheet';

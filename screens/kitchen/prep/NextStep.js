@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { needsRider, nextStepOf } from '#domain/dispatch';
-import { isOverdue } from '#domain/statusPath';
+import { needsRider, nextStepOf } from '#domain/messaging/dispatch';
+import { isOverdue } from '#domain/fulfilment/statusPath';
 import { deadline } from '#domain/wording';
 import Button from '../../../components/Button';
 import Text from '../../../components/Text';

@@ -1,9 +1,9 @@
 import { bowlsInWords } from '#domain/booking/planWords';
 import { creditFateInWords } from '#domain/booking/words';
 import { dishNameOf } from '#domain/bowls';
-import { containsInWords } from '#domain/clashes';
-import { FAIL_REASONS } from '#domain/failReasons';
-import { DELIVERED_TO, timeFieldOf } from '#domain/statusPath';
+import { containsInWords } from '#domain/menu/clashes';
+import { FAIL_REASONS } from '#domain/fulfilment/failReasons';
+import { DELIVERED_TO, timeFieldOf } from '#domain/fulfilment/statusPath';
 import { moment } from '#domain/wording';
 import BowlPicture from '../../../components/BowlPicture';
 import Card from '../../../components/Card';

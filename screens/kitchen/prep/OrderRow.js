@@ -1,5 +1,5 @@
 import { bowlsInWords } from '#domain/booking/planWords';
-import { FAIL_REASONS } from '#domain/failReasons';
+import { FAIL_REASONS } from '#domain/fulfilment/failReasons';
 import { STATUS_NAMES } from '#domain/statuses';
 import Row from '../../../components/Row';
 import StatusBadge from '../../../components/StatusBadge';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { streetInWords } from '#domain/address';
+import { streetInWords } from '#domain/accounts/address';
 import { isUnfinished } from '#domain/statuses';
 import { shortDate, timeRange } from '#domain/wording';
 import ListCard from '../../../components/ListCard';

@@ -1,5 +1,5 @@
-import { nextStepOf } from '#domain/dispatch';
-import { moveProblem } from '#domain/statusPath';
+import { nextStepOf } from '#domain/messaging/dispatch';
+import { moveProblem } from '#domain/fulfilment/statusPath';
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';
 import { useNow } from '../../../hooks/useNow';

@@ -1,4 +1,4 @@
-import { groupsOf } from '#domain/prep';
+import { groupsOf } from '#domain/fulfilment/prep';
 import { counted } from '#domain/wording';
 import Avatar from '../../../components/Avatar';
 import Button from '../../../components/Button';

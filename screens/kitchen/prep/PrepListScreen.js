@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { addDays } from '#domain/calendar';
-import { workingDayFrom } from '#domain/prep';
+import { workingDayFrom } from '#domain/fulfilment/prep';
 import { shortDate } from '#domain/wording';
 import EmptyState from '../../../components/EmptyState';
 import ListScreen from '../../../components/ListScreen';

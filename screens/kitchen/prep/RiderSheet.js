@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { needsRider, shareOut } from '#domain/dispatch';
-import { idsOf } from '#domain/prep';
+import { needsRider, shareOut } from '#domain/messaging/dispatch';
+import { idsOf } from '#domain/fulfilment/prep';
 import { counted, firstNameOf, listed } from '#domain/wording';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { countInWords } from '#domain/prep';
+import { countInWords } from '#domain/fulfilment/prep';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
 

@@ -1,5 +1,5 @@
-import { isLeftTo, needsRider } from '#domain/dispatch';
-import { groupsOf } from '#domain/prep';
+import { isLeftTo, needsRider } from '#domain/messaging/dispatch';
+import { groupsOf } from '#domain/fulfilment/prep';
 import { COUNTED, isUnfinished, STATUS_NAMES } from '#domain/statuses';
 
 const BY_STATUS = [

@@ -1,4 +1,4 @@
-import { areasOf, slotsOf } from '#domain/prep';
+import { areasOf, slotsOf } from '#domain/fulfilment/prep';
 
 function buildingRows(building) {
   const { orders } = building;

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { idsOf, slotsOf } from '#domain/prep';
+import { idsOf, slotsOf } from '#domain/fulfilment/prep';
 import { counted, listed } from '#domain/wording';
 import { STATUS_LOOKS } from '../../../components/StatusBadge';
 import { useConfirm, useToast } from '../../../context/OverlayContext';

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { isDate } from '#domain/calendar';
-import { workingDayFrom } from '#domain/prep';
+import { workingDayFrom } from '#domain/fulfilment/prep';
 import { isUnfinished } from '#domain/statuses';
 import { useToday } from '../../../hooks/useNow';
 import { useDayOrders } from '../../../hooks/usePrep';

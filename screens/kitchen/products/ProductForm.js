@@ -1,7 +1,7 @@
 import { BOWL_NAMES, BOWL_TYPES } from '#domain/bowls';
 import { rupeesAsTyped } from '#domain/fields';
-import { savingPercent } from '#domain/pricing';
-import { productFields, productInput } from '#domain/products';
+import { savingPercent } from '#domain/billing/pricing';
+import { productFields, productInput } from '#domain/catalog/products';
 import ChipGroup from '../../../components/ChipGroup';
 import EditorScreen from '../../../components/EditorScreen';
 import FieldPair from '../../../components/FieldPair';

@@ -1,5 +1,5 @@
 import { BOWL_NAMES, BOWL_TYPES } from '#domain/bowls';
-import { savingPercent } from '#domain/pricing';
+import { savingPercent } from '#domain/billing/pricing';
 import ProductTicket from '../../../components/ProductTicket';
 import Section from '../../../components/Section';
 import ShelfScreen from '../../../components/ShelfScreen';

@@ -1,4 +1,4 @@
-import { answerInput } from '#domain/feedback';
+import { answerInput } from '#domain/support/feedback';
 import { shortDate } from '#domain/wording';
 import FormField from '../../../components/FormField';
 import FormSheet from '../../../components/FormSheet';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { spentFrom } from '#domain/booking/book';
-import { phoneInWords } from '#domain/phone';
+import { phoneInWords } from '#domain/accounts/phone';
 import { moment, rupees } from '#domain/wording';
 import Avatar from '../../../components/Avatar';
 import Card from '../../../components/Card';

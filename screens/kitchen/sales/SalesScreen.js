@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { firstDayOf, monthAfter, monthBefore, monthOf } from '#domain/sales';
+import { firstDayOf, monthAfter, monthBefore, monthOf } from '#domain/billing/sales';
 import { monthAndYear } from '#domain/wording';
 import Card from '../../../components/Card';
 import CreditNoteLine from '../../../components/CreditNoteLine';

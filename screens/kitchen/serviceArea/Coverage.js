@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Polyline } from 'react-native-svg';
-import { areaOf, CITY_PINCODES } from '#domain/pincodeDirectory';
+import { areaOf, CITY_PINCODES } from '#domain/catalog/pincodeDirectory';
 import Card from '../../../components/Card';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
-import { areaOf } from '#domain/pincodeDirectory';
-import { pincodeList, pincodesInput } from '#domain/serviceArea';
+import { areaOf } from '#domain/catalog/pincodeDirectory';
+import { pincodeList, pincodesInput } from '#domain/catalog/serviceArea';
 import { counted } from '#domain/wording';
 import Badge from '../../../components/Badge';
 import Button from '../../../components/Button';

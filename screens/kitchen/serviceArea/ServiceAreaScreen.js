@@ -1,5 +1,5 @@
-import { areaOf, CITY_PINCODES } from '#domain/pincodeDirectory';
-import { pincodesInWords } from '#domain/serviceArea';
+import { areaOf, CITY_PINCODES } from '#domain/catalog/pincodeDirectory';
+import { pincodesInWords } from '#domain/catalog/serviceArea';
 import Button from '../../../components/Button';
 import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';

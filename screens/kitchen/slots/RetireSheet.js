@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { daysOverfilled } from '#domain/slots';
+import { daysOverfilled } from '#domain/catalog/slots';
 import { counted, timeRange } from '#domain/wording';
 import Button from '../../../components/Button';
 import IconLine from '../../../components/IconLine';

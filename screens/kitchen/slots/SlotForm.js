@@ -1,4 +1,4 @@
-import { endAfterMove, slotFields, slotInput } from '#domain/slots';
+import { endAfterMove, slotFields, slotInput } from '#domain/catalog/slots';
 import { clockTime, counted } from '#domain/wording';
 import Card from '../../../components/Card';
 import EditorScreen from '../../../components/EditorScreen';

@@ -1,4 +1,4 @@
-import { slotCutoffInWords } from '#domain/slots';
+import { slotCutoffInWords } from '#domain/catalog/slots';
 import { counted, timeRange } from '#domain/wording';
 import IconDisc from '../../../components/IconDisc';
 import IconLine from '../../../components/IconLine';

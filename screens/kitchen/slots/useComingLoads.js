@@ -1,4 +1,4 @@
-import { comingLoadsOf } from '#domain/slots';
+import { comingLoadsOf } from '#domain/catalog/slots';
 import { useToday } from '../../../hooks/useNow';
 import { useClosedDays, useSlotLoads } from '../../../hooks/useSlots';
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { roleGrantInput } from '#domain/staff';
+import { roleGrantInput } from '#domain/accounts/staff';
 import FormField from '../../../components/FormField';
 import FormSheet from '../../../components/FormSheet';
 import Notice from '../../../components/Notice';

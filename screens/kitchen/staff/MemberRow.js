@@ -1,5 +1,5 @@
-import { phoneInWords } from '#domain/phone';
-import { staffNameOf } from '#domain/staff';
+import { phoneInWords } from '#domain/accounts/phone';
+import { staffNameOf } from '#domain/accounts/staff';
 import { counted } from '#domain/wording';
 import Avatar from '../../../components/Avatar';
 import Badge from '../../../components/Badge';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { dropsFateInWords, STAFF_ROLES, staffNameOf } from '#domain/staff';
+import { dropsFateInWords, STAFF_ROLES, staffNameOf } from '#domain/accounts/staff';
 import { firstNameOf } from '#domain/wording';
 import Button from '../../../components/Button';
 import CallCard from '../../../components/CallCard';

@@ -1,4 +1,4 @@
-import { STAFF_ROLES } from '#domain/staff';
+import { STAFF_ROLES } from '#domain/accounts/staff';
 import OptionList from '../../../components/OptionList';
 
 const OPTIONS = Object.entries({ rider: 'bicycle', kitchen: 'restaurant' }).map(([role, icon]) => ({

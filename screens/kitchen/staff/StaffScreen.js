@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { STAFF_ROLES } from '#domain/staff';
+import { STAFF_ROLES } from '#domain/accounts/staff';
 import Button from '../../../components/Button';
 import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';

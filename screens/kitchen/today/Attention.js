@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { dateOf } from '#domain/calendar';
-import { menuGapsOf } from '#domain/menuGaps';
+import { menuGapsOf } from '#domain/menu/menuGaps';
 import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';
 import Loaded from '../../../components/Loaded';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { readinessOf } from '#domain/setup';
+import { readinessOf } from '#domain/catalog/setup';
 import Badge from '../../../components/Badge';
 import BowlBanner from '../../../components/BowlBanner';
 import Card from '../../../components/Card';

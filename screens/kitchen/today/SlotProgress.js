@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { slotsOf } from '#domain/prep';
+import { slotsOf } from '#domain/fulfilment/prep';
 import { counted, timeRange } from '#domain/wording';
 import Icon from '../../../components/Icon';
 import ListCard from '../../../components/ListCard';

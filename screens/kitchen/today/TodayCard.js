@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { isSunday } from '#domain/calendar';
-import { countOf, dishesOf } from '#domain/prep';
+import { countOf, dishesOf } from '#domain/fulfilment/prep';
 import { counted } from '#domain/wording';
 import Badge from '../../../components/Badge';
 import BowlBanner from '../../../components/BowlBanner';

@@ -1,10 +1,10 @@
 import { sumOf } from '#domain/booking/book';
 import { BOWL_NAMES } from '#domain/bowls';
 import { dateOf } from '#domain/calendar';
-import { needsRider } from '#domain/dispatch';
-import { FAIL_REASONS } from '#domain/failReasons';
-import { groupsOf, slotsOf } from '#domain/prep';
-import { isLate } from '#domain/statusPath';
+import { needsRider } from '#domain/messaging/dispatch';
+import { FAIL_REASONS } from '#domain/fulfilment/failReasons';
+import { groupsOf, slotsOf } from '#domain/fulfilment/prep';
+import { isLate } from '#domain/fulfilment/statusPath';
 import { clockTime, counted, listed, relativeDate, shortDate } from '#domain/wording';
 
 const late = ([{ slotId, slot }, ...others]) => ({

@@ -1,8 +1,8 @@
 // What an invoice or a credit note says, from its frozen record alone. `layout.js` sets it on the page.
-import { amountInWords } from '../../domain/amountInWords.js';
+import { amountInWords } from '../../domain/billing/amountInWords.js';
 import { BOWL_NAMES } from '../../domain/bowls.js';
 import { dateOf } from '../../domain/calendar.js';
-import { phoneInWords } from '../../domain/phone.js';
+import { phoneInWords } from '../../domain/accounts/phone.js';
 import { counted, fullDate, rupees } from '../../domain/wording.js';
 
 const toThePaisa = (paise) => `${rupees(paise)}${paise % 100 ? '' : '.00'}`;

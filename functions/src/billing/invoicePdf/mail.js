@@ -1,4 +1,4 @@
-import { invoiceFile } from '../../domain/invoiceFile.js';
+import { invoiceFile } from '../../domain/billing/invoiceFile.js';
 import { firstNameOf, rupees } from '../../domain/wording.js';
 
 /** Plain text only, and nothing that the customer typed goes into a header but their address. */

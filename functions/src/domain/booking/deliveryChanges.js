@@ -1,6 +1,6 @@
 // What a customer can do to one delivery. Doing any of them twice changes nothing more.
 import { weekdayOf } from '../calendar.js';
-import { clashOf } from '../clashes.js';
+import { clashOf } from '../menu/clashes.js';
 import { Refusal } from '../refusal.js';
 import { IN_KITCHEN, isOpen } from '../statuses.js';
 import { shortDate } from '../wording.js';

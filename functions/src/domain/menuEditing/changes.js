@@ -2,7 +2,7 @@
 // `days` to write, any item `saved` or `removed`, and a `summary` of what was done.
 import { BOWL_NAMES } from '../bowls.js';
 import { weekOf } from '../calendar.js';
-import { requireComingDay } from '../closedDays.js';
+import { requireComingDay } from '../catalog/closedDays.js';
 import { Refusal } from '../refusal.js';
 import { dayAndMonth, listed, shortDate } from '../wording.js';
 

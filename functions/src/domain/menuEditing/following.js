@@ -1,7 +1,7 @@
 // A delivery carries a copy of its dish, which follows the menu until preparation starts.
 import { dishFields } from '../booking/delivery.js';
 import { BOWL_NAMES, dishOf } from '../bowls.js';
-import { clashOf } from '../clashes.js';
+import { clashOf } from '../menu/clashes.js';
 import { counted, shortDate } from '../wording.js';
 
 export const FOLLOWING = ['scheduled', 'skipped'];

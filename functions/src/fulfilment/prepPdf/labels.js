@@ -1,7 +1,7 @@
 // One label a bowl, in packing order, for A4 sheets of 24 labels of 64 x 34 mm.
 import { dishNameOf } from '../../domain/bowls.js';
-import { containsInWords } from '../../domain/clashes.js';
-import { areasOf, slotsOf } from '../../domain/prep.js';
+import { containsInWords } from '../../domain/menu/clashes.js';
+import { areasOf, slotsOf } from '../../domain/fulfilment/prep.js';
 import { shortDate, timeRange } from '../../domain/wording.js';
 import { INKS } from '../../platform/pdf/document.js';
 import { writeText } from '../../platform/pdf/text.js';

@@ -1,5 +1,5 @@
-import { prepSheetInput } from '../../domain/dispatch.js';
-import { countOf } from '../../domain/prep.js';
+import { prepSheetInput } from '../../domain/messaging/dispatch.js';
+import { countOf } from '../../domain/fulfilment/prep.js';
 import { Refusal } from '../../domain/refusal.js';
 import { COUNTED } from '../../domain/statuses.js';
 import { fullDate, shortDate } from '../../domain/wording.js';

@@ -1,7 +1,14 @@
 // The prep sheet: what to make, and then what to pack for each building.
 import { BOWL_NAMES, BOWL_TYPES } from '../../domain/bowls.js';
 import { dateOf, timeOf } from '../../domain/calendar.js';
-import { areasOf, countInWords, countOf, dishesOf, isFinal, slotsOf } from '../../domain/prep.js';
+import {
+  areasOf,
+  countInWords,
+  countOf,
+  dishesOf,
+  isFinal,
+  slotsOf,
+} from '../../domain/fulfilment/prep.js';
 import { clockTime, listed, shortDate, timeRange } from '../../domain/wording.js';
 import { drawMark, INKS } from '../../platform/pdf/document.js';
 import { writeText } from '../../platform/pdf/text.js';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { lastDayToPlan } from '#domain/closedDays';
+import { lastDayToPlan } from '#domain/catalog/closedDays';
 import { closureOn, dishesOn, plannedDatesOf } from '#domain/menuEditing/changes';
 import { namedDate, shortDate } from '#domain/wording';
 import DateSheet from '../../../../components/DateSheet';

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { nutritionLine } from '#domain/nutrition';
+import { nutritionLine } from '#domain/menu/nutrition';
 import { counted } from '#domain/wording';
 import Badge from '../../../../components/Badge';
 import Row from '../../../../components/Row';

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { addDays, mondayOf, weekOf } from '#domain/calendar';
-import { lastDayToPlan } from '#domain/closedDays';
+import { lastDayToPlan } from '#domain/catalog/closedDays';
 import { relativeWeek, weekSpan } from '#domain/menuEditing/overview';
 import Button from '../../../../components/Button';
 import Card from '../../../../components/Card';

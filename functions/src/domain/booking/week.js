@@ -1,0 +1,27 @@
+import { holdsPlace, isPausedOn } from './book.js';
+import { dateProblem } from './suggestions.js';
+import { dateOf, weekdayOf, weekOf } from '../calendar.js';
+import { inArrivalOrder } from '../fulfilment/orders.js';
+
+function dayOf(book, world, date) {
+  const own = inArrivalOrder(book.deliveries.filter((delivery) => delivery.date === date));
+  const bowls = own.filter(holdsPlace);
+  if (bowls.length) return { kind: 'bowls', deliveries: bowls };
+  if (world.closedDays.some((day) => day.date === date)) return { kind: 'closed' };
+
+  const skipped = own.filter(({ status }) => status === 'skipped');
+  if (skipped.length) return { kind: 'skipped', deliveries: skipped };
+
+  const paused = book.schedules.find(
+    (schedule) => isPausedOn(schedule, date) && schedule.days.includes(weekdayOf(date)),
+  );
+  if (paused) return { kind: 'paused', type: paused.type };
+  return { kind: dateProblem(world, date) ? 'gone' : 'free' };
+}
+
+/**
+ * Monday to Saturday as `{ date, kind }`: 'bowls' or 'skipped' with their `deliveries`, 'paused'
+ * with the schedule's `type`, 'closed', 'free' while an extra can be booked, and then 'gone'.
+ */
+export const thisWeekOf = (book, world) =>
+  weekOf(dateOf(world.now)).map((date) => ({ date, ...dayOf(book, world, date) }));
