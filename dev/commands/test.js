@@ -1,7 +1,9 @@
 // `npm test` runs every suite; `npm test -- domain e2e` runs the named ones.
 import { EXPORT_WEB, requirePrerequisites, runOnEmulators, runOrExit } from './tools.js';
 
-const nodeTests = (folder) => `node --test --test-reporter=spec test/${folder}/*.test.js`;
+// Two files at once: on two cores Node would run one, and many would swamp the emulator.
+const nodeTests = (folder) =>
+  `node --test --test-concurrency=2 --test-reporter=spec test/${folder}/*.test.js`;
 
 const SUITES = {
   lint: { alone: 'npm run lint' },
