@@ -88,7 +88,7 @@ export default function SlotForm({ title, slot = USUAL }) {
       {daysOver > 0 && (
         <Notice
           tone="warning"
-          title={`More than that are booked on ${counted(daysOver, 'day')}`}
+          title={`${counted(daysOver, 'day is', 'days are')} already over this limit`}
           message="Nobody loses their place. A full day takes no new drops."
         />
       )}
