@@ -8,5 +8,5 @@ export default {
   userInterfaceStyle: 'automatic',
   platforms: ['android', 'ios', 'web'],
   extra: app.extra,
-  web: { output: 'single', favicon: './favicon.png' },
+  web: { output: 'single', favicon: `${import.meta.dirname}/favicon.png` },
 };
