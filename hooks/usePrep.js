@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { MINUTE } from '#domain/calendar';
-import { joinOutcomes } from '#domain/messaging/dispatch';
+import { joinOutcomes } from '#domain/fulfilment/dispatch';
 import { useApis } from '../context/PlatformContext';
 import { useAction } from './useAction';
 import { useLiveQuery } from './useLiveQuery';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { instantOf } from '#domain/calendar';
-import { loadOf, nextStepOf, shareOut } from '#domain/messaging/dispatch';
+import { loadOf, nextStepOf, shareOut } from '#domain/fulfilment/dispatch';
 import { menuGapsOf } from '#domain/menu/menuGaps';
 import { areasOf, countInWords, dishesOf, idsOf, isFinal, slotsOf } from '#domain/fulfilment/prep';
 import { STATUS_NAMES } from '#domain/statuses';

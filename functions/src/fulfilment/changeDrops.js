@@ -1,5 +1,5 @@
 import pMap from 'p-map';
-import { joinOutcomes } from '../domain/messaging/dispatch.js';
+import { joinOutcomes } from '../domain/fulfilment/dispatch.js';
 import { recordStaffAction } from '../platform/audit.js';
 
 const DROPS_PER_COMMIT = 500;

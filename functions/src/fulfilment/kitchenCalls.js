@@ -8,7 +8,7 @@ import {
   cancelInput,
   fortnightInput,
   moveInput,
-} from '../domain/messaging/dispatch.js';
+} from '../domain/fulfilment/dispatch.js';
 import { Refusal } from '../domain/refusal.js';
 import { COUNTED, isUnfinished } from '../domain/statuses.js';
 import { alreadyMoved, riderFields } from '../domain/fulfilment/statusPath.js';

@@ -1,4 +1,4 @@
-import { cancelInput } from '#domain/messaging/dispatch';
+import { cancelInput } from '#domain/fulfilment/dispatch';
 import { countOf, idsOf } from '#domain/fulfilment/prep';
 import { counted } from '#domain/wording';
 import FormField from '../../../components/FormField';

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { needsRider, nextStepOf } from '#domain/messaging/dispatch';
+import { needsRider, nextStepOf } from '#domain/fulfilment/dispatch';
 import { isOverdue } from '#domain/fulfilment/statusPath';
 import { deadline } from '#domain/wording';
 import Button from '../../../components/Button';

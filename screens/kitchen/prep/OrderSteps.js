@@ -1,4 +1,4 @@
-import { nextStepOf } from '#domain/messaging/dispatch';
+import { nextStepOf } from '#domain/fulfilment/dispatch';
 import { moveProblem } from '#domain/fulfilment/statusPath';
 import Button from '../../../components/Button';
 import Notice from '../../../components/Notice';

@@ -1,4 +1,4 @@
-import { loadOf } from '#domain/messaging/dispatch';
+import { loadOf } from '#domain/fulfilment/dispatch';
 import { counted } from '#domain/wording';
 import Avatar from '../../../components/Avatar';
 import Badge from '../../../components/Badge';

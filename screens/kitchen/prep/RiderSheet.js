@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { needsRider, shareOut } from '#domain/messaging/dispatch';
+import { needsRider, shareOut } from '#domain/fulfilment/dispatch';
 import { idsOf } from '#domain/fulfilment/prep';
 import { counted, firstNameOf, listed } from '#domain/wording';
 import Button from '../../../components/Button';

@@ -1,4 +1,4 @@
-import { isLeftTo, needsRider } from '#domain/messaging/dispatch';
+import { isLeftTo, needsRider } from '#domain/fulfilment/dispatch';
 import { groupsOf } from '#domain/fulfilment/prep';
 import { COUNTED, isUnfinished, STATUS_NAMES } from '#domain/statuses';
 

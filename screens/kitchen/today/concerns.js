@@ -1,7 +1,7 @@
 import { sumOf } from '#domain/booking/book';
 import { BOWL_NAMES } from '#domain/bowls';
 import { dateOf } from '#domain/calendar';
-import { needsRider } from '#domain/messaging/dispatch';
+import { needsRider } from '#domain/fulfilment/dispatch';
 import { FAIL_REASONS } from '#domain/fulfilment/failReasons';
 import { groupsOf, slotsOf } from '#domain/fulfilment/prep';
 import { isLate } from '#domain/fulfilment/statusPath';

@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 import { bowlsInWords } from '../booking/planWords.js';
 import { BOWL_TYPES } from '../bowls.js';
-import { deliveryIds } from '../messaging/dispatch.js';
+import { deliveryIds } from './dispatch.js';
 import { form, id } from '../fields.js';
 import { areasOf, countOf, slotsOf } from './prep.js';
 import { deliveredTo, failReason } from './statusPath.js';

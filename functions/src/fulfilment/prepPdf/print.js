@@ -1,4 +1,4 @@
-import { prepSheetInput } from '../../domain/messaging/dispatch.js';
+import { prepSheetInput } from '../../domain/fulfilment/dispatch.js';
 import { countOf } from '../../domain/fulfilment/prep.js';
 import { Refusal } from '../../domain/refusal.js';
 import { COUNTED } from '../../domain/statuses.js';

@@ -1,15 +1,9 @@
 // What the kitchen does next with a set of orders, and who takes them.
 import * as v from 'valibot';
 import { date, form, id, line, optional } from '../fields.js';
-import { areasOf, slotsOf } from '../fulfilment/prep.js';
+import { areasOf, slotsOf } from './prep.js';
 import { isUnfinished, UNFINISHED } from '../statuses.js';
-import {
-  deliveredTo,
-  failReason,
-  isOverdue,
-  nextStatusOf,
-  PATH,
-} from '../fulfilment/statusPath.js';
+import { deliveredTo, failReason, isOverdue, nextStatusOf, PATH } from './statusPath.js';
 
 const MOST_MOVED = 5000;
 // Each of these changes a customer's credits, which takes a commit of its own.
