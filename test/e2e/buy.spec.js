@@ -1,6 +1,8 @@
 import { addCustomer } from '../support/booking.js';
 import { button, expect, openAs, shown, test } from '../support/browser.js';
-import { applyCoupon, heading, openSheet, payWith } from '../support/checkout.js';
+import { applyCoupon, openSheet, payWith } from '../support/checkout.js';
+import { getHeading } from '../support/locators.js';
+import { dropNextResponse } from '../support/pageActions.js';
 import { payWrongly } from '../support/people.js';
 
 const READY = 'Your pass is ready';
@@ -32,7 +34,7 @@ test('acceptance 4: a 10% coupon lowers the total, and paying gives a pass and a
   await page.getByLabel('GSTIN').fill('27 aapfu0939f 1zv');
   await payWith(page, 'Pay ₹3,042', 'Pay by UPI');
 
-  await expect(heading(page, READY)).toBeVisible();
+  await expect(getHeading(page, READY)).toBeVisible();
   expect(await kitchen.all('passes')).toMatchObject([{ type: 'salad', creditsLeft: 20 }]);
   expect(await kitchen.all('invoices')).toMatchObject([
     { totalPaise: 304200, buyer: { companyName: 'Mehta & Sons', gstin: '27AAPFU0939F1ZV' } },
@@ -62,8 +64,7 @@ test('a lost order and a failed payment can be tried again, at the price shown',
   kitchen,
 }) => {
   await openAs(page, await kitchen.addPerson(), '/checkout/salad-20');
-  const loseAnswer = (route) => route.fetch().then(() => route.abort('timedout'));
-  await page.route('**/createOrder', loseAnswer, { times: 1 });
+  await dropNextResponse(page, 'createOrder');
   await button(page, 'Pay ₹3,380').click();
   await expect(shown(page, "We couldn't reach Katori")).toBeVisible();
 
@@ -75,7 +76,7 @@ test('a lost order and a failed payment can be tried again, at the price shown',
   const sheet = await openSheet(page, 'Try again · ₹3,042');
   await kitchen.store.update('passProducts', 'salad-20', { active: false });
   await button(sheet, 'Pay by UPI').click();
-  await expect(heading(page, READY)).toBeVisible();
+  await expect(getHeading(page, READY)).toBeVisible();
   expect(await statusesIn(kitchen)).toEqual(['failed', 'failed', 'paid']);
   expect(await kitchen.all('invoices')).toMatchObject([{ totalPaise: 304200 }]);
   expect(await kitchen.all('passes')).toHaveLength(1);
@@ -92,7 +93,7 @@ test('a lost confirmation never offers to pay again, and the pass comes by itsel
   await expect(page.getByRole('button', { name: /₹995/ })).toBeHidden();
 
   await kitchen.runJobs('settleOpenOrders');
-  await expect(heading(page, READY)).toBeVisible();
+  await expect(getHeading(page, READY)).toBeVisible();
   expect(await statusesIn(kitchen)).toEqual(['paid']);
 });
 
@@ -104,7 +105,7 @@ test('Pay applies a code that was only typed, and a zero total needs no sheet', 
   await page.getByLabel('Coupon code').fill('onthehouse');
   await button(page, 'Pay ₹745').click();
   await button(page, 'Get my pass').click();
-  await expect(heading(page, READY)).toBeVisible();
+  await expect(getHeading(page, READY)).toBeVisible();
   expect(await kitchen.all('payments')).toMatchObject([{ status: 'paid', amountPaise: 0 }]);
 });
 

@@ -2,7 +2,9 @@ import { addCustomer } from '../support/booking.js';
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
 import { payWith } from '../support/checkout.js';
 import { assertBooksBalance } from '../support/ledger.js';
-import { cardOn, choice, plan } from '../support/schedule.js';
+import { getRadio } from '../support/locators.js';
+import { dropNextResponse } from '../support/pageActions.js';
+import { cardOn, plan } from '../support/schedule.js';
 
 test('an extra takes its credit from the schedule, once, though its first answer is lost', async ({
   page,
@@ -13,14 +15,13 @@ test('an extra takes its credit from the schedule, once, though its first answer
   await openAs(page, asha, '/schedule');
   await button(page, 'Add extra').click();
   await button(page, 'Another day').click();
-  await choice(page.getByRole('dialog'), 'Mon 11 Jan').click();
+  await getRadio(page.getByRole('dialog'), 'Mon 11 Jan').click();
   await expect(shown(page, 'Your schedule also delivers on Mon 11 Jan')).toBeVisible();
-  await choice(page, 'Sat 9 Jan').click();
+  await getRadio(page, 'Sat 9 Jan').click();
   await expect(button(page, 'Buy a salad pass')).toBeVisible();
   await page.getByRole('switch', { name: 'Take 1 credit from Mon 18 Jan?' }).click();
 
-  const loseAnswer = (route) => route.fetch().then(() => route.abort());
-  await page.route('**/addExtraDelivery', loseAnswer, { times: 1 });
+  await dropNextResponse(page, 'addExtraDelivery');
   await button(page, 'Add on Sat 9 Jan · 1 credit').click();
   await button(page, 'Retry').click();
   await expect(button(page, 'Cancel Sat 9 Jan')).toBeVisible();
@@ -58,9 +59,9 @@ test('one delivery changes, and its schedule stays as it was', async ({ page, ki
   await openAs(page, asha, '/schedule');
   await button(page, 'Change Mon 11 Jan').click();
   const sheet = page.getByRole('dialog', { name: 'Change Mon 11 Jan' });
-  await choice(sheet, '4 – 5 pm').click();
+  await getRadio(sheet, '4 – 5 pm').click();
   await button(sheet, 'More bowls').click();
-  await choice(sheet, /^Home/).click();
+  await getRadio(sheet, /^Home/).click();
   await field(sheet, 'Note for the rider').fill('x'.repeat(141));
   await button(sheet, 'Save changes').click();
   await expect(sheet).toContainText('Keep the note to 140 characters or fewer');

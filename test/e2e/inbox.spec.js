@@ -3,9 +3,8 @@ import { addCustomer } from '../support/booking.js';
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
 import { payWith } from '../support/checkout.js';
 import { THURSDAY } from '../support/kitchen.js';
+import { getToast } from '../support/locators.js';
 import { allowOffers, bell, inboxOf, messages } from '../support/messages.js';
-
-const toast = (page) => page.getByRole('status');
 
 /** Queues a message for each of `titles`, oldest first, and waits until they are in the inbox. */
 async function tell(kitchen, person, titles, { at, link } = {}) {
@@ -22,7 +21,7 @@ async function openListening(page, kitchen, person) {
   await tell(kitchen, person, ['Old news']);
   await openAs(page, person);
   await expect(bell(page)).toHaveAccessibleName('Notifications, 1 unread');
-  await expect(toast(page)).toHaveCount(0);
+  await expect(getToast(page)).toHaveCount(0);
 }
 
 test('the evening reminder leads to Skip, and later news waits for Undo', async ({
@@ -35,19 +34,19 @@ test('the evening reminder leads to Skip, and later news waits for Undo', async 
   await openListening(page, kitchen, asha);
 
   await kitchen.runJobs('remindOfCutoffs');
-  await expect(toast(page)).toContainText("Chef's pick on Friday");
+  await expect(getToast(page)).toContainText("Chef's pick on Friday");
   await bell(page).click();
   await expect(messages(page).first()).toContainText('Free to skip until 12:30 am on Thu night');
   await messages(page).first().click();
   await button(page, 'Skip Fri 8 Jan').click();
-  await expect(button(toast(page), 'Undo')).toBeVisible();
+  await expect(button(getToast(page), 'Undo')).toBeVisible();
   expect((await asha.on('2027-01-08')).status).toBe('skipped');
 
   await tell(kitchen, asha, ['Fresh news'], { link: 'wallet' });
   // Under the order, Home's badge counts the two that are unread.
   await expect(page.getByLabel('Notifications, 2 unread')).toBeAttached();
-  await expect(button(toast(page), 'Undo')).toBeVisible();
-  await button(toast(page), 'View').click({ timeout: 20_000 });
+  await expect(button(getToast(page), 'Undo')).toBeVisible();
+  await button(getToast(page), 'View').click({ timeout: 20_000 });
   await expect(page).toHaveURL('/wallet');
 });
 
@@ -108,5 +107,5 @@ test('no toast repeats the receipt', async ({ page, kitchen }) => {
   await payWith(page, 'Pay ₹995', 'Pay by UPI');
   await expect(shown(page, 'Your pass is ready')).toBeVisible();
   await expect(page.getByLabel('Notifications, 2 unread')).toBeAttached();
-  expect(await toast(page).count()).toBe(0);
+  expect(await getToast(page).count()).toBe(0);
 });

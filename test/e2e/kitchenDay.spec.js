@@ -2,11 +2,9 @@ import { LOGINS } from '../../dev/logins.js';
 import { addCustomer } from '../support/booking.js';
 import { button, expect, openAs, shown, test } from '../support/browser.js';
 import { addStaff, fillDay, FRIDAY } from '../support/day.js';
+import { getCheckbox, getRadio, getTab } from '../support/locators.js';
+import { downloadFile } from '../support/pageActions.js';
 import { jan } from '../support/paperBook.js';
-
-const radio = (page, name) => page.getByRole('radio', { name });
-const checkbox = (page, name) => page.getByRole('checkbox', { name });
-const tab = (page, name) => page.getByRole('tab', { name });
 
 test('a day of 300 deliveries goes out, slot by slot, in under 30 taps', async ({
   page,
@@ -24,15 +22,15 @@ test('a day of 300 deliveries goes out, slot by slot, in under 30 taps', async (
 
   await tap(button(page, 'Open prep list'), button(page, 'Riders'));
   await tap(
-    checkbox(page, /^Imran/),
-    checkbox(page, /^Kajal/),
+    getCheckbox(page, /^Imran/),
+    getCheckbox(page, /^Kajal/),
     button(page, 'Share out 300 drops'),
   );
   await expect(shown(page, '300 orders given to Imran and Kajal')).toBeVisible();
   for (const [slot, drops] of Object.entries({ Morning: 60, Lunch: 180, Evening: 60 })) {
-    await tap(radio(page, slot));
+    await tap(getRadio(page, slot));
     for (const label of ['Start preparing', 'Mark packed', 'Send out']) await step(label, drops);
-    await expect(radio(page, `Out for delivery · ${drops}`)).toBeVisible();
+    await expect(getRadio(page, `Out for delivery · ${drops}`)).toBeVisible();
   }
 
   expect(taps).toBeLessThan(30);
@@ -48,34 +46,31 @@ test('the list follows a skip, waits for the cutoff, and says what it left', asy
   await asha.schedule({ qty: 3 });
   const orders = await fillDay(kitchen, FRIDAY, 3);
   await openAs(page, nirav, `/prep?date=${FRIDAY}`);
-  await expect(radio(page, /^All day, 4 drops, Open, 6 /)).toBeVisible();
+  await expect(getRadio(page, /^All day, 4 drops, Open, 6 /)).toBeVisible();
   await expect(shown(page, 'Prep can start at 9 pm tonight')).toBeVisible();
   await asha.act('skipDelivery', FRIDAY);
-  await expect(radio(page, /^All day, 3 drops, Open, 3 /)).toBeVisible();
+  await expect(getRadio(page, /^All day, 3 drops, Open, 3 /)).toBeVisible();
 
   await kitchen.setClock(FRIDAY, '08:00');
   await pack(orders);
-  await expect(radio(page, /^All day, 3 drops, Final/)).toBeVisible();
-  await checkbox(page, 'Bodakdev, 1 drop').click();
+  await expect(getRadio(page, /^All day, 3 drops, Final/)).toBeVisible();
+  await getCheckbox(page, 'Bodakdev, 1 drop').click();
   await button(page, 'Riders').click();
-  await checkbox(page, /^Kajal/).click();
+  await getCheckbox(page, /^Kajal/).click();
   await button(page, 'Give 1 drop to Kajal').click();
   await button(page, 'Send out · 3').click();
   await button(page, 'Send out').click();
   const report = page.getByRole('dialog', { name: "2 orders didn't change" });
   await expect(report).toContainText(/1 order sent out.*Needs a rider.*Bhavna/);
   await button(report, 'Assign riders').click();
-  await checkbox(page, /^Kajal Parmar Morning: 1 drop/).click();
+  await getCheckbox(page, /^Kajal Parmar Morning: 1 drop/).click();
   await button(page, 'Give 2 drops to Kajal').click();
   await expect(button(page, 'Send out · 2')).toBeVisible();
 
   await button(page, 'Prep sheet and labels').click();
   await expect(shown(page, 'Tap the page to zoom')).toBeVisible();
-  const [file] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, 'Download').click(),
-  ]);
-  expect(file.suggestedFilename()).toBe('Katori-prep-2027-01-08.pdf');
+  const file = await downloadFile(page);
+  expect(file.name).toBe('Katori-prep-2027-01-08.pdf');
 });
 
 test('Staff home leads to forgotten drops, and they are ended there', async ({ page, kitchen }) => {
@@ -89,7 +84,7 @@ test('Staff home leads to forgotten drops, and they are ended there', async ({ p
   await button(page, /^2 drops never ended/).click();
   await button(page, /^Asha, 2 salads/).click();
   await button(page, 'Mark not delivered').click();
-  await radio(page, 'Too late').click();
+  await getRadio(page, 'Too late').click();
   await button(page, 'Mark not delivered').click();
   await button(page, /^Asha, 1 salad/).click();
   await button(page, 'Cancel order').click();
@@ -98,7 +93,7 @@ test('Staff home leads to forgotten drops, and they are ended there', async ({ p
   await expect(shown(page, 'None left here')).toBeVisible();
   expect(await asha.passes({ isMakeGood: true })).toMatchObject([{ creditsTotal: 3 }]);
 
-  await tab(page, 'Today').click();
+  await getTab(page, 'Today').click();
   await expect(button(page, /^No salad for Mon 11 Jan/)).toBeVisible();
   await expect(button(page, /never ended/)).toBeHidden();
 
@@ -128,11 +123,11 @@ test("drops show as late when their slot ends, and one rider's round goes to ano
 
   await kitchen.setClock(jan(7), '13:31');
   await button(page, /^3 drops are late Lunch ended at 1:30/).click();
-  await radio(page, 'With Imran · 2').click();
+  await getRadio(page, 'With Imran · 2').click();
   await button(page, 'Riders').click();
-  await checkbox(page, /^Kajal/).click();
+  await getCheckbox(page, /^Kajal/).click();
   await button(page, 'Give 2 drops to Kajal').click();
-  await expect(radio(page, 'With Kajal · 2')).toBeVisible();
+  await expect(getRadio(page, 'With Kajal · 2')).toBeVisible();
   expect(await kitchen.all('deliveries', { riderId: kajal.uid })).toHaveLength(2);
 });
 
@@ -146,5 +141,5 @@ test('on a Sunday the list opens on Monday, and an empty day leads to the next',
   await openAs(page, nirav, '/prep');
   await expect(shown(page, 'No bowls are booked for Mon 11 Jan')).toBeVisible();
   await button(page, 'See Tue 12 Jan').click();
-  await expect(radio(page, /^All day, 2 drops/)).toBeVisible();
+  await expect(getRadio(page, /^All day, 2 drops/)).toBeVisible();
 });

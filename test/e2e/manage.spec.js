@@ -1,11 +1,9 @@
 import { addCustomer } from '../support/booking.js';
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
-import { applyCoupon, heading, payWith } from '../support/checkout.js';
+import { applyCoupon, payWith } from '../support/checkout.js';
+import { getHeading, getRadio, getTab } from '../support/locators.js';
 import { emptyOut, makeOperator } from '../support/manage.js';
-import { choice } from '../support/schedule.js';
 import { codeSentTo } from '../support/signIn.js';
-
-const tab = (page, name) => page.getByRole('tab', { name });
 
 async function fillIn(page, typed, submit) {
   for (const [name, text] of Object.entries(typed)) await field(page, name).fill(text);
@@ -85,9 +83,9 @@ test('a kitchen opens from an empty database and sells a pass', async ({
   };
   await fillIn(page, { Name: 'Sprout Chaat', Ingredients: 'Moong', ...figures }, 'Save dish');
   await button(page, /^Salad on Fri 8 Jan/).click();
-  await choice(page, /^Sprout Chaat/).click();
+  await getRadio(page, /^Sprout Chaat/).click();
   await button(page, 'Put on the menu').click();
-  await tab(page, 'Today').click();
+  await getTab(page, 'Today').click();
 
   await startStep('Bring in a rider');
   await button(page, 'Add someone').click();
@@ -96,9 +94,9 @@ test('a kitchen opens from an empty database and sells a pass', async ({
   await expect(checklist).toContainText('5 of 6 done');
   const other = await context.newPage();
   await signUp(other, kitchen, '+919825022222', 'Imran Shaikh');
-  await expect(tab(other, 'Drops')).toBeVisible();
+  await expect(getTab(other, 'Drops')).toBeVisible();
 
-  await tab(page, 'Manage').click();
+  await getTab(page, 'Manage').click();
   await button(page, /^Coupons/).click();
   await button(page, 'Add coupon').click();
   await fillIn(page, { Code: 'hello', 'Discount in %': '150' }, 'Save coupon');
@@ -111,14 +109,14 @@ test('a kitchen opens from an empty database and sells a pass', async ({
   await button(other, 'Continue · ₹1,850').click();
   await applyCoupon(other, 'hello');
   await payWith(other, 'Pay ₹1,665', 'Pay by UPI');
-  await expect(heading(other, 'Your pass is ready')).toBeVisible();
+  await expect(getHeading(other, 'Your pass is ready')).toBeVisible();
   expect(await kitchen.all('invoices')).toMatchObject([
     { totalPaise: 166500, seller: { name: 'Nirav Foods' }, item: { name: 'Desk 10', meals: 10 } },
   ]);
 
   await goBackAfter(page, '1 of 100 used');
   await expect(shown(page, '1 pass sold')).toBeVisible();
-  await tab(page, 'Today').click();
+  await getTab(page, 'Today').click();
   await expect(checklist).toHaveCount(0);
 });
 
@@ -134,7 +132,7 @@ test('a slot in use hands over its customers, and a role comes and goes at once'
   await openAs(page, await kitchen.addPerson({ role: 'kitchen', name: 'Nirav Patel' }), '/slots');
 
   await button(page, 'Retire Lunch').click();
-  await choice(page, /Evening/).click();
+  await getRadio(page, /Evening/).click();
   await button(page, 'Move and retire').click();
   await expect(shown(page, 'Lunch is retired')).toBeVisible();
   await expect(hers.getByTestId('next-delivery')).toContainText('4 – 5 pm');
@@ -144,13 +142,13 @@ test('a slot in use hands over its customers, and a role comes and goes at once'
   await fillIn(page, { 'Mobile number': asha.phone }, 'Add to staff');
   await expect(shown(page, 'Asha Mehta is a customer with 20 meals to go')).toBeVisible();
   await button(page, 'Add them anyway').click();
-  await expect(tab(hers, 'Drops')).toBeVisible();
+  await expect(getTab(hers, 'Drops')).toBeVisible();
 
   for (const name of [/^Asha Mehta/, /^Nirav Patel/]) {
     await button(page, name).click();
     await button(page, 'Remove from staff').click();
     await button(page, 'Remove').click();
   }
-  await expect(tab(hers, 'Wallet')).toBeVisible();
+  await expect(getTab(hers, 'Wallet')).toBeVisible();
   await expect(shown(page, 'The kitchen needs at least one operator')).toBeVisible();
 });

@@ -1,12 +1,9 @@
 import { weekOf } from '#domain/calendar';
 import { PORTS } from '../../dev/emulators.js';
 import { button, expect, openAs, shown, test } from '../support/browser.js';
+import { getCheckbox, getHeading, getRadio } from '../support/locators.js';
 import { addDiner, dishCard, serve } from '../support/menu.js';
 import { expectSaved } from '../support/offline.js';
-
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
-const chip = (page, name) => page.getByRole('checkbox', { name });
-const radio = (page, name) => page.getByRole('radio', { name, exact: true });
 
 test('the menu opens on today, marks booked and closed days, and chips pick out days', async ({
   page,
@@ -18,30 +15,30 @@ test('the menu opens on today, marks booked and closed days, and chips pick out 
   await openAs(page, customer, '/menu');
   const days = page.getByRole('heading', { level: 2 });
 
-  await expect(heading(page, 'Today · Thu 7 Jan')).toBeInViewport();
-  await expect(heading(page, 'Mon 4 Jan')).not.toBeInViewport();
+  await expect(getHeading(page, 'Today · Thu 7 Jan')).toBeInViewport();
+  await expect(getHeading(page, 'Mon 4 Jan')).not.toBeInViewport();
   await expect(days).toHaveCount(6);
   await expect(dishCard(page, 'Tofu Tikka')).toContainText('348 kcal · 29 g protein');
   await expect(dishCard(page, 'Tofu Tikka').locator('img')).toHaveJSProperty('naturalWidth', 360);
   await expect(shown(page, '2 salads booked')).toBeVisible();
 
-  await chip(page, 'High protein').click();
+  await getCheckbox(page, 'High protein').click();
   await expect(days).toHaveText([/Thu 7/, /Fri 8/, /Sat 9/]);
-  await chip(page, 'No dairy').click();
+  await getCheckbox(page, 'No dairy').click();
   await expect(days).toHaveText([/Fri 8/]);
   await expect(dishCard(page, 'Anar Sunshine')).toContainText('Less protein');
-  await chip(page, 'Jain').click();
+  await getCheckbox(page, 'Jain').click();
   await button(page, 'Clear filters').click();
   await expect(days).toHaveCount(6);
 
-  await radio(page, 'Next week').click();
-  await expect(heading(page, 'Mon 11 Jan')).toBeInViewport();
+  await getRadio(page, 'Next week', { exact: true }).click();
+  await expect(getHeading(page, 'Mon 11 Jan')).toBeInViewport();
   await expect(shown(page, 'Uttarayan', { exact: true })).toBeVisible();
   await expect(dishCard(page, 'Til Tofu Slaw')).toHaveCount(0);
   await kitchen.store.batch((batch) =>
     weekOf('2027-01-11').forEach((date) => batch.remove('menuDays', date)),
   );
-  await expect(heading(page, 'Menu coming soon')).toBeVisible();
+  await expect(getHeading(page, 'Menu coming soon')).toBeVisible();
   await expect(shown(page, 'Closed on Thu 14 Jan: Uttarayan')).toBeVisible();
 });
 
@@ -65,7 +62,7 @@ test('the saved menu opens on the new week when the database is out of reach', a
   );
   await kitchen.setClock('2027-01-11', '09:00');
   await page.reload();
-  await expect(heading(page, 'Today · Mon 11 Jan')).toBeInViewport();
+  await expect(getHeading(page, 'Today · Mon 11 Jan')).toBeInViewport();
   await expect(dishCard(page, 'Fada Tabbouleh')).toBeInViewport();
 });
 
@@ -131,11 +128,11 @@ test('the chart counts one bowl of each delivered order, week by week', async ({
   await kitchen.setClock('2027-01-12', '11:30');
   await openAs(page, customer, '/nutrition');
 
-  await expect(radio(page, 'This week: 12 g protein')).toBeChecked();
-  await radio(page, 'Last week: 34 g protein').click();
+  await expect(getRadio(page, 'This week: 12 g protein', { exact: true })).toBeChecked();
+  await getRadio(page, 'Last week: 34 g protein', { exact: true }).click();
   await expect(dishCard(page, 'Chana Crunch')).toContainText('Fri 8 · 405 kcal · 19 g protein');
-  await radio(page, 'Calories').click();
-  await expect(radio(page, 'Last week: 770 kcal')).toBeChecked();
+  await getRadio(page, 'Calories', { exact: true }).click();
+  await expect(getRadio(page, 'Last week: 770 kcal', { exact: true })).toBeChecked();
   await button(page, 'Earlier weeks').click();
-  await expect(heading(page, 'No bowls in these weeks')).toBeVisible();
+  await expect(getHeading(page, 'No bowls in these weeks')).toBeVisible();
 });

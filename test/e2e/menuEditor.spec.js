@@ -1,9 +1,9 @@
 import { addCustomer } from '../support/booking.js';
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
+import { getRadio } from '../support/locators.js';
 import { dishCard } from '../support/menu.js';
 import { addChef, choosePhoto, tablePhoto } from '../support/menuEditor.js';
 import { jan } from '../support/paperBook.js';
-import { choice } from '../support/schedule.js';
 
 /** A customer with two salads booked for Friday, whose Home is open in a second tab. */
 async function openCustomerTab(context, kitchen) {
@@ -47,7 +47,7 @@ test("a new dish with a photo takes the place of a customer's Chef's pick", asyn
   await button(page, 'Save dish').click();
 
   await button(page, /^Salad on Fri 8 Jan/).click();
-  await choice(page, /^Paneer Tikka/).click();
+  await getRadio(page, /^Paneer Tikka/).click();
   await button(page, 'Put on the menu').click();
   await expect(button(page, 'Salad on Fri 8 Jan: Paneer Tikka, 2 booked')).toBeVisible();
   await expect(next).toContainText('Paneer Tikka');
@@ -72,10 +72,10 @@ test("a customer can cancel when a deleted dish's late replacement doesn't suit 
   await kitchen.setClock(jan(8), '07:00');
 
   await openAs(page, chef, '/menu');
-  await choice(page, 'Dishes').click();
+  await getRadio(page, 'Dishes').click();
   await dishCard(page, 'Sprout Chaat').click();
   await button(page, 'Delete dish').click();
-  await choice(page, /^Peanut Slaw/).click();
+  await getRadio(page, /^Peanut Slaw/).click();
   await button(page, 'Replace and delete').click();
   await expect(dishCard(page, 'Peanut Slaw')).toContainText('On Fri 8 Jan');
 
@@ -87,7 +87,7 @@ test("a customer can cancel when a deleted dish's late replacement doesn't suit 
   await dishCard(page, 'Peanut Slaw').click();
   await button(page, 'Take it off Fri 8 Jan').click();
   await button(page, 'Add a day').click();
-  await choice(page, 'Mon 11 Jan').click();
+  await getRadio(page, 'Mon 11 Jan').click();
   await button(page, 'Save dish').click();
   await expect(dishCard(page, 'Peanut Slaw')).toContainText('On Mon 11 Jan');
 });
@@ -110,20 +110,20 @@ test('closing a day gives a make-good pass and takes the date out of the picker'
 }) => {
   const { home } = await openCustomerTab(context, kitchen);
   await openAs(page, await addChef(kitchen), '/closed-days');
-  await choice(page, 'Fri 8 Jan').click();
+  await getRadio(page, 'Fri 8 Jan').click();
   await expect(shown(page, '1 delivery will be cancelled and refunded')).toBeVisible();
   await button(page, 'Close and refund').click();
   await expect(shown(page, 'Enter a reason')).toBeVisible();
-  await choice(page, 'Heavy rain').click();
+  await getRadio(page, 'Heavy rain').click();
   await button(page, 'Close and refund').click();
   await expect(shown(home, 'Salad make-good')).toBeVisible();
 
   await home.goto('/extra');
-  await expect(choice(home, 'Sat 9 Jan')).toBeVisible();
-  await expect(choice(home, 'Fri 8 Jan')).toBeHidden();
+  await expect(getRadio(home, 'Sat 9 Jan')).toBeVisible();
+  await expect(getRadio(home, 'Fri 8 Jan')).toBeHidden();
   await button(home, 'Another day').click();
-  await expect(choice(home, 'Fri 8 Jan, Closed')).toBeDisabled();
+  await expect(getRadio(home, 'Fri 8 Jan, Closed')).toBeDisabled();
   await button(page, 'Reopen Fri 8 Jan').click();
   await button(page, 'Reopen').click();
-  await expect(choice(home.getByRole('dialog'), 'Fri 8 Jan')).toBeEnabled();
+  await expect(getRadio(home.getByRole('dialog'), 'Fri 8 Jan')).toBeEnabled();
 });

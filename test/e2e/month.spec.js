@@ -3,12 +3,13 @@ import { button, expect, openAs, shown, test } from '../support/browser.js';
 import { payWith } from '../support/checkout.js';
 import { liveUntil } from '../support/days.js';
 import { assertBooksBalance } from '../support/ledger.js';
-import { choice, dayToggle, plan, toast } from '../support/schedule.js';
+import { getCheckbox, getRadio, getToast } from '../support/locators.js';
+import { plan } from '../support/schedule.js';
 
 async function buyAndSchedule(page, { kind, pass, toggles, result }) {
   await button(page, 'Buy pass').click();
-  await choice(page, kind).click();
-  await choice(page, pass).click();
+  await getRadio(page, kind).click();
+  await getRadio(page, pass).click();
   await button(page, /^Continue/).click();
   await payWith(page, /^Pay ₹/, 'Pay by UPI');
   await button(page, 'Set up my schedule').click();
@@ -17,9 +18,9 @@ async function buyAndSchedule(page, { kind, pass, toggles, result }) {
 }
 
 async function saveDays(page, toggles, result) {
-  for (const day of toggles) await dayToggle(page, day).click();
+  for (const day of toggles) await getCheckbox(page, day).click();
   await button(page, 'Save schedule').click();
-  await expect(toast(page)).toContainText(result);
+  await expect(getToast(page)).toContainText(result);
 }
 
 async function shareLunch(page, day, colleagues) {
@@ -86,8 +87,8 @@ test("a month in one customer's life ends with every credit on a statement", asy
     await button(page, 'Schedule').click();
     await saveDays(page, ['Wednesday', 'Thursday'], '6 deliveries now, 0 credits left');
     await button(page, 'Pause').click();
-    await choice(page, 'Fri 15 Jan').click();
-    await choice(page, 'Mon 18 Jan').click();
+    await getRadio(page, 'Fri 15 Jan').click();
+    await getRadio(page, 'Mon 18 Jan').click();
     await button(page, 'Pause Fri 15 Jan to Mon 18 Jan').click();
     await expect(plan(page)).toContainText('4 deliveries now, 2 credits left');
     await button(page, 'Back').click();

@@ -2,14 +2,9 @@ import { datesFrom } from '#domain/calendar';
 import { progressTo } from '../../dev/seed/historyDrops.js';
 import { addCustomer } from '../support/booking.js';
 import { button, expect, openAs, shown, test } from '../support/browser.js';
-import { cardOn, choice } from '../support/schedule.js';
-
-const scrollTo = (page, target) =>
-  expect(async () => {
-    await page.mouse.move(200, 400);
-    await page.mouse.wheel(0, 100_000);
-    await expect(target).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [0] });
+import { getRadio } from '../support/locators.js';
+import { scrollUntilVisible } from '../support/pageActions.js';
+import { cardOn } from '../support/schedule.js';
 
 test('Orders pages back to the first order, and every page is live', async ({ page, kitchen }) => {
   const asha = await addCustomer(kitchen, ['salad-20']);
@@ -27,12 +22,12 @@ test('Orders pages back to the first order, and every page is live', async ({ pa
   await kitchen.store.update('deliveries', id, progressTo('delivered', friday));
   await expect(cardOn(page, 'Today, Fri 8 Jan')).toBeHidden();
   await asha.call('pauseSchedule', { type: 'salad', from: '2027-01-11', to: '2027-01-11' });
-  await scrollTo(page, shown(page, 'No longer coming'));
+  await scrollUntilVisible(page, shown(page, 'No longer coming'));
   await expect(cardOn(page, 'Mon 11 Jan')).toContainText('You paused your schedule');
 
-  await choice(page, 'Past').click();
+  await getRadio(page, 'Past').click();
   await expect(cardOn(page, 'Today, Fri 8 Jan')).toBeInViewport();
-  await scrollTo(page, cardOn(page, 'Thu 1 Oct'));
+  await scrollUntilVisible(page, cardOn(page, 'Thu 1 Oct'));
   await expect(shown(page, "That's every order so far.")).toBeVisible();
   await kitchen.store.update('deliveries', '2026-10-01', {
     status: 'failed',

@@ -1,23 +1,15 @@
-import { readFile } from 'node:fs/promises';
 import { buyPass } from '../../dev/seed/purchases.js';
 import { addCustomer } from '../support/booking.js';
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
 import { assertBooksBalance } from '../support/ledger.js';
+import { getRadio } from '../support/locators.js';
+import { downloadFile } from '../support/pageActions.js';
 import { readPdf } from '../support/pdf.js';
 import { addOperator, deliver, payTwice, payWrongly } from '../support/people.js';
 import { order } from '../support/shop.js';
 import { openShelf, passCard } from '../support/wallet.js';
 
 const tap = (page, name) => page.getByRole('button', { name }).click();
-const pick = (page, name) => page.getByRole('radio', { name }).click();
-
-async function download(page) {
-  const [file] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, 'Download').click(),
-  ]);
-  return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
-}
 
 test('a customer rates and reports, the kitchen makes it good, and the answer shows', async ({
   page,
@@ -29,14 +21,14 @@ test('a customer rates and reports, the kitchen makes it good, and the answer sh
   await kitchen.setClock('2027-01-08', '14:00');
   const deliveryId = await deliver(kitchen, asha, '2027-01-08');
   await openAs(page, asha, `/orders/${deliveryId}`);
-  await pick(page, '2 stars');
+  await getRadio(page, '2 stars').click();
   await expect(shown(page, 'Not great · Thank you')).toBeVisible();
 
   await tap(page, 'Report a problem');
   await field(page, 'Details').fill('<b>Limp</b> leaves');
   await tap(page, 'Send to the kitchen');
   await expect(shown(page, 'Choose what went wrong')).toBeVisible();
-  await pick(page, 'Not fresh');
+  await getRadio(page, 'Not fresh').click();
   await tap(page, 'Send to the kitchen');
   await expect(shown(page, "The kitchen's answer will appear here.")).toBeVisible();
 
@@ -66,7 +58,7 @@ test('a pass is extended and voided, and its credit note reaches the register an
   await tap(page, 'Find customer');
   await passCard(page, 'Salad 20').click();
   await tap(page, /^Extend/);
-  await pick(page, 'Sat 20 Mar');
+  await getRadio(page, 'Sat 20 Mar').click();
   await field(page, 'Note').fill('Travelling');
   await tap(page, 'Extend to Sat 20 Mar');
   await expect(passCard(page, 'Good till Sat 20 Mar')).toBeVisible();
@@ -82,7 +74,7 @@ test('a pass is extended and voided, and its credit note reaches the register an
 
   await page.goto('/sales');
   await expect(page.getByTestId('sales-totals')).toContainText('1 refund−₹3,380');
-  const register = await download(page);
+  const register = await downloadFile(page);
   expect(register.name).toBe('Katori-sales-2027-01.csv');
   expect(register.bytes.toString()).toMatch(
     /^\ufeff"Date".*"CN\/26-27\/000001".*આશા મહેતા.*,-3380\.00,/s,
@@ -92,7 +84,7 @@ test('a pass is extended and voided, and its credit note reaches the register an
   await openAs(phone, asha, '/wallet');
   await openShelf(phone, 'Invoices');
   await tap(phone, 'Salad 20 refund');
-  const note = await download(phone);
+  const note = await downloadFile(phone);
   expect(note.name).toBe('Katori-credit-note-CN-26-27-000001.pdf');
   expect((await readPdf(note.bytes)).text).toMatch(/Moved to Surat.*Total returned ₹3,380\.00/);
   await phone.close();

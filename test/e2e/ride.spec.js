@@ -3,9 +3,10 @@ import { LOGINS } from '../../dev/logins.js';
 import { addCustomer } from '../support/booking.js';
 import { button, expect, openAs, shown, test } from '../support/browser.js';
 import { addStaff, fillDay, FRIDAY } from '../support/day.js';
-import { DESK, loseNextAnswer, refuseLocation, standAt, UP_THE_ROAD } from '../support/ride.js';
+import { getRadio } from '../support/locators.js';
+import { dropNextResponse } from '../support/pageActions.js';
+import { DESK, refuseLocation, standAt, UP_THE_ROAD } from '../support/ride.js';
 
-const radio = (page, name) => page.getByRole('radio', { name });
 const currentStep = (page) => page.locator('[aria-current="step"]');
 
 /** Noon on `date`, with Asha's lunch packed and given to Imran. */
@@ -93,9 +94,9 @@ test('a round survives a refusal, a restart and a lost answer', async ({ page, k
   await button(page, /^Asha/).click();
   await button(page, 'Call Asha').click();
   await expect(shown(page, 'Your phone will ring')).toBeVisible();
-  await loseNextAnswer(page, 'markDelivered');
+  await dropNextResponse(page, 'markDelivered');
   await button(page, 'Delivered').click();
-  await radio(page, 'Reception').click();
+  await getRadio(page, 'Reception').click();
   await button(page, 'Confirm delivered').click();
   await button(page, 'Send again').click();
   await expect(shown(page, '1 of 2 done')).toBeVisible();
@@ -104,7 +105,7 @@ test('a round survives a refusal, a restart and a lost answer', async ({ page, k
   await button(page, /^Bhavna/).click();
   await button(page, 'Failed').click();
   await expect(button(page, 'Confirm failed')).toBeDisabled();
-  await radio(page, 'Nobody there').click();
+  await getRadio(page, 'Nobody there').click();
   await button(page, 'Confirm failed').click();
   await expect(shown(page, '1 drop delivered today, 1 failed')).toBeVisible();
   await expect(shown(page, 'Location sharing is off')).toBeVisible();

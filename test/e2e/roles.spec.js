@@ -1,6 +1,5 @@
 import { button, expect, openAs, test } from '../support/browser.js';
-
-const tab = (page, name) => page.getByRole('tab', { name });
+import { getTab } from '../support/locators.js';
 
 test('each role opens its own app', async ({ page, demo: _seeded }) => {
   await page.goto('/');
@@ -11,16 +10,16 @@ test('each role opens its own app', async ({ page, demo: _seeded }) => {
   ]) {
     await button(page, 'Dev panel').click();
     await button(page, login).click();
-    await expect(tab(page, firstTab)).toHaveAttribute('aria-selected', 'true');
+    await expect(getTab(page, firstTab)).toHaveAttribute('aria-selected', 'true');
   }
 });
 
 test('a removed role closes the staff screens at once', async ({ page, kitchen }) => {
   const operator = await kitchen.addPerson({ role: 'kitchen' });
   await openAs(page, operator);
-  await expect(tab(page, 'Today')).toBeVisible();
+  await expect(getTab(page, 'Today')).toBeVisible();
 
   await kitchen.store.update('users', operator.uid, { role: 'customer' });
-  await expect(tab(page, 'Wallet')).toBeVisible();
-  await expect(tab(page, 'Today')).toBeHidden();
+  await expect(getTab(page, 'Wallet')).toBeVisible();
+  await expect(getTab(page, 'Today')).toBeHidden();
 });

@@ -3,8 +3,9 @@ import { addCustomer } from '../support/booking.js';
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
 import { applyCoupon, payWith } from '../support/checkout.js';
 import { assertBooksBalance } from '../support/ledger.js';
+import { getCheckbox, getRadio, getToast } from '../support/locators.js';
 import { addOperator } from '../support/people.js';
-import { cardOn, choice, dayToggle, fillSlot, plan, toast } from '../support/schedule.js';
+import { cardOn, fillSlot, plan } from '../support/schedule.js';
 import { codeSentTo } from '../support/signIn.js';
 
 const briefly = (deliveries) => deliveries.map(({ date, qty }) => `${date.slice(8)} x${qty}`);
@@ -27,14 +28,14 @@ test('a newcomer signs in, buys a pass, schedules it and skips a day', async ({
   await button(page, 'Save address').click();
 
   await button(page, 'Buy pass').first().click();
-  await choice(page, /Salad 20/).click();
+  await getRadio(page, /Salad 20/).click();
   await button(page, 'Continue · ₹3,380').click();
   await applyCoupon(page, 'WELCOME10');
   await payWith(page, 'Pay ₹3,042', 'Pay by UPI');
   await button(page, 'Set up my schedule').click();
 
   await expect(button(page, 'Save schedule')).toBeDisabled();
-  for (const day of ['Monday', 'Wednesday', 'Friday']) await dayToggle(page, day).click();
+  for (const day of ['Monday', 'Wednesday', 'Friday']) await getCheckbox(page, day).click();
   await button(page, 'Save schedule').click();
   await expect(button(page, /^Skip /)).toHaveCount(6);
   await expect(plan(page)).toContainText('6 deliveries now, 14 credits left');
@@ -53,14 +54,14 @@ test('acceptance 6: Monday, Wednesday and Friday book six deliveries and leave 1
   const asha = await addCustomer(kitchen, ['salad-20']);
   await openAs(page, asha, '/schedule');
   await button(page, 'Mon/Wed/Fri').click();
-  await dayToggle(page, 'Friday').click();
+  await getCheckbox(page, 'Friday').click();
   await expect(plan(page)).toContainText('4 deliveries now, 16 credits left');
   await expect(plan(page)).toContainText('3 meals would lapse');
   await button(page, 'Add Tuesday').click();
   await expect(plan(page)).toContainText('your last bowl comes on');
-  await dayToggle(page, 'Tuesday').click();
-  await dayToggle(page, 'Friday').click();
-  await choice(page, '9 – 10 am').click();
+  await getCheckbox(page, 'Tuesday').click();
+  await getCheckbox(page, 'Friday').click();
+  await getRadio(page, '9 – 10 am').click();
   await button(page, /^Rider note/).click();
   await field(page, 'Note for the rider').fill(' Ask for  <b>Asha</b> ');
   await button(page, 'Close').click();
@@ -71,11 +72,11 @@ test('acceptance 6: Monday, Wednesday and Friday book six deliveries and leave 1
   await field(page, 'Pincode').fill('380007');
   await field(page, 'Area').fill('Paldi');
   await button(page, 'Save address').click();
-  await choice(page.getByRole('radiogroup', { name: 'Wednesday' }), 'Home').click();
+  await getRadio(page.getByRole('radiogroup', { name: 'Wednesday' }), 'Home').click();
   await button(page, 'Done').click();
 
   await button(page, 'Save schedule').click();
-  await expect(toast(page)).toContainText('Schedule saved: 6 deliveries now, 14 credits left.');
+  await expect(getToast(page)).toContainText('Schedule saved: 6 deliveries now, 14 credits left.');
   expect(await booked(asha)).toEqual(['08 x1', '11 x1', '13 x1', '15 x1', '18 x1', '20 x1']);
   expect(await asha.creditsLeft()).toBe(14);
   expect((await asha.deliveries()).slice(1, 3)).toMatchObject([
@@ -100,7 +101,7 @@ test('acceptance 7: a skip before the cutoff returns a credit for each bowl, and
   await expect(plan(page)).toContainText('6 deliveries now, 2 credits left');
 
   await button(page, 'Skip Mon 11 Jan').click();
-  await expect(toast(page)).toContainText('Skipped Mon 11 Jan. 3 credits are back.');
+  await expect(getToast(page)).toContainText('Skipped Mon 11 Jan. 3 credits are back.');
   expect(await asha.on('2027-01-11')).toMatchObject({ status: 'skipped' });
   expect(await asha.creditsLeft()).toBe(5);
 
@@ -133,8 +134,8 @@ test('a full slot is greyed out, and a full date is named and not charged', asyn
   const asha = await addCustomer(kitchen, ['fruit-5']);
   await fillSlot(kitchen, 'evening', '2027-01-08', 14);
   await openAs(page, asha, '/schedule');
-  await expect(choice(page, '4 – 5 pm · Full')).toBeDisabled();
-  await expect(choice(page, '12:30 – 1:30 pm')).toBeChecked();
+  await expect(getRadio(page, '4 – 5 pm · Full')).toBeDisabled();
+  await expect(getRadio(page, '12:30 – 1:30 pm')).toBeChecked();
 
   await button(page, 'Mon/Wed/Fri').click();
   await fillSlot(kitchen, 'lunch', '2027-01-11');
@@ -142,7 +143,7 @@ test('a full slot is greyed out, and a full date is named and not charged', asyn
   await button(page, 'More bowls').click();
   await expect(plan(page)).toContainText('Not enough credits for 2 bowls, so Fri 15 Jan gets 1.');
   await button(page, 'Save schedule').click();
-  await expect(toast(page)).toContainText('3 deliveries now, 0 credits left');
+  await expect(getToast(page)).toContainText('3 deliveries now, 0 credits left');
   expect(await booked(asha)).toEqual(['08 x2', '13 x2', '15 x1']);
 
   await button(page, 'Skip Fri 8 Jan').click();
@@ -157,19 +158,19 @@ test('a skip, a pause and a stop each say what would lapse', async ({ page, kitc
   await openAs(page, asha, '/schedule');
 
   await button(page, 'Pause').click();
-  await choice(page, 'Thu 14 Jan').click();
-  await choice(page, 'Mon 11 Jan').click();
+  await getRadio(page, 'Thu 14 Jan').click();
+  await getRadio(page, 'Mon 11 Jan').click();
   await expect(shown(page, 'Cancels 2 deliveries and returns 2 credits')).toBeVisible();
   await expect(shown(page, '2 meals would lapse by Fri 22 Jan')).toBeVisible();
   await button(page, 'Pause Mon 11 Jan to Thu 14 Jan').click();
   await expect(plan(page)).toContainText('4 deliveries now, 3 credits left');
   await button(page, 'Resume now').click();
-  await expect(toast(page)).toContainText('Resumed: 6 deliveries now, 1 credit left');
+  await expect(getToast(page)).toContainText('Resumed: 6 deliveries now, 1 credit left');
 
   await button(page, 'Skip Fri 8 Jan').click();
-  await expect(toast(page)).toContainText('1 meal would lapse by Fri 22 Jan');
+  await expect(getToast(page)).toContainText('1 meal would lapse by Fri 22 Jan');
   await button(page, 'Add Tuesday').click();
-  await expect(dayToggle(page, 'Tuesday')).toBeChecked();
+  await expect(getCheckbox(page, 'Tuesday')).toBeChecked();
   await expect(plan(page)).toContainText('7 deliveries now, 0 credits left');
 
   await button(page, 'Stop').click();
@@ -188,19 +189,19 @@ test('a schedule starts on the day picked, and a fix that undoes a saved edit ho
 }) => {
   const asha = await addCustomer(kitchen, ['salad-20']);
   await openAs(page, asha, '/schedule');
-  for (const day of ['Monday', 'Tuesday', 'Wednesday']) await dayToggle(page, day).click();
+  for (const day of ['Monday', 'Tuesday', 'Wednesday']) await getCheckbox(page, day).click();
   await button(page, /^Start/).click();
-  await choice(page, 'Tue 12 Jan').click();
+  await getRadio(page, 'Tue 12 Jan').click();
   await button(page, 'Save schedule').click();
   await expect(button(page, 'Skip Tue 12 Jan')).toBeVisible();
   expect(await booked(asha)).toEqual(['12 x1', '13 x1', '18 x1', '19 x1', '20 x1', '25 x1']);
 
-  await dayToggle(page, 'Tuesday').click();
+  await getCheckbox(page, 'Tuesday').click();
   await button(page, 'Save schedule').click();
   await expect(button(page, 'Done')).toBeVisible();
   await button(page, 'Add Tuesday').click();
   await expect(button(page, 'Skip Tue 12 Jan')).toBeVisible();
-  await expect(dayToggle(page, 'Tuesday')).toBeChecked();
+  await expect(getCheckbox(page, 'Tuesday')).toBeChecked();
 });
 
 test('a day that the kitchen cancels is explained on Home, and not offered again', async ({
@@ -225,7 +226,7 @@ test('days picked for salads outlast buying and scheduling a fruit pass', async 
 }) => {
   await openAs(page, await addCustomer(kitchen, ['salad-20']), '/schedule');
   await button(page, 'Every weekday').click();
-  await choice(page, /^Fruit/).click();
+  await getRadio(page, /^Fruit/).click();
   await button(page, 'Buy a fruit pass').click();
   await button(page, /^Continue/).click();
   await payWith(page, /^Pay ₹/, 'Pay by UPI');
@@ -235,5 +236,5 @@ test('days picked for salads outlast buying and scheduling a fruit pass', async 
 
   await button(page, 'Finish your salad schedule').click();
   await button(page, 'Save schedule').click();
-  await expect(toast(page)).toContainText('10 deliveries now, 10 credits left');
+  await expect(getToast(page)).toContainText('10 deliveries now, 10 credits left');
 });

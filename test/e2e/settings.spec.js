@@ -1,7 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { addCustomer } from '../support/booking.js';
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
-import { confirmDeletion, heading, row, signInAgain, whileFilesWait } from '../support/settings.js';
+import { getHeading, getTab } from '../support/locators.js';
+import { downloadFile } from '../support/pageActions.js';
+import { confirmDeletion, row, signInAgain, whileFilesWait } from '../support/settings.js';
 
 const [LIGHT_PAGE, DARK_PAGE] = ['rgb(248, 250, 252)', 'rgb(7, 20, 38)'];
 const [LIGHT_INK, DARK_INK] = ['rgb(12, 35, 64)', 'rgb(238, 246, 255)'];
@@ -38,12 +39,9 @@ test('acceptance 11: a data export is pending, and then a notification leads to 
 
   await expect(shown(page, 'Your data is ready')).toBeVisible();
   await button(page, 'View').click();
-  const [file] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, 'Download').click(),
-  ]);
-  expect(file.suggestedFilename()).toBe('Katori-my-data-2027-01-07.json');
-  const copy = JSON.parse(await readFile(await file.path(), 'utf8'));
+  const file = await downloadFile(page);
+  expect(file.name).toBe('Katori-my-data-2027-01-07.json');
+  const copy = JSON.parse(file.bytes.toString());
   expect(copy).toMatchObject({ profile: [{ phone: asha.phone }], passes: [{ creditsLeft: 14 }] });
   expect(copy.deliveries).toHaveLength(6);
 });
@@ -62,12 +60,12 @@ test('acceptance 12: after choosing the dark theme, every screen is dark from th
   await page.addInitScript(watchBackgrounds);
   await page.reload();
   for (const name of ['Home', 'Menu', 'Orders', 'Wallet', 'Settings']) {
-    await page.getByRole('tab', { name }).click();
+    await getTab(page, name).click();
     await expect(title(page)).toHaveCSS('color', DARK_INK);
   }
   await expect(theme(page, 'Dark')).toBeChecked();
   await row(page, 'Addresses').click();
-  await expect(heading(page, 'Addresses')).toHaveCSS('color', DARK_INK);
+  await expect(getHeading(page, 'Addresses')).toHaveCSS('color', DARK_INK);
   await expect(page.locator('body')).toHaveCSS('background-color', DARK_PAGE);
   const everDrawn = await page.evaluate(() => [...globalThis.backgrounds].join());
   expect(everDrawn).toMatch(/gradient/);
@@ -88,7 +86,7 @@ test('the profile, the theme and the switches are saved, the theme even offline'
   await button(page, 'Edit profile').click();
   await field(page, 'Your name').fill(' Asha  Joshi ');
   await button(page, 'Save').click();
-  await expect(heading(page, 'Asha Joshi')).toBeVisible();
+  await expect(getHeading(page, 'Asha Joshi')).toBeVisible();
   const offers = page.getByRole('switch', { name: 'Offers' });
   await offers.click();
   await page.getByRole('switch', { name: 'Deliveries' }).click();

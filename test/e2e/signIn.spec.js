@@ -1,11 +1,12 @@
 import { SECOND } from '#domain/calendar';
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
+import { getTab } from '../support/locators.js';
+import { signOut } from '../support/pageActions.js';
 import { codeSentTo, otherThan } from '../support/signIn.js';
 
 const PHONE = '+919825012345';
 
 const codeBoxes = (page) => field(page, '6-digit code');
-const tab = (page, name) => page.getByRole('tab', { name });
 const chooseGoogleAccount = (page, name) =>
   page.getByRole('dialog').getByRole('button', { name }).click();
 
@@ -13,11 +14,6 @@ async function askForCode(page, typed) {
   await field(page, 'Mobile number').fill(typed);
   await button(page, 'Send code').click();
   await expect(codeBoxes(page)).toBeFocused();
-}
-
-async function signOut(page) {
-  await page.evaluate(() => globalThis.katori.apis.session.signOut());
-  await expect(button(page, 'Continue with Google')).toBeVisible();
 }
 
 test('acceptance 1: a new number and its code lead to Profile setup, then to Add address', async ({
@@ -42,7 +38,7 @@ test('acceptance 1: a new number and its code lead to Profile setup, then to Add
   await button(page, 'Continue').click();
   await expect(page.getByRole('heading', { name: 'Add address' })).toBeVisible();
   await button(page, 'Later').click();
-  await expect(tab(page, 'Home')).toBeVisible();
+  await expect(getTab(page, 'Home')).toBeVisible();
   expect(await kitchen.all('users')).toMatchObject([{ name: 'Asha Mehta', phone: PHONE }]);
 });
 
@@ -65,7 +61,7 @@ test('a rider waits 30 seconds for a new code, pastes it, and lands on their dro
   expect(texts).toHaveLength(2);
 
   await codeBoxes(page).fill(texts[0].body);
-  await expect(tab(page, 'Drops')).toBeVisible();
+  await expect(getTab(page, 'Drops')).toBeVisible();
 });
 
 test("Google fills in the profile, and a number can be added unless it is someone else's", async ({
@@ -82,7 +78,7 @@ test("Google fills in the profile, and a number can be added unless it is someon
   await button(page, 'Continue').click();
   await button(page, 'Later').click();
 
-  await tab(page, 'Settings').click();
+  await getTab(page, 'Settings').click();
   await button(page, 'Add mobile number').click();
   await askForCode(page, asha.phone);
   await codeBoxes(page).fill(await codeSentTo(kitchen, asha.phone));
@@ -99,7 +95,7 @@ test('a Google account added to a phone account opens it, and no one else can ad
 }) => {
   async function addRohansAccountAs(person) {
     await openAs(page, person);
-    await tab(page, 'Settings').click();
+    await getTab(page, 'Settings').click();
     await button(page, 'Add Google account').click();
     await chooseGoogleAccount(page, 'Rohan Trivedi');
   }
@@ -114,6 +110,6 @@ test('a Google account added to a phone account opens it, and no one else can ad
 
   await button(page, 'Continue with Google').click();
   await chooseGoogleAccount(page, 'Rohan Trivedi');
-  await tab(page, 'Settings').click();
+  await getTab(page, 'Settings').click();
   await expect(shown(page, '+91 98250 12345').first()).toBeVisible();
 });

@@ -1,20 +1,12 @@
-import { readFile } from 'node:fs/promises';
 import { addDays } from '#domain/calendar';
 import { buyPass } from '../../dev/seed/purchases.js';
 import { addCustomer } from '../support/booking.js';
 import { button, expect, openAs, shown, test } from '../support/browser.js';
+import { downloadFile, scrollUntilVisible } from '../support/pageActions.js';
 import { readPdf } from '../support/pdf.js';
 import { drawnPage, leaveUnpaid, openShelf, passCard } from '../support/wallet.js';
 
 const statement = (page) => page.getByTestId('statement-line');
-
-async function scrollUntilSeen(page, target) {
-  await page.mouse.move(190, 500);
-  await expect(async () => {
-    await page.mouse.wheel(0, 5000);
-    await expect(target).toBeInViewport({ timeout: 300 });
-  }).toPass({ intervals: [0], timeout: 20_000 });
-}
 
 function darkPixelsOn(canvas) {
   const { data } = canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height);
@@ -88,14 +80,14 @@ test('two years of passes, and a long statement, load as they scroll', async ({
   await openAs(page, asha, '/wallet');
   await passCard(page, 'Salad 20').click();
   await expect(statement(page)).toHaveCount(25);
-  await scrollUntilSeen(page, shown(page, 'Pass bought'));
+  await scrollUntilVisible(page, shown(page, 'Pass bought'));
   await expect(statement(page)).toHaveCount(37);
 
   await page.goBack();
   await expect(shown(page, 'Fruit 5')).toHaveCount(0);
   await button(page, 'Ended passes').click();
   const oldest = page.getByRole('button', { name: /Ended 16 Jan 2025 5 lapsed/ });
-  await scrollUntilSeen(page, oldest);
+  await scrollUntilVisible(page, oldest);
   await oldest.click();
   await expect(shown(page, 'Bought on 1 Jan 2025')).toBeVisible();
 });
@@ -113,13 +105,10 @@ test('an invoice is drawn, zoomed and downloaded by its owner alone', async ({ p
   await drawnPage(page).click();
   expect((await drawnPage(page).boundingBox()).width).toBeGreaterThan(700);
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
-    button(page, 'Download').click(),
-  ]);
-  expect(download.suggestedFilename()).toBe('Katori-invoice-KT-26-27-000001.pdf');
+  const file = await downloadFile(page);
+  expect(file.name).toBe('Katori-invoice-KT-26-27-000001.pdf');
   await expect(shown(page, 'Saved Katori-invoice-KT-26-27-000001.pdf')).toBeVisible();
-  const { text } = await readPdf(await readFile(await download.path()));
+  const { text } = await readPdf(file.bytes);
   expect(text).toMatch(/<b>Narmada<\/b> Textiles.*Total paid ₹3,380\.00/);
 
   await page.goto(`/invoices/${binas.invoiceId}`);

@@ -1,7 +1,8 @@
 import { LOGINS } from '../../dev/logins.js';
 import { button, expect, openAs, shown, test } from '../support/browser.js';
 import { capture } from '../support/capture.js';
-import { applyCoupon, heading, openSheet, payWith } from '../support/checkout.js';
+import { applyCoupon, openSheet, payWith } from '../support/checkout.js';
+import { getHeading } from '../support/locators.js';
 
 test('renewing a pass', async ({ page, demo: _seeded }) => {
   await openAs(page, LOGINS.customer, '/buy');
@@ -16,7 +17,7 @@ test('renewing a pass', async ({ page, demo: _seeded }) => {
   const sheet = await openSheet(page, 'Pay ₹1,390');
   await capture(page, 'customer-checkout-sheet');
   await button(sheet, 'Pay by UPI').click();
-  await expect(heading(page, 'Your pass is ready')).toBeVisible();
+  await expect(getHeading(page, 'Your pass is ready')).toBeVisible();
   await capture(page, 'customer-receipt-renewal');
 });
 
@@ -39,7 +40,7 @@ test('a first pass, with setbacks', async ({ page, kitchen }) => {
 
   await page.unrouteAll();
   await button(page, 'Check again').click();
-  await expect(heading(page, 'Your pass is ready')).toBeVisible();
+  await expect(getHeading(page, 'Your pass is ready')).toBeVisible();
   await capture(page, 'customer-receipt');
 });
 
@@ -64,6 +65,6 @@ test('nothing on sale', async ({ page, kitchen }) => {
   await openAs(page, await kitchen.addPerson(), '/checkout/fruit-5');
   await button(page, 'See passes').click();
   await page.getByRole('radio', { name: 'Fruit bowls' }).click();
-  await expect(heading(page, 'No fruit bowl passes just now')).toBeVisible();
+  await expect(getHeading(page, 'No fruit bowl passes just now')).toBeVisible();
   await capture(page, 'customer-buy-empty');
 });

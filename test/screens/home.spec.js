@@ -3,31 +3,26 @@ import { progressTo } from '../../dev/seed/historyDrops.js';
 import { seedMenu } from '../../dev/seed/menu.js';
 import { makeDeliveryGood } from '../../functions/src/booking/ourFault.js';
 import { addCustomer } from '../support/booking.js';
-import { button, expect, openAs, shown, test } from '../support/browser.js';
-import { capture } from '../support/capture.js';
+import { button, openAs, shown, test } from '../support/browser.js';
+import { captureWhenVisible } from '../support/capture.js';
 import { THURSDAY } from '../support/kitchen.js';
-
-async function captureWith(page, text, name) {
-  await expect(shown(page, text).first()).toBeVisible();
-  await capture(page, `customer-${name}`);
-}
 
 test('a regular customer', async ({ page, context, demo }) => {
   await openAs(page, LOGINS.customer);
-  await captureWith(page, 'Packed', 'home-today');
+  await captureWhenVisible(page, 'Packed', 'customer-home-today');
 
   await page.getByRole('button', { name: 'Thu 7 Jan:' }).click();
-  await captureWith(page, '2 deliveries', 'home-day');
+  await captureWhenVisible(page, '2 deliveries', 'customer-home-day');
   await button(page, 'Close').click();
 
   await shown(page, 'Packed').click();
-  await captureWith(page, 'waiting for Imran', 'order-packed');
+  await captureWhenVisible(page, 'waiting for Imran', 'customer-order-packed');
   await button(page, 'Back').click();
 
   await page.getByRole('tab', { name: 'Orders' }).click();
-  await captureWith(page, 'Today, Thu 7 Jan', 'orders');
+  await captureWhenVisible(page, 'Today, Thu 7 Jan', 'customer-orders');
   await page.getByRole('radio', { name: 'Past' }).click();
-  await captureWith(page, 'January 2027', 'orders-past');
+  await captureWhenVisible(page, 'January 2027', 'customer-orders-past');
 
   const userId = LOGINS.customer.uid;
   for (const delivery of await demo.all('deliveries', { userId, date: '2027-01-07' })) {
@@ -35,30 +30,30 @@ test('a regular customer', async ({ page, context, demo }) => {
   }
   await demo.setClock('2027-01-07', '18:00');
   await page.goto('/');
-  await captureWith(page, 'Free to skip until', 'home');
+  await captureWhenVisible(page, 'Free to skip until', 'customer-home');
 
   await context.setOffline(true);
-  await captureWith(page, /offline/i, 'home-offline');
+  await captureWhenVisible(page, /offline/i, 'customer-home-offline');
 });
 
 test('from no pass to the last bowl', async ({ page, kitchen }) => {
   const asha = await addCustomer(kitchen);
   await openAs(page, asha, '/orders');
-  await captureWith(page, 'Nothing on its way', 'orders-empty');
+  await captureWhenVisible(page, 'Nothing on its way', 'customer-orders-empty');
   await page.getByRole('tab', { name: 'Home' }).click();
-  await captureWith(page, 'a bowl', 'home-no-pass');
+  await captureWhenVisible(page, 'a bowl', 'customer-home-no-pass');
 
   await asha.grant('salad-10');
-  await captureWith(page, '10 salads to book', 'home-no-schedule');
+  await captureWhenVisible(page, '10 salads to book', 'customer-home-no-schedule');
 
   await asha.schedule();
   await asha.call('pauseSchedule', { type: 'salad', from: '2027-01-07', to: '2027-01-24' });
-  await captureWith(page, 'Your salads are paused', 'home-paused');
+  await captureWhenVisible(page, 'Your salads are paused', 'customer-home-paused');
 
   await kitchen.setClock('2027-02-09', '09:00');
   await kitchen.runJobs('expirePasses');
   await page.reload();
-  await captureWith(page, 'Your salad pass has ended', 'home-ended');
+  await captureWhenVisible(page, 'Your salad pass has ended', 'customer-home-ended');
 });
 
 test('a Sunday, with long names and few meals', async ({ page, kitchen }) => {
@@ -76,19 +71,19 @@ test('a Sunday, with long names and few meals', async ({ page, kitchen }) => {
   await kitchen.store.update('users', customer.uid, { avoid: ['nuts'] });
   await kitchen.store.set('closedDays', '2027-01-16', { date: '2027-01-16', reason: 'Uttarayan' });
   await openAs(page, customer);
-  await captureWith(page, 'The week ahead', 'home-sunday');
+  await captureWhenVisible(page, 'The week ahead', 'customer-home-sunday');
 });
 
 test('orders that did not arrive', async ({ page, kitchen }) => {
   const asha = await addCustomer(kitchen, ['salad-20']);
   await asha.schedule({ riderNote: 'Leave it at reception if I am in a meeting' });
   await openAs(page, asha);
-  await captureWith(page, "Chef's pick", 'home-chefs-pick');
+  await captureWhenVisible(page, "Chef's pick", 'customer-home-chefs-pick');
 
   const [failed, skipped] = await asha.deliveries();
   await asha.act('skipDelivery', skipped.date);
   await page.goto(`/orders/${skipped.id}`);
-  await captureWith(page, 'Salad 20', 'order-skipped');
+  await captureWhenVisible(page, 'Salad 20', 'customer-order-skipped');
 
   await kitchen.setClock(failed.date, '13:00');
   const { statusTimes, ...out } = progressTo('out_for_delivery', failed);
@@ -100,5 +95,5 @@ test('orders that did not arrive', async ({ page, kitchen }) => {
   });
   await asha.transact(makeDeliveryGood, { deliveryId: failed.id, reason: 'failed_drop' });
   await page.goto(`/orders/${failed.id}`);
-  await captureWith(page, 'make-good pass', 'order-failed');
+  await captureWhenVisible(page, 'make-good pass', 'customer-order-failed');
 });

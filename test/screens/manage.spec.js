@@ -1,35 +1,30 @@
 import { LOGINS } from '../../dev/logins.js';
-import { button, expect, field, openAs, shown, test } from '../support/browser.js';
-import { capture } from '../support/capture.js';
+import { button, field, openAs, test } from '../support/browser.js';
+import { captureWhenVisible } from '../support/capture.js';
 import { emptyOut } from '../support/manage.js';
 
 const press = (page, name) => page.getByRole('button', { name }).first().click();
 
-async function captureWith(page, text, name) {
-  await expect(shown(page, text).first()).toBeVisible();
-  await capture(page, `kitchen-${name}`);
-}
-
 test('the hub, passes and coupons', async ({ page, demo }) => {
   await demo.store.update('coupons', 'TEAM200', { used: 312, held: 2 });
   await openAs(page, LOGINS.kitchen, '/manage');
-  await captureWith(page, '2 riders', 'manage');
+  await captureWhenVisible(page, '2 riders', 'kitchen-manage');
 
   await press(page, /^Pass products/);
-  await captureWith(page, 'Salad passes', 'products');
+  await captureWhenVisible(page, 'Salad passes', 'kitchen-products');
   await press(page, /^Salad 10/);
-  await captureWith(page, 'Edit pass', 'product-form');
+  await captureWhenVisible(page, 'Edit pass', 'kitchen-product-form');
   await page.goto('/product');
   await field(page, 'Meals').fill('-4');
   await button(page, 'Save pass').click();
-  await captureWith(page, 'Enter the price', 'product-form-errors');
+  await captureWhenVisible(page, 'Enter the price', 'kitchen-product-form-errors');
 
   await page.goto('/coupons');
-  await captureWith(page, 'Running', 'coupons');
+  await captureWhenVisible(page, 'Running', 'kitchen-coupons');
   await press(page, /TEAM200/);
-  await captureWith(page, 'Edit coupon', 'coupon-form');
+  await captureWhenVisible(page, 'Edit coupon', 'kitchen-coupon-form');
   await press(page, /^Last day/);
-  await captureWith(page, 'January 2028', 'coupon-last-day');
+  await captureWhenVisible(page, 'January 2028', 'kitchen-coupon-last-day');
 });
 
 test('time slots', async ({ page, demo }) => {
@@ -42,16 +37,16 @@ test('time slots', async ({ page, demo }) => {
   await openAs(page, LOGINS.kitchen, '/slots');
   await button(page, 'Retire Lunch').click();
   await page.getByRole('radio', { name: /Evening/ }).click();
-  await captureWith(page, 'Lunch is in use', 'slot-retire');
+  await captureWhenVisible(page, 'Lunch is in use', 'kitchen-slot-retire');
   await button(page, 'Close').click();
   await demo.store.update('timeSlots', 'evening', { active: false, movingToId: 'lunch' });
-  await captureWith(page, 'Finish moving them', 'slots');
+  await captureWhenVisible(page, 'Finish moving them', 'kitchen-slots');
 
   await button(page, 'Edit Morning').click();
   await field(page, 'Drops a day').fill('60');
-  await captureWith(page, 'Nobody loses their place', 'slot-form');
+  await captureWhenVisible(page, 'Nobody loses their place', 'kitchen-slot-form');
   await press(page, /^Starts/);
-  await captureWith(page, 'Minutes', 'slot-time');
+  await captureWhenVisible(page, 'Minutes', 'kitchen-slot-time');
 });
 
 test('the area, the business and the staff', async ({ page, demo: _seeded }) => {
@@ -60,29 +55,29 @@ test('the area, the business and the staff', async ({ page, demo: _seeded }) => 
   await button(page, 'Add 380001').waitFor();
   await page.reload();
   await field(page, 'Pincodes').fill('380 001, 382010\n380054');
-  await captureWith(page, 'Add 2 pincodes', 'service-area');
+  await captureWhenVisible(page, 'Add 2 pincodes', 'kitchen-service-area');
   await page.goto('/business');
-  await captureWith(page, 'CGST', 'business');
+  await captureWhenVisible(page, 'CGST', 'kitchen-business');
 
   await page.goto('/staff');
   await button(page, 'Add someone').click();
   await field(page, 'Mobile number').fill(LOGINS.customer.phone.slice(3));
-  await captureWith(page, 'Add to staff', 'staff-add');
+  await captureWhenVisible(page, 'Add to staff', 'kitchen-staff-add');
   await button(page, 'Add to staff').click();
-  await captureWith(page, 'Is this who you mean?', 'staff-add-customer');
+  await captureWhenVisible(page, 'Is this who you mean?', 'kitchen-staff-add-customer');
   await field(page, 'Mobile number').fill('98250 12345');
   await button(page, 'Add to staff').click();
-  await captureWith(page, "Hasn't signed in yet", 'staff');
+  await captureWhenVisible(page, "Hasn't signed in yet", 'kitchen-staff');
   await press(page, /^Imran/);
-  await captureWith(page, 'Remove from staff', 'staff-member');
+  await captureWhenVisible(page, 'Remove from staff', 'kitchen-staff-member');
   await page.goto('/activity');
-  await captureWith(page, 'Added a rider', 'staff-activity');
+  await captureWhenVisible(page, 'Added a rider', 'kitchen-staff-activity');
 });
 
 test('a kitchen with nothing in it', async ({ page, kitchen }) => {
   await emptyOut(kitchen);
   await openAs(page, await kitchen.addPerson({ role: 'kitchen' }));
-  await captureWith(page, '0 of 6 done', 'home-setup');
+  await captureWhenVisible(page, '0 of 6 done', 'kitchen-home-setup');
   for (const [path, text] of Object.entries({
     manage: '0 riders',
     products: 'No passes yet',
@@ -91,6 +86,6 @@ test('a kitchen with nothing in it', async ({ page, kitchen }) => {
     'service-area': 'Add all 50',
   })) {
     await page.goto(`/${path}`);
-    await captureWith(page, text, `${path}-empty`);
+    await captureWhenVisible(page, text, `kitchen-${path}-empty`);
   }
 });

@@ -1,9 +1,9 @@
 import { LOGINS } from '../../dev/logins.js';
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
 import { capture } from '../support/capture.js';
+import { getRadio } from '../support/locators.js';
 import { dishCard } from '../support/menu.js';
 import { choosePhoto, tablePhoto } from '../support/menuEditor.js';
-import { choice } from '../support/schedule.js';
 
 test('the week planner', async ({ page, demo }) => {
   await demo.store.set('closedDays', '2027-01-20', { date: '2027-01-20', reason: 'Deep cleaning' });
@@ -12,7 +12,7 @@ test('the week planner', async ({ page, demo }) => {
   await expect(shown(page, /\d booked/).first()).toBeVisible();
   await capture(page, 'kitchen-menu');
   await button(page, /^Salad on Thu 7 Jan/).click();
-  await choice(page, /^Chana Crunch/).click();
+  await getRadio(page, /^Chana Crunch/).click();
   await capture(page, 'kitchen-menu-choose');
 
   await page.goto('/menu?date=2027-01-19');
@@ -25,14 +25,14 @@ test('the week planner', async ({ page, demo }) => {
 
 test('dishes and fruit facts', async ({ page, demo: _seeded }) => {
   await openAs(page, LOGINS.kitchen, '/menu');
-  await choice(page, 'Fruit facts').click();
+  await getRadio(page, 'Fruit facts').click();
   await expect(button(page, /^Apple/)).toBeVisible();
   await capture(page, 'kitchen-menu-facts');
   await button(page, /^Apple/).click();
   await capture(page, 'kitchen-menu-fact');
   await button(page, 'Close').click();
 
-  await choice(page, 'Dishes').click();
+  await getRadio(page, 'Dishes').click();
   await capture(page, 'kitchen-menu-dishes');
   await dishCard(page, 'Tofu Tikka').click();
   await capture(page, 'kitchen-dish');
@@ -42,7 +42,7 @@ test('dishes and fruit facts', async ({ page, demo: _seeded }) => {
 
 test('a kitchen with no dishes', async ({ page, kitchen }) => {
   await openAs(page, await kitchen.addPerson({ role: 'kitchen' }), '/menu');
-  await choice(page, 'Dishes').click();
+  await getRadio(page, 'Dishes').click();
   await expect(shown(page, 'No dishes yet')).toBeVisible();
   await capture(page, 'kitchen-menu-empty');
   await button(page, 'Add your first dish').click();
@@ -59,8 +59,8 @@ test('closed days', async ({ page, demo }) => {
   await openAs(page, LOGINS.kitchen, '/closed-days');
   await expect(shown(page, 'Republic Day')).toBeVisible();
   await capture(page, 'kitchen-closed-days');
-  await choice(page, 'Thu 14 Jan').click();
-  await choice(page, 'Uttarayan').click();
+  await getRadio(page, 'Thu 14 Jan').click();
+  await getRadio(page, 'Uttarayan').click();
   await expect(button(page, 'Close and refund')).toBeVisible();
   await capture(page, 'kitchen-closed-days-closing');
 });

@@ -2,22 +2,17 @@ import { LOGINS } from '../../dev/logins.js';
 import { buyPass } from '../../dev/seed/purchases.js';
 import { addCustomer } from '../support/booking.js';
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
-import { capture } from '../support/capture.js';
+import { capture, captureWhenVisible } from '../support/capture.js';
 import { addOperator, payTwice, payWrongly } from '../support/people.js';
 import { openShelf, passCard } from '../support/wallet.js';
 
-async function captureWith(page, text, name) {
-  await expect(shown(page, text).first()).toBeVisible();
-  await capture(page, name);
-}
-
 test('looking after a customer', async ({ page, demo: _demo }) => {
   await openAs(page, LOGINS.kitchen, '/customers');
-  await captureWith(page, 'Hetal Shah', 'kitchen-customers');
+  await captureWhenVisible(page, 'Hetal Shah', 'kitchen-customers');
   await button(page, /^Hetal Shah/).click();
-  await captureWith(page, /^Joined/, 'kitchen-customer');
+  await captureWhenVisible(page, /^Joined/, 'kitchen-customer');
   await passCard(page, 'Salad 20').click();
-  await captureWith(page, 'By your schedule', 'kitchen-customer-pass');
+  await captureWhenVisible(page, 'By your schedule', 'kitchen-customer-pass');
   await button(page, /^Extend/).click();
   await page.getByRole('radio', { name: 'Sat 27 Feb' }).click();
   await field(page, 'Note').fill('Away for a wedding');
@@ -27,32 +22,32 @@ test('looking after a customer', async ({ page, demo: _demo }) => {
 
   await page.goto(`/customers/${LOGINS.customer.uid}`);
   await openShelf(page, 'Deliveries');
-  await captureWith(page, 'This week', 'kitchen-customer-deliveries');
+  await captureWhenVisible(page, 'This week', 'kitchen-customer-deliveries');
   await button(page, /^Make good/)
     .first()
     .click();
-  await captureWith(page, 'Make it good', 'kitchen-customer-make-good');
+  await captureWhenVisible(page, 'Make it good', 'kitchen-customer-make-good');
   await button(page, 'Close').click();
   await openShelf(page, 'Log');
-  await captureWith(page, 'Away for a wedding', 'kitchen-customer-log');
+  await captureWhenVisible(page, 'Away for a wedding', 'kitchen-customer-log');
 });
 
 test('problem reports', async ({ page, demo: _demo }) => {
   await openAs(page, LOGINS.kitchen, '/reports');
-  await captureWith(page, 'Spilt or damaged', 'kitchen-reports');
+  await captureWhenVisible(page, 'Spilt or damaged', 'kitchen-reports');
   await button(page, 'Make good').click();
-  await captureWith(page, 'Make it good', 'kitchen-reports-answer');
+  await captureWhenVisible(page, 'Make it good', 'kitchen-reports-answer');
   await button(page, 'Give back 2 credits').click();
-  await captureWith(page, 'Nobody is waiting', 'kitchen-reports-empty');
+  await captureWhenVisible(page, 'Nobody is waiting', 'kitchen-reports-empty');
   await openShelf(page, 'Answered');
-  await captureWith(page, 'It came late', 'kitchen-reports-answered');
+  await captureWhenVisible(page, 'It came late', 'kitchen-reports-answered');
 });
 
 test('the books', async ({ page, demo }) => {
   await payTwice(demo, await addCustomer(demo));
   await payWrongly(demo, await demo.addPerson({ name: 'Bina Vora' }), 300000);
   await openAs(page, LOGINS.kitchen, '/payment-reviews');
-  await captureWith(page, 'Void it and refund', 'kitchen-payment-reviews');
+  await captureWhenVisible(page, 'Void it and refund', 'kitchen-payment-reviews');
   await button(page, /^Void it/).click();
   await field(page, 'Refund reference').fill('UTR 700712345678');
   await capture(page, 'kitchen-void-pass');
@@ -60,14 +55,14 @@ test('the books', async ({ page, demo }) => {
   await expect(page.getByRole('dialog')).toBeHidden();
 
   await page.goto('/sales');
-  await captureWith(page, 'Day by day', 'kitchen-sales');
+  await captureWhenVisible(page, 'Day by day', 'kitchen-sales');
   await button(page, /^Salad 20 refund/).click();
   await expect(page.frameLocator('iframe[title^="Credit note"]').getByRole('img')).toBeVisible();
   await capture(page, 'kitchen-credit-note');
   await button(page, 'Back').click();
   await button(page, 'Previous month').click();
   await button(page, 'Previous month').click();
-  await captureWith(page, 'No sales in November 2026', 'kitchen-sales-empty');
+  await captureWhenVisible(page, 'No sales in November 2026', 'kitchen-sales-empty');
 });
 
 test('a refund in the wallet', async ({ page, kitchen }) => {
@@ -75,10 +70,10 @@ test('a refund in the wallet', async ({ page, kitchen }) => {
   const { passId } = await buyPass(kitchen, asha, 'salad-20');
   await nirav.call('voidPass', { passId, refundPaise: '3380', reason: 'Moved to Surat' });
   await openAs(page, asha, `/passes/${passId}`);
-  await captureWith(page, 'Pass refunded', 'customer-pass-refunded');
+  await captureWhenVisible(page, 'Pass refunded', 'customer-pass-refunded');
   await page.goto('/wallet');
   await openShelf(page, 'Invoices');
-  await captureWith(page, 'Salad 20 refund', 'customer-wallet-credit-note');
+  await captureWhenVisible(page, 'Salad 20 refund', 'customer-wallet-credit-note');
 });
 
 test('after a delivery', async ({ page, demo }) => {
@@ -87,7 +82,7 @@ test('after a delivery', async ({ page, demo }) => {
     date: '2027-01-05',
   });
   await openAs(page, LOGINS.customer, `/orders/${deliveryId}`);
-  await captureWith(page, 'How was your bowl?', 'customer-order-rate');
+  await captureWhenVisible(page, 'How was your bowl?', 'customer-order-rate');
   await page.getByRole('radio', { name: '3 stars' }).click();
   await button(page, /^Report a problem/).click();
   await page.getByRole('radio', { name: 'Not fresh' }).click();
@@ -102,5 +97,5 @@ test('after a delivery', async ({ page, demo }) => {
     reply: 'Sorry, Hetal. The next one is on us.',
   });
   await page.reload();
-  await captureWith(page, '1 credit made good', 'customer-order-answered');
+  await captureWhenVisible(page, '1 credit made good', 'customer-order-answered');
 });

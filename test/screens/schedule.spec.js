@@ -3,7 +3,8 @@ import { buyPass } from '../../dev/seed/purchases.js';
 import { addCustomer, OFFICE } from '../support/booking.js';
 import { button, expect, openAs, shown, test } from '../support/browser.js';
 import { capture } from '../support/capture.js';
-import { choice, dayToggle, fillSlot, plan } from '../support/schedule.js';
+import { getCheckbox, getRadio } from '../support/locators.js';
+import { fillSlot, plan } from '../support/schedule.js';
 
 test('a first schedule', async ({ page, kitchen }) => {
   const asha = await addCustomer(kitchen, ['salad-20']);
@@ -17,11 +18,11 @@ test('a first schedule', async ({ page, kitchen }) => {
   await capture(page, 'customer-schedule');
 
   await fillSlot(kitchen, 'lunch', '2027-01-11');
-  await dayToggle(page, 'Friday').click();
+  await getCheckbox(page, 'Friday').click();
   await expect(plan(page)).toContainText('Full on Mon 11 Jan');
   await capture(page, 'customer-schedule-lapsing');
 
-  await choice(page, /^Fruit/).click();
+  await getRadio(page, /^Fruit/).click();
   await capture(page, 'customer-schedule-no-pass');
 });
 
@@ -37,12 +38,12 @@ test('a running schedule, and an extra', async ({ page, demo }) => {
   await button(page, 'Close').click();
 
   await button(page, 'Pause').click();
-  await choice(page, 'Mon 11 Jan').click();
-  await choice(page, 'Tue 19 Jan').click();
+  await getRadio(page, 'Mon 11 Jan').click();
+  await getRadio(page, 'Tue 19 Jan').click();
   await capture(page, 'customer-schedule-pause');
   await button(page, /^Pause Mon/).click();
   await expect(button(page, 'Resume now')).toBeVisible();
-  await choice(page, /^Fruit/).scrollIntoViewIfNeeded();
+  await getRadio(page, /^Fruit/).scrollIntoViewIfNeeded();
   await capture(page, 'customer-schedule-paused');
 
   await button(page, /^Deliver to/).click();
@@ -52,8 +53,8 @@ test('a running schedule, and an extra', async ({ page, demo }) => {
   await expect(shown(page, /kcal/)).toBeVisible();
   await capture(page, 'customer-extra');
 
-  await choice(page, /^Fruit/).click();
-  await choice(page, 'Fri 8 Jan').click();
+  await getRadio(page, /^Fruit/).click();
+  await getRadio(page, 'Fri 8 Jan').click();
   await button(page, 'More bowls').click({ clickCount: 3 });
   await page.getByRole('switch').scrollIntoViewIfNeeded();
   await capture(page, 'customer-extra-short');
@@ -64,7 +65,7 @@ test('no address yet, then no connection', async ({ page, kitchen, context }) =>
   await buyPass(kitchen.backend, asha, 'fruit-10');
   await openAs(page, asha, '/schedule');
   await button(page, 'Mon/Wed/Fri').click();
-  await dayToggle(page, 'Saturday').click();
+  await getCheckbox(page, 'Saturday').click();
   await expect(button(page, 'Add an address')).toBeVisible();
   await capture(page, 'customer-schedule-no-address');
 

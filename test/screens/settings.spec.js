@@ -1,7 +1,8 @@
 import { LOGINS } from '../../dev/logins.js';
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
 import { capture } from '../support/capture.js';
-import { heading, row, signInAgain } from '../support/settings.js';
+import { getHeading } from '../support/locators.js';
+import { row, signInAgain } from '../support/settings.js';
 
 const back = (page) => button(page, 'Back').click();
 
@@ -19,7 +20,7 @@ test("a customer's settings", async ({ page, demo: _seeded }) => {
   await page.reload();
   await expect(button(page, 'Open system settings')).toBeVisible();
   await page.context().setOffline(true);
-  await heading(page, 'Theme').evaluate((title) => title.scrollIntoView());
+  await getHeading(page, 'Theme').evaluate((title) => title.scrollIntoView());
   await capture(page, 'customer-settings-denied-offline');
   await page.context().setOffline(false);
 
@@ -34,24 +35,24 @@ test("a customer's settings", async ({ page, demo: _seeded }) => {
 test('downloading my data', async ({ page, demo }) => {
   const { uid: userId } = LOGINS.customer;
   await openAs(page, LOGINS.customer, '/my-data');
-  await expect(heading(page, 'Your data is yours')).toBeVisible();
+  await expect(getHeading(page, 'Your data is yours')).toBeVisible();
   await capture(page, 'everyone-my-data');
 
   const now = await demo.providers.clock.now();
   const stalled = { userId, kind: 'export', status: 'pending', createdAt: now, triedAt: now };
   await demo.store.set('dataRequests', 'stalled', stalled);
-  await expect(heading(page, 'Making your copy')).toBeVisible();
+  await expect(getHeading(page, 'Making your copy')).toBeVisible();
   await capture(page, 'everyone-my-data-pending');
 
   await demo.setClock('2027-01-07', '11:40');
   await demo.runJobs('retryExports');
-  await expect(heading(page, 'Your copy is ready')).toBeVisible();
+  await expect(getHeading(page, 'Your copy is ready')).toBeVisible();
   await capture(page, 'everyone-my-data-ready');
 });
 
 test('deleting an account, and coming back', async ({ page, demo }) => {
   await openAs(page, LOGINS.customer, '/delete-account');
-  await expect(heading(page, 'What happens')).toBeVisible();
+  await expect(getHeading(page, 'What happens')).toBeVisible();
   await capture(page, 'customer-delete-account');
   await button(page, 'Delete my account').click();
   await capture(page, 'customer-delete-account-question');
@@ -65,7 +66,7 @@ test('deleting an account, and coming back', async ({ page, demo }) => {
 
   await demo.setClock('2027-02-04', '20:00');
   await page.reload();
-  await expect(heading(page, 'This account is being erased')).toBeVisible();
+  await expect(getHeading(page, 'This account is being erased')).toBeVisible();
   await capture(page, 'everyone-keep-account-too-late');
 });
 
@@ -78,6 +79,6 @@ test("the staff's settings", async ({ page, kitchen }) => {
   await expect(shown(page, 'Rider · Joined')).toBeVisible();
   await capture(page, 'rider-settings');
   await row(page, 'Help').click();
-  await expect(heading(page, 'Talk to the kitchen')).toBeVisible();
+  await expect(getHeading(page, 'Talk to the kitchen')).toBeVisible();
   await capture(page, 'rider-help');
 });

@@ -7,6 +7,7 @@ import { seedDemoKitchen } from '../../dev/seed/index.js';
 import { wipe } from '../../dev/seed/wipe.js';
 import { complaintsOf } from './console.js';
 import { kitchenOn, THURSDAY } from './kitchen.js';
+import { signInWithToken } from './pageActions.js';
 
 const backend = openDevBackend();
 
@@ -14,10 +15,7 @@ const backend = openDevBackend();
 export async function openAs(page, person, path = '/') {
   const token = await backend.auth.createCustomToken(person.uid);
   await page.goto('/');
-  await page.evaluate(
-    (value) => globalThis.katori.apis.session.signInWithToken(value).then(() => {}),
-    token,
-  );
+  await signInWithToken(page, token);
   await expect(page.getByRole('tablist')).toBeVisible();
   if (path !== '/') await page.goto(path);
 }

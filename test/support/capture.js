@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import sharp from 'sharp';
+import { shown } from './browser.js';
 import { comeToRest, namelessControls, scrollBack, scrollToEnd } from './inPage.js';
 
 const OUT = 'screens-out';
@@ -75,4 +76,10 @@ export async function capture(page, name) {
   if (!isWanted(name)) return;
   await (QUICK ? picture(page, `quick/${name}`, 'css') : pictureEveryWay(page, name));
   expect.soft(await page.evaluate(namelessControls), `no role or no name on ${name}`).toEqual([]);
+}
+
+/** Waits until `text` is visible, then captures the page as `name`. */
+export async function captureWhenVisible(page, text, name) {
+  await expect(shown(page, text).first()).toBeVisible();
+  await capture(page, name);
 }

@@ -1,7 +1,5 @@
 import { button, expect } from './browser.js';
 
-export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
-
 export async function applyCoupon(page, code) {
   await page.getByLabel('Coupon code').fill(code);
   await button(page, 'Apply').click();

@@ -1,5 +1,6 @@
 import { PORTS } from '../../dev/emulators.js';
 import { button, expect } from './browser.js';
+import { getTab } from './locators.js';
 
 const isServer = ({ port }) => Object.values(PORTS).includes(Number(port));
 
@@ -27,4 +28,4 @@ export async function setAirplaneMode(page, on) {
 export const banner = (page) =>
   page.locator('[data-testid="offline-banner"]:not([aria-hidden="true"] *):visible');
 
-export const openTab = (page, name) => page.getByRole('tab', { name }).click();
+export const openTab = (page, name) => getTab(page, name).click();

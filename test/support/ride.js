@@ -13,14 +13,3 @@ export async function refuseLocation(page) {
   await page.context().clearPermissions();
   await page.context().grantPermissions([]);
 }
-
-/** The next call of `name` reaches the server, and its answer is lost on the way back. */
-export const loseNextAnswer = (page, name) =>
-  page.route(
-    `**/${name}`,
-    async (route) => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );

@@ -2,9 +2,6 @@ import { datesFrom } from '#domain/calendar';
 
 export const plan = (page) => page.getByTestId('plan');
 export const cardOn = (page, day) => page.getByTestId('delivery-card').filter({ hasText: day });
-export const toast = (page) => page.getByRole('status');
-export const choice = (scope, name) => scope.getByRole('radio', { name });
-export const dayToggle = (page, name) => page.getByRole('checkbox', { name });
 
 /** Takes every place in a slot for `length` days from `first`. */
 export async function fillSlot({ store }, slotId, first, length = 1) {

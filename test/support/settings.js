@@ -1,8 +1,7 @@
 import { button, expect } from './browser.js';
+import { signInWithToken } from './pageActions.js';
 
 export const row = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}`) });
-
-export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 /** Keeps an export pending during `look`: the emulator lets no one write where a query is locked. */
 export const whileFilesWait = ({ store }, look) =>
@@ -19,8 +18,5 @@ export async function confirmDeletion(page) {
 
 /** Signs in on a page that is already open, whatever screen that leads to. */
 export async function signInAgain(page, { auth }, { uid }) {
-  await page.evaluate(
-    (token) => void globalThis.katori.apis.session.signInWithToken(token),
-    await auth.createCustomToken(uid),
-  );
+  await signInWithToken(page, await auth.createCustomToken(uid));
 }

@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { expect } from './browser.js';
 import { capture, isWanted } from './capture.js';
 import { comeToRest } from './inPage.js';
+import { signInWithToken } from './pageActions.js';
 
 const routeFiles = readdirSync('navigation').filter((file) => file.endsWith('Routes.js'));
 const modules = await Promise.all(routeFiles.map((file) => import(`../../navigation/${file}`)));
@@ -34,9 +35,7 @@ async function follow(page, link) {
 
 async function open(page, { hasTabs, routes }, token) {
   await page.goto('/');
-  if (token) {
-    await page.evaluate((it) => void globalThis.katori.apis.session.signInWithToken(it), token);
-  }
+  if (token) await signInWithToken(page, token);
   if (hasTabs) await expect(page.getByRole('tablist')).toBeVisible();
   else await page.waitForURL(`/${routes[0][1].path}`);
 }
