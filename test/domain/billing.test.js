@@ -7,6 +7,7 @@ import { couponCode, whyNotCoupon } from '#domain/billing/coupons';
 import { gstin } from '#domain/billing/gstin';
 import { canInvoice, financialYearOf, invoiceNumber } from '#domain/billing/invoiceRecord';
 import { perBowlPaise, quoteOf, savingPercent } from '#domain/billing/pricing';
+import { getUnusedPaise } from '#domain/billing/refunds';
 import { taxIn } from '#domain/billing/tax';
 
 const SEEDED = { seed: 2027 };
@@ -118,4 +119,8 @@ test('an invoice needs every business detail', () => {
   for (const field of Object.keys(business)) {
     assert.equal(canInvoice({ ...business, [field]: null }), false, field);
   }
+});
+
+test("the value of a pass's unused meals is rounded up to the paisa", () => {
+  assert.equal(getUnusedPaise({ paidPaise: 478000, creditsTotal: 30 }, 2), 446134);
 });

@@ -46,7 +46,10 @@ const EVENTS = {
     const passId = pickFrom(paper.book.passes, step).id;
     paper.run(extendPass, { passId, lastDate: dateFor(paper, step) });
   },
-  refund: (paper, step) => paper.run(voidPass, { passId: pickFrom(paper.book.passes, step).id }),
+  refund(paper, step) {
+    const passId = pickFrom(paper.book.passes, step).id;
+    paper.run(voidPass, { passId, evenIfUsed: step.size % 2 === 0 });
+  },
   moveSlot: (paper) =>
     paper.run(moveOffSlot, { slotId: 'lunch', replacement: paper.world.slots[0] }),
   leave: (paper) => paper.run(closeBook),

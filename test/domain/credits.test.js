@@ -149,3 +149,33 @@ test('voiding a pass moves what another can pay for and cancels the rest', () =>
   paper.goTo(jan(8), '00:30');
   assert.throws(() => paper.run(voidPass, { passId: 'long' }), /has spent 1 credit/);
 });
+
+test('voiding a used pass refunds only its unspent credits', () => {
+  const paper = scheduledPaperBook();
+  paper.liveUntil(jan(11));
+  paper.run(voidPass, { passId: 'first', evenIfUsed: true });
+  const expected = { left: 0, booked: 1, used: 1, lapsed: 0, refunded: 18 };
+  assert.deepEqual(credits(paper, 'first'), expected);
+});
+
+test('a delivery past its cutoff still comes when its pass is voided', () => {
+  const paper = scheduledPaperBook();
+  paper.goTo(jan(8), '00:30');
+  paper.run(voidPass, { passId: 'first', evenIfUsed: true });
+  assert.deepEqual(paper.bowls(), { [jan(8)]: 1 });
+});
+
+test('a void warns of a delivery that it leaves with fewer bowls', () => {
+  const paper = scheduledPaperBook(6, 15, { qty: 3 });
+  paper.buy('long', 1, 60);
+  assert.deepEqual(paper.run(voidPass, { passId: 'first' }).warnings, [
+    'Not enough credits for 3 bowls, so Fri 8 Jan gets 1.',
+  ]);
+});
+
+test('a voided pass stored without creditsRefunded reads as wholly refunded', () => {
+  const paper = scheduledPaperBook();
+  paper.run(voidPass, { passId: 'first' });
+  delete paper.pass('first').creditsRefunded;
+  assert.equal(credits(paper, 'first').refunded, 20);
+});

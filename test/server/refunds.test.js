@@ -7,6 +7,7 @@ import { openKitchen } from '../support/kitchen.js';
 import { assertBooksBalance } from '../support/ledger.js';
 import { readPdf } from '../support/pdf.js';
 import { addOperator, payTwice, payWrongly } from '../support/people.js';
+import { assertSalesBalance } from '../support/sales.js';
 import { letDown } from '../support/wallet.js';
 
 async function openDesk() {
@@ -45,6 +46,22 @@ test('voiding twice ends the pass and its bookings once, with one credit note an
   assert.equal(await asha.creditsLeft(), 0);
   assert.equal(purchaseInWords(await kitchen.store.get('payments', passId)).state, 'refunded');
   await assertBooksBalance(kitchen);
+});
+
+test('a refund sent before a cutoff is recorded after it, with evenIfUsed', async () => {
+  const { kitchen, asha, buy, refund, each } = await openDesk();
+  const passId = await buy();
+  await asha.schedule();
+  await kitchen.setClock('2027-01-08', '00:31');
+
+  const expected = 'Voided, with 1 meal used. Credit note CN/26-27/000001 records ₹3,380 returned.';
+  assert.equal((await refund(passId, { evenIfUsed: true })).message, expected);
+  assert.equal((await refund(passId, { evenIfUsed: true })).message, expected);
+  assert.deepEqual(await each('outbox', 'body', { link: `credit-notes/${passId}` }), [
+    'We have returned ₹3,380. 5 deliveries were cancelled with it. The cutoff has passed for Fri 8 Jan, so that still comes. The credit note is in your Wallet.',
+  ]);
+  await assertBooksBalance(kitchen);
+  await assertSalesBalance(kitchen);
 });
 
 test('a refused void changes nothing and takes no number', async () => {

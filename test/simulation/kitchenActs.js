@@ -86,10 +86,11 @@ export const KITCHEN_ACTS = {
     'passes',
     ({ isMakeGood, status }) => !isMakeGood && status !== 'expired',
     'voidPass',
-    ({ id }, _, { records }) => ({
+    ({ id }, { size }, { records }) => ({
       passId: id,
       refundPaise: records.invoices.find((invoice) => invoice.id === id).totalPaise,
       reason: 'Bought by mistake',
+      evenIfUsed: size % 2 === 0,
     }),
   ),
   settleReview: about(

@@ -9,16 +9,21 @@ import { creditNoteContent } from './invoicePdf/content.js';
 import { taxDocumentPdf } from './invoicePdf/layout.js';
 import { takeCreditNoteNumber } from './numbers.js';
 
-const answerFor = ({ paymentId, number, totalPaise }) => ({
-  creditNoteId: paymentId,
-  message: `Voided. Credit note ${number} records ${rupees(totalPaise)} returned.`,
-});
+function buildResult({ paymentId, number, totalPaise }, { spentCredits }) {
+  const usage = spentCredits ? `, with ${counted(spentCredits, 'meal')} used` : '';
+  return {
+    creditNoteId: paymentId,
+    message: `Voided${usage}. Credit note ${number} records ${rupees(totalPaise)} returned.`,
+  };
+}
 
-function tellCustomer(tx, now, { userId, paymentId, item, totalPaise }, cancelledDates) {
+function notifyCustomer(tx, now, note, { cancelledDates, warnings }) {
+  const { userId, paymentId, item, totalPaise } = note;
   const cancelled = counted(cancelledDates.length, 'delivery was', 'deliveries were');
   const sentences = [
     totalPaise ? `We have returned ${rupees(totalPaise)}.` : 'It was free, so no money is due.',
     cancelledDates.length > 0 && `${cancelled} cancelled with it.`,
+    ...warnings,
     'The credit note is in your Wallet.',
   ];
   queueMessage(tx, now, {
@@ -39,17 +44,17 @@ export async function issueCreditNote(tx, now, invoice, refund) {
   return note;
 }
 
-/** Ends an unused pass and records the money that the operator has sent back. */
-export const voidAndRefund = (ctx, { passId, ...refund }) =>
+/** Ends a pass and records the money that the operator has sent back. */
+export const voidAndRefund = (ctx, { passId, evenIfUsed, ...refund }) =>
   ctx.store.transact(async (tx) => {
     const { caller, now } = ctx;
     const { userId, paymentId, name } = foundFor(caller, await tx.peek('passes', passId), 'pass');
-    const { cancelledDates } = await voidPass(ctx, tx, { userId, passId });
+    const report = await voidPass(ctx, tx, { userId, passId, evenIfUsed });
     const [first, invoice] = await Promise.all([
       tx.peek('creditNotes', paymentId),
       tx.peek('invoices', paymentId),
     ]);
-    if (first?.totalPaise === refund.refundPaise) return answerFor(first);
+    if (first?.totalPaise === refund.refundPaise) return buildResult(first, report);
     if (first) {
       const message = `This pass is already void, with ${rupees(first.totalPaise)} returned.`;
       throw new Refusal('voided', message);
@@ -59,13 +64,13 @@ export const voidAndRefund = (ctx, { passId, ...refund }) =>
 
     const note = await issueCreditNote(tx, now, invoice, refund);
     tx.update('payments', paymentId, { refundedPaise: note.totalPaise, needsReview: false });
-    tellCustomer(tx, now, note, cancelledDates);
+    notifyCustomer(tx, now, note, report);
     recordStaffAction(tx, ctx, {
       action: 'voidPass',
       summary: `Voided ${name} and returned ${rupees(note.totalPaise)} (${note.number}): ${note.reason}`,
       customerId: userId,
     });
-    return answerFor(note);
+    return buildResult(note, report);
   });
 
 /** The record is frozen, so its page is drawn when asked for and never stored. */

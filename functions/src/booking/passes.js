@@ -21,5 +21,8 @@ const onPass =
 /** Takes `{ userId, passId, lastDate }`, tells the customer, and gives `{ pass, creditsBack, extended }`. */
 export const extendPass = onPass(changes.extendPass);
 
-/** Takes `{ userId, passId }` and gives `{ pass, cancelledDates }`. The money is the caller's job. */
+/**
+ * Takes `{ userId, passId, evenIfUsed? }` and returns `{ pass, spentCredits, cancelledDates, warnings }`.
+ * The caller records the refund.
+ */
 export const voidPass = onPass(changes.voidPass);

@@ -24,6 +24,7 @@ export const voidInput = form({
   refundPaise: typedRupees('the amount', { min: 0, max: TEN_LAKH_RUPEES }),
   reason: text('a reason', 120),
   reference: optional(line('the reference', 40)),
+  evenIfUsed: v.nullish(v.boolean('Answer yes or no'), false),
 });
 
 export const creditNoteInput = form({ creditNoteId: id('Choose a credit note') });
@@ -33,6 +34,10 @@ export function refundProblem(refundPaise, paidPaise) {
   if (refundPaise > paidPaise) return `They paid ${rupees(paidPaise)}, so return no more than that`;
   return refundPaise === 0 && paidPaise > 0 ? 'Enter the amount that you returned' : null;
 }
+
+/** The share of `paidPaise` that bought the unspent credits, rounded up for the customer. */
+export const getUnusedPaise = ({ paidPaise, creditsTotal }, spentCredits) =>
+  Math.ceil((paidPaise * (creditsTotal - spentCredits)) / creditsTotal);
 
 /** Reverses `refundPaise` of an invoice, at the invoice's own rate and between its own parties. */
 export function creditNoteRecord({ invoice, number, issuedAt, refundPaise, reason, reference }) {

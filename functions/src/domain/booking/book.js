@@ -35,10 +35,15 @@ export const heldFrom = (passId, deliveries) =>
 /** Its credits can no longer come back by a skip. */
 export const hasSpentCredits = (delivery, now) => holdsPlace(delivery) && !isBooked(delivery, now);
 
+/** A voided pass with no `creditsRefunded` field had spent nothing. */
+const countRefunded = ({ voidedAt, creditsRefunded, creditsTotal, creditsLapsed }) =>
+  voidedAt ? (creditsRefunded ?? creditsTotal - creditsLapsed) : 0;
+
 /** How many of a pass's credits went on deliveries that are past skipping. */
-export function spentFrom({ id, creditsTotal, creditsLeft, creditsLapsed }, deliveries, now) {
+export function spentFrom(pass, deliveries, now) {
+  const { id, creditsTotal, creditsLeft, creditsLapsed } = pass;
   const booked = deliveries.filter((delivery) => isBooked(delivery, now));
-  return creditsTotal - creditsLeft - creditsLapsed - heldFrom(id, booked);
+  return creditsTotal - creditsLeft - creditsLapsed - countRefunded(pass) - heldFrom(id, booked);
 }
 
 /** The last date that a pass is good on. */
@@ -59,7 +64,7 @@ export function creditsOf(pass, deliveries, now) {
   const left = isLive(pass, now) ? pass.creditsLeft : 0;
   const lapsed = pass.creditsLapsed + pass.creditsLeft - left;
   const booked = heldFrom(pass.id, deliveries.filter(isUnfinished));
-  const refunded = pass.voidedAt ? pass.creditsTotal - lapsed : 0;
+  const refunded = countRefunded(pass);
   // The app hears of a pass and of its deliveries a moment apart.
   const used = Math.max(0, pass.creditsTotal - left - booked - lapsed - refunded);
   return { left, booked, used, lapsed, refunded };

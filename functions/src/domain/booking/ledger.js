@@ -69,7 +69,8 @@ function redraw(draft, type, now) {
 }
 
 function writeOff(draft, now, pass) {
-  if (!pass.voidedAt) pass.creditsLapsed += pass.creditsLeft;
+  if (pass.voidedAt) pass.creditsRefunded += pass.creditsLeft;
+  else pass.creditsLapsed += pass.creditsLeft;
   const reason = pass.voidedAt ? 'voided' : 'expired';
   post(draft, now, { pass, delta: -pass.creditsLeft, reason });
 }

@@ -1,5 +1,6 @@
 import { addDays, dateOf, endOfDate } from '../calendar.js';
 import { Refusal } from '../refusal.js';
+import { isUnfinished } from '../statuses.js';
 import { counted, shortDate } from '../wording.js';
 import {
   creditsIn,
@@ -16,7 +17,7 @@ import { post } from './ledger.js';
 import { operation } from './operation.js';
 import { cancelAndRepay } from './ourFault.js';
 import { addPass, issueCredits, requirePass } from './pass.js';
-import { planWarnings } from './planWords.js';
+import { cappedInWords, keptInWords, planWarnings } from './planWords.js';
 import { fullPurse } from './purse.js';
 
 const NOTHING_BOOKED = {
@@ -85,24 +86,45 @@ export const extendPass = operation((draft, { now }, { passId, lastDate }) => {
   return { pass, creditsBack, extended: true };
 });
 
-/** Ends a pass with no credit spent. Its open deliveries move to other passes or are cancelled. */
-export const voidPass = operation((draft, { now }, { passId }) => {
+/** Resizes the `booked` deliveries to what the live passes cover. Returns a warning for each capped one. */
+function resizeToCredits(draft, now, type, booked) {
+  const purse = fullPurse(draft, type, now);
+  const warnings = [];
+  for (const delivery of booked) {
+    const previousQty = delivery.qty;
+    resize(delivery, creditsIn(purse.draw(delivery.date, previousQty)), now, 'pass_refunded');
+    if (delivery.qty < previousQty) warnings.push(cappedInWords(delivery, previousQty));
+  }
+  return warnings;
+}
+
+/**
+ * Ends a pass. Its open deliveries move to other passes or are cancelled. A pass with spent credits
+ * needs `evenIfUsed`: they stay spent, and a delivery past its cutoff still comes.
+ */
+export const voidPass = operation((draft, { now }, { passId, evenIfUsed }) => {
   const pass = requirePass(draft, passId);
-  if (pass.voidedAt) return { pass, cancelledDates: [] };
+  const spentCredits = spentFrom(pass, draft.deliveries, now);
+  if (pass.voidedAt) return { pass, spentCredits, cancelledDates: [], warnings: [] };
   if (pass.isMakeGood) throw new Refusal('not-sold', 'A make-good pass has nothing to refund.');
-  const booked = inDateOrder(
-    draft.deliveries.filter((delivery) => delivery.type === pass.type && isBooked(delivery, now)),
-  );
-  const spent = spentFrom(pass, booked, now);
-  if (spent > 0) {
-    const message = `Only an unused pass can be voided. This one has spent ${counted(spent, 'credit')}.`;
+  if (spentCredits > 0 && !evenIfUsed) {
+    const message = `Only an unused pass can be voided. This one has spent ${counted(spentCredits, 'credit')}.`;
     throw new Refusal('pass-used', message);
   }
-  Object.assign(pass, { status: 'expired', voidedAt: now });
-  const purse = fullPurse(draft, pass.type, now);
-  for (const delivery of booked) {
-    resize(delivery, creditsIn(purse.draw(delivery.date, delivery.qty)), now, 'pass_refunded');
-  }
-  const cancelled = booked.filter(({ status }) => status === 'cancelled');
-  return { pass, cancelledDates: cancelled.map(({ date }) => date) };
+  Object.assign(pass, { status: 'expired', voidedAt: now, creditsRefunded: 0 });
+
+  const upcoming = inDateOrder(draft.deliveries).filter(
+    (one) => one.type === pass.type && isUnfinished(one) && one.date >= dateOf(now),
+  );
+  const booked = upcoming.filter((delivery) => isBooked(delivery, now));
+  const pastCutoff = upcoming
+    .filter((delivery) => !isBooked(delivery, now) && heldFrom(passId, [delivery]) > 0)
+    .map(({ date }) => ({ date, reason: 'past-cutoff' }));
+  const cappedWarnings = resizeToCredits(draft, now, pass.type, booked);
+  return {
+    pass,
+    spentCredits,
+    cancelledDates: booked.filter(({ status }) => status === 'cancelled').map(({ date }) => date),
+    warnings: [...keptInWords(pastCutoff), ...cappedWarnings],
+  };
 });
