@@ -1,7 +1,8 @@
-import { heldFrom } from '#domain/booking/book';
+import { heldFrom, isBooked, spentFrom } from '#domain/booking/book';
 import { rupeesAsTyped } from '#domain/fields';
-import { voidInput } from '#domain/billing/refunds';
+import { getUnusedPaise, voidInput } from '#domain/billing/refunds';
 import { counted, firstNameOf, rupees } from '#domain/wording';
+import { useNow } from '../hooks/useNow';
 import { useVoidPass } from '../hooks/useSales';
 import { useServerForm } from '../hooks/useServerForm';
 import FormField from './FormField';
@@ -11,16 +12,28 @@ import Notice from './Notice';
 /** `reason` is what that field starts with. */
 export default function VoidSheet({ pass, contact, deliveries, reason = '', onClose }) {
   const { id: passId, name, paidPaise } = pass;
+  const now = useNow();
+  const spentCredits = spentFrom(pass, deliveries, now);
   const form = useServerForm({
     schema: voidInput,
-    defaultValues: { passId, refundPaise: rupeesAsTyped(paidPaise), reason, reference: '' },
+    defaultValues: {
+      passId,
+      // Only the operator knows whether a used pass was refunded in full or in part.
+      refundPaise: spentCredits ? '' : rupeesAsTyped(paidPaise),
+      reason,
+      reference: '',
+      // The money is sent before this form, so a cutoff in between must not cause a refusal.
+      evenIfUsed: true,
+    },
     action: useVoidPass(),
     onDone: onClose,
   });
-  const booked = heldFrom(passId, deliveries);
+  const openDeliveries = deliveries.filter((delivery) => isBooked(delivery, now));
+  const booked = heldFrom(passId, openDeliveries);
   const bookings = booked
     ? ` Its ${counted(booked, 'booked meal')} will move to another pass, or be cancelled.`
     : '';
+  const usageHint = `${spentCredits} of ${counted(pass.creditsTotal, 'meal')} used. Unused meals come to ${rupees(getUnusedPaise(pass, spentCredits))}.`;
 
   return (
     <FormSheet
@@ -41,6 +54,7 @@ export default function VoidSheet({ pass, contact, deliveries, reason = '', onCl
         next="reason"
         label="Money returned"
         prefix="₹"
+        hint={spentCredits > 0 ? usageHint : undefined}
         inputMode="decimal"
       />
       <FormField

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { spentFrom } from '#domain/booking/book';
 import { dateOf } from '#domain/calendar';
 import { counted, fullDate, rupees } from '#domain/wording';
 import ListCard from '../../../components/ListCard';
@@ -8,13 +7,11 @@ import ListRow from '../../../components/ListRow';
 import PassCard from '../../../components/PassCard';
 import Section from '../../../components/Section';
 import Stack from '../../../components/Stack';
-import { useNow } from '../../../hooks/useNow';
 
 /** A pass, and what the kitchen can do about it. It stands above the statement. */
 export default function PassDesk({ pass, deliveries, onExtend, onVoid }) {
   const { paymentId, paidPaise, purchasedAt, voidedAt, creditsLapsed } = pass;
   const navigation = useNavigation();
-  const spent = spentFrom(pass, deliveries, useNow());
   const paid = `Paid ${rupees(paidPaise)} on ${fullDate(dateOf(purchasedAt))}`;
 
   return (
@@ -41,23 +38,15 @@ export default function PassDesk({ pass, deliveries, onExtend, onVoid }) {
             }
             onPress={onExtend}
           />
-          {Boolean(paymentId) &&
-            (spent > 0 ? (
-              <ListRow
-                icon="card-outline"
-                tone="neutral"
-                title={paid}
-                detail="It has been used, so it can't be voided"
-              />
-            ) : (
-              <ListRow
-                icon="arrow-undo-outline"
-                tone="danger"
-                title="Void and refund"
-                detail={paid}
-                onPress={onVoid}
-              />
-            ))}
+          {Boolean(paymentId) && (
+            <ListRow
+              icon="arrow-undo-outline"
+              tone="danger"
+              title="Void and refund"
+              detail={paid}
+              onPress={onVoid}
+            />
+          )}
         </ListCard>
       )}
       <Section title="Credit statement" aside="As the customer reads it" />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { spentFrom } from '#domain/booking/book';
 import { phoneInWords } from '#domain/accounts/phone';
-import { moment, rupees } from '#domain/wording';
+import { counted, moment, rupees } from '#domain/wording';
 import Avatar from '../../../components/Avatar';
 import Card from '../../../components/Card';
 import CardStrip from '../../../components/CardStrip';
@@ -72,11 +72,13 @@ export default function ReviewCard({ payment, onVoid }) {
           <ListRow
             icon="arrow-undo-outline"
             tone="warning"
-            title={`Void it and refund ${rupees(pass.paidPaise)}`}
-            detail={
-              spent > 0 ? "It has been used, so it can't be voided" : 'They get a credit note'
+            title={
+              spent > 0 ? 'Void it and refund' : `Void it and refund ${rupees(pass.paidPaise)}`
             }
-            disabled={disabled || spent > 0}
+            detail={
+              spent > 0 ? `They have used ${counted(spent, 'meal')}` : 'They get a credit note'
+            }
+            disabled={disabled}
             onPress={() => onVoid({ pass, contact, deliveries, reason: title })}
           />
         )}

@@ -14,7 +14,7 @@ const paidTwice = ({ product, amountPaise }) => ({
       },
       question: {
         title: 'Leave it with them?',
-        message: 'You can still void it from their page, for as long as it is unused.',
+        message: 'You can still void it from their page.',
         yes: 'Yes, they keep it',
       },
     },
