@@ -1,17 +1,13 @@
 import { SECOND } from '#domain/calendar';
-import { noConnection, PATIENCE_MS, problemOf, tooSlow } from '../utils/problem';
+import { problemOf } from '../utils/problem';
+import { withTimeout } from '../utils/timeout';
 
 const HEARTBEAT = 30 * SECOND;
 const REDIAL_AFTER = 3 * SECOND;
 const SUSPICIOUSLY_SLOW = 2 * SECOND;
-const HUNG_AFTER = 10 * SECOND;
+const PING_TIMEOUT_MS = 10 * SECOND;
 
-function within(limit, promise) {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(tooSlow()), limit);
-    promise.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-}
+const createOfflineError = () => Object.assign(new Error('Offline'), { code: 'offline' });
 
 /**
  * Online means that the phone has a network and the server answers. `ping()` resolves if it does,
@@ -37,7 +33,7 @@ export function createConnection({ ping, redial }) {
 
     async function check() {
       if (asking) return;
-      const question = within(HUNG_AFTER, online ? ping() : redial().then(ping));
+      const question = withTimeout(online ? ping() : redial().then(ping), PING_TIMEOUT_MS);
       asking = question;
       const [{ status }] = await Promise.allSettled([question]);
       if (asking !== question) return;
@@ -60,7 +56,7 @@ export function createConnection({ ping, redial }) {
   async function expect(answer) {
     const slow = setTimeout(doubt, SUSPICIOUSLY_SLOW);
     try {
-      return await within(PATIENCE_MS, answer);
+      return await withTimeout(answer);
     } catch (error) {
       if (problemOf(error).canRetry) doubt();
       throw error;
@@ -70,7 +66,7 @@ export function createConnection({ ping, redial }) {
   }
 
   /** Offline, `write` isn't even started, so nothing is queued to happen later. */
-  const send = (write) => (online ? expect(write()) : Promise.reject(noConnection()));
+  const send = (write) => (online ? expect(write()) : Promise.reject(createOfflineError()));
 
   return { doubt, expect, send, watch };
 }

@@ -1,6 +1,7 @@
 import { onlineManager, useQuery } from '@tanstack/react-query';
 import { SECOND } from '#domain/calendar';
-import { PATIENCE_MS, problemOf, tooSlow } from '../utils/problem';
+import { problemOf } from '../utils/problem';
+import { createTimeoutError, REQUEST_TIMEOUT_MS } from '../utils/timeout';
 
 const RETRY_AFTER = 30 * SECOND;
 
@@ -23,7 +24,7 @@ function listen({ client, queryKey, meta, signal }) {
     let answered = false;
     let watching = null;
     // The listener outlives the time-out, so a late answer still replaces the error.
-    const timer = setTimeout(() => reject(tooSlow()), PATIENCE_MS);
+    const timer = setTimeout(() => reject(createTimeoutError()), REQUEST_TIMEOUT_MS);
 
     function onData(data) {
       answered = true;

@@ -1,9 +1,3 @@
-export const PATIENCE_MS = 15_000;
-
-export const tooSlow = () => Object.assign(new Error('Timed out'), { code: 'deadline-exceeded' });
-
-export const noConnection = () => Object.assign(new Error('Offline'), { code: 'offline' });
-
 /** Turns any failure into `{ message, canRetry }`, plus the details of a refusal (reason, field…). */
 export function problemOf(error) {
   if (error.details?.reason) return { ...error.details, canRetry: false };

@@ -1,6 +1,6 @@
 import { SECOND } from '#domain/calendar';
 import { createConnection } from '../../apis/connection';
-import { PATIENCE_MS } from '../../utils/problem';
+import { REQUEST_TIMEOUT_MS } from '../../utils/timeout';
 
 jest.useFakeTimers();
 
@@ -65,7 +65,7 @@ test('a call that hangs brings the check forward, and then gives up', async () =
   const { connection, line, phone } = await connect();
   line.ping.mockImplementation(hangs);
   const failure = connection.send(hangs).catch((error) => error);
-  await jest.advanceTimersByTimeAsync(PATIENCE_MS);
+  await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
   expect(phone.online).toBe(false);
   expect(await failure).toMatchObject({ code: 'deadline-exceeded' });
 });

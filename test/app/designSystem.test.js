@@ -9,7 +9,7 @@ import Text from '../../components/Text';
 import { useConfirm } from '../../context/OverlayContext';
 import { useAction } from '../../hooks/useAction';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
-import { PATIENCE_MS, tooSlow } from '../../utils/problem';
+import { createTimeoutError, REQUEST_TIMEOUT_MS } from '../../utils/timeout';
 import { renderWithFakes } from './support/renderWithFakes';
 
 jest.useFakeTimers();
@@ -35,7 +35,7 @@ test('the date picker offers no Sunday, closed day or day out of range', async (
 });
 
 test('a call that times out offers a retry with the same input', async () => {
-  const send = jest.fn().mockRejectedValueOnce(tooSlow()).mockResolvedValue('booked');
+  const send = jest.fn().mockRejectedValueOnce(createTimeoutError()).mockResolvedValue('booked');
   const onDone = jest.fn();
   function Book() {
     const { run } = useAction(send);
@@ -59,7 +59,7 @@ test('live queries share one listener, outlast a slow start, and stop with the l
   await renderWithFakes([<Credits key="home" />, <Credits key="wallet" />]);
   const [[onData]] = watcher.mock.calls;
 
-  await act(() => jest.advanceTimersByTimeAsync(PATIENCE_MS + 1));
+  await act(() => jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS + 1));
   expect(await screen.findAllByText("That didn't load")).toHaveLength(2);
   await act(async () => onData(14));
   expect(await screen.findAllByText('14 credits')).toHaveLength(2);

@@ -1,7 +1,7 @@
 // expo-location's own JavaScript runs here, over a stand-in for its native module.
 import { act, screen, userEvent } from '@testing-library/react-native';
 import MyLocationButton from '../../screens/account/addresses/MyLocationButton';
-import { PATIENCE_MS } from '../../utils/problem';
+import { REQUEST_TIMEOUT_MS } from '../../utils/timeout';
 import { renderWithFakes } from './support/renderWithFakes';
 
 jest.useFakeTimers();
@@ -30,7 +30,7 @@ async function askForLocation({ granted = true, fix }) {
   const onFound = jest.fn();
   await renderWithFakes(<MyLocationButton onFound={onFound} />, { services: { location } });
   await userEvent.press(screen.getByRole('button', { name: 'Use my location' }));
-  await act(() => jest.advanceTimersByTimeAsync(PATIENCE_MS + 1));
+  await act(() => jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS + 1));
   return onFound;
 }
 

@@ -3,7 +3,7 @@ import { LOGINS } from '../../dev/logins.js';
 import { buyPass } from '../../dev/seed/purchases.js';
 import { callerWith, tokenOf } from '../../dev/seed/people.js';
 import { wipe } from '../../dev/seed/wipe.js';
-import { PATIENCE_MS } from '../../utils/problem.js';
+import { REQUEST_TIMEOUT_MS } from '../../utils/timeout.js';
 import { test } from '../support/browser.js';
 import { PHONE, roomyIfQuick, SMALL_PHONE } from '../support/capture.js';
 import { comeToRest, doubleText, withholdData } from '../support/inPage.js';
@@ -18,7 +18,7 @@ const VISITORS = { ...LOGINS, signIn: {}, setup: { uid: 'newcomer' }, leaving: L
 
 const withheld = (fails) => ({
   viewport: PHONE,
-  before: (page) => page.addInitScript(withholdData, { fails, patience: PATIENCE_MS }),
+  before: (page) => page.addInitScript(withholdData, { fails, timeoutMs: REQUEST_TIMEOUT_MS }),
 });
 const LOADING = { name: 'loading', ...withheld(false), neverLoads: true };
 const ERROR = { name: 'error', ...withheld(true) };

@@ -46,11 +46,11 @@ export function namelessControls() {
 }
 
 /** Makes every read but the profile's hang, or with `fails` fail. It must run before the app does. */
-export function withholdData({ fails, patience }) {
-  // A tour outlasts the app's patience, after which a skeleton would give way to an error.
+export function withholdData({ fails, timeoutMs }) {
+  // Drops timers of `timeoutMs`, so that the request timeout never turns a skeleton into an error.
   const { setTimeout } = globalThis;
   globalThis.setTimeout = (run, wait, ...args) =>
-    wait !== patience && setTimeout(run, wait, ...args);
+    wait !== timeoutMs && setTimeout(run, wait, ...args);
 
   const SPARED = ['clock', 'connection', 'photos', 'profile', 'realClock', 'session'];
   const failure = Object.assign(new Error('Withheld'), { code: 'unavailable' });
