@@ -80,6 +80,11 @@ test('an app of version 1 still gets every field of the answers that it knows', 
   }
 });
 
+test('version 1 data gives the bowl counts that version 1 gave', async () => {
+  const { countBowlsAhead } = await askAsScreensDo(await openSnapshot(1));
+  assert.deepEqual(countBowlsAhead.days, readFormat(1, 'answers').countBowlsAhead.days);
+});
+
 test('the server stamps an empty database, and stops within a minute of a newer stamp', async (t) => {
   const { backend, store } = await openKitchen({ catalogue: false });
   const { getServerTime, expirePasses, sendInvoice } = createFunctions(backend);

@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { instantOf } from '#domain/calendar';
 import { idsOf } from '#domain/fulfilment/prep';
-import { openWithSchedule } from '../support/booking.js';
-import { addStaff, fillDay, FRIDAY, openFriday } from '../support/day.js';
+import { fillDay, FRIDAY, openFriday } from '../support/day.js';
 import { assertBooksBalance } from '../support/ledger.js';
 import { jan } from '../support/paperBook.js';
 
@@ -142,19 +141,6 @@ test("yesterday's forgotten drop is ended from where it stood, with no stale new
   assert.deepEqual(whyStuck(await move([order], 'out_for_delivery')), ['Its day has passed']);
   assert.deepEqual((await move([order], 'delivered')).moved, [order.id]);
   assert.deepEqual(await toldOf(kitchen, order), []);
-});
-
-test('the fortnight counts bowls by type, without skips or Sundays', async () => {
-  const { kitchen, asha } = await openWithSchedule({ qty: 2 });
-  await asha.grant('fruit-5');
-  await asha.extra(FRIDAY, { type: 'fruit', qty: 3 });
-  await asha.act('skipDelivery', jan(11));
-  const { nirav } = await addStaff(kitchen);
-  const { days } = await nirav.call('countBowlsAhead');
-  assert.deepEqual(days[1], { date: FRIDAY, salad: 2, fruit: 3 });
-  assert.equal(days.map(({ salad }) => salad).join(''), '020002020202');
-  const later = await nirav.call('countBowlsAhead', { from: jan(11) });
-  assert.deepEqual(later.days.slice(0, 9), days.slice(3));
 });
 
 test("the kitchen's calls say what is wrong with their input", async () => {

@@ -1,7 +1,7 @@
 // What must hold after every step, worked out from the raw records.
 import assert from 'node:assert/strict';
 import { dateOf } from '#domain/calendar';
-import { IN_KITCHEN, isOpen } from '#domain/statuses';
+import { COUNTED, IN_KITCHEN, isOpen } from '#domain/statuses';
 import { assertBooksBalance } from '../support/ledger.js';
 import { assertSalesBalance } from '../support/sales.js';
 
@@ -38,6 +38,21 @@ function assertRatingsAddUp({ deliveries, dishRatings, menuItems }) {
   }
 }
 
+function assertBowlTotals({ deliveries, slotLoads }) {
+  const counted = deliveries.filter(({ status }) => COUNTED.includes(status));
+  for (const load of slotLoads) {
+    const sumBowls = (type) =>
+      counted
+        .filter((one) => one.date === load.date && one.slotId === load.slotId && one.type === type)
+        .reduce((sum, { qty }) => sum + qty, 0);
+    assert.deepEqual(
+      [load.totalledDrops, load.saladBowls, load.fruitBowls],
+      [load.count, sumBowls('salad'), sumBowls('fruit')],
+      `slotLoads/${load.id} has wrong bowl totals`,
+    );
+  }
+}
+
 /** Only the kitchen may overfill a slot, by lowering its capacity or retiring another into it. */
 function assertNoneOverbooked({ slotLoads, timeSlots }, before) {
   if (timeSlots !== before.timeSlots) return;
@@ -57,6 +72,7 @@ export async function assertNothingIsLost(records, before, now) {
   assertNothingIsStranded(records);
   assertCopiesAreCurrent(records, now);
   assertRatingsAddUp(records);
+  assertBowlTotals(records);
   assertNoneOverbooked(records, before);
 }
 

@@ -1,5 +1,7 @@
 import { addDelivery } from '#domain/booking/delivery';
+import { placesMoved } from '#domain/booking/places';
 import { idsOf } from '#domain/fulfilment/prep';
+import { writeSlotLoads } from '../../functions/src/booking/slotLoads.js';
 import { addCustomer } from './booking.js';
 import { openKitchen, THURSDAY } from './kitchen.js';
 
@@ -34,7 +36,10 @@ export async function fillDay(kitchen, date, count) {
       },
     );
   }
-  await store.batch((batch) => deliveries.forEach((one) => batch.set('deliveries', one.id, one)));
+  await store.batch((batch) => {
+    deliveries.forEach((one) => batch.set('deliveries', one.id, one));
+    writeSlotLoads(batch, placesMoved([], deliveries));
+  });
   return deliveries;
 }
 

@@ -1,7 +1,8 @@
 import { tally, withPlaces } from '../domain/booking/places.js';
 import { lostRace } from '../platform/store.js';
 import { anyIsStale, readBooks, writeBook } from './books.js';
-import { readSlots, readWorld, writePlaces } from './world.js';
+import { writeSlotLoads } from './slotLoads.js';
+import { readSlots, readWorld } from './world.js';
 
 async function applyTo(loaded, tx, base, { operation, input, needs }) {
   const books = needs ? loaded.map(({ book }) => book) : [];
@@ -27,7 +28,7 @@ async function applyTo(loaded, tx, base, { operation, input, needs }) {
     moved = tally([...moved, ...outcome.places]);
     return outcome.report;
   });
-  writePlaces(tx, moved, { checked, slotLoads: shared.slotLoads });
+  writeSlotLoads(tx, moved, checked);
   return reports;
 }
 

@@ -1,5 +1,4 @@
 // What an operation must know beyond the book, when it may book or move a delivery.
-import { FieldValue } from 'firebase-admin/firestore';
 import { addressIdsOf } from '../domain/booking/book.js';
 import { placeId } from '../domain/booking/places.js';
 import { placesWanted } from '../domain/booking/planner.js';
@@ -34,20 +33,4 @@ export async function readWorld(tx, { places, addressIds, userIds }) {
     tx.getEach({ closedDays: dates, menuDays: dates, addresses: addressIds, users: userIds }),
   ]);
   return { ...records, slotLoads, menu: await menuOf(tx, menuDays) };
-}
-
-/**
- * A place that was taken because there was room commits only if its count hasn't moved since.
- * Any other change is right whatever the count, so it never has to wait or rerun.
- */
-export function writePlaces(tx, moved, { checked, slotLoads }) {
-  const checkedIds = new Set(checked.map(placeId));
-  for (const place of moved) {
-    if (place.count > 0 && checkedIds.has(place.id)) {
-      const seen = slotLoads.find(({ id }) => id === place.id)?.count ?? 0;
-      tx.swap('slotLoads', place.id, { ...place, count: seen + place.count });
-    } else {
-      tx.merge('slotLoads', place.id, { ...place, count: FieldValue.increment(place.count) });
-    }
-  }
 }

@@ -1,8 +1,4 @@
-import { AggregateField } from 'firebase-admin/firestore';
-import pMap from 'p-map';
 import { cancelAsOurFault } from '../booking/ourFault.js';
-import { BOWL_TYPES } from '../domain/bowls.js';
-import { dateOf, datesFrom, isSunday } from '../domain/calendar.js';
 import {
   assignInput,
   cancelInput,
@@ -10,14 +6,13 @@ import {
   moveInput,
 } from '../domain/fulfilment/dispatch.js';
 import { Refusal } from '../domain/refusal.js';
-import { COUNTED, isUnfinished } from '../domain/statuses.js';
+import { isUnfinished } from '../domain/statuses.js';
 import { alreadyMoved, riderFields } from '../domain/fulfilment/statusPath.js';
 import { lostRace } from '../platform/store.js';
+import { countBowlsAhead } from './bowlsAhead.js';
 import { changeDrops } from './changeDrops.js';
 import { moveDeliveries, ordersInWords } from './moveDeliveries.js';
 import { printPrepSheet } from './prepPdf/print.js';
-
-const DAYS_AHEAD = 14;
 
 const hasEnded = (delivery) => (isUnfinished(delivery) ? null : alreadyMoved(delivery));
 
@@ -52,27 +47,6 @@ const cancelOrders = (ctx, { deliveryIds, note }) =>
     },
     deed: (drops) => ({ action: 'cancelOrders', summary: `Cancelled ${ordersInWords(drops)}` }),
   });
-
-// Firestore sums these from the index, at the price of one read for each thousand deliveries.
-async function countBowlsAhead({ store, now }, { from }) {
-  async function bowlsOn(date, type) {
-    const sum = await store
-      .query('deliveries')
-      .where('date', '==', date)
-      .where('status', 'in', COUNTED)
-      .where('type', '==', type)
-      .aggregate({ bowls: AggregateField.sum('qty') })
-      .get();
-    return [type, sum.data().bowls];
-  }
-  const dates = datesFrom(from ?? dateOf(now), DAYS_AHEAD).filter((date) => !isSunday(date));
-  return {
-    days: await pMap(dates, async (date) => ({
-      date,
-      ...Object.fromEntries(await pMap(BOWL_TYPES, (type) => bowlsOn(date, type))),
-    })),
-  };
-}
 
 const access = ['kitchen'];
 

@@ -60,21 +60,32 @@ export function requirePlace(world, date, slotId, dateField = 'date') {
   throw new Refusal(problem, message, { field });
 }
 
-/** Adds up `[{ date, slotId, count }]` by place, leaving out those that come to nothing. */
-export function tally(counts) {
-  const byId = new Map();
-  for (const { date, slotId, count } of counts) {
+/** Sums `[{ date, slotId, count, saladBowls?, fruitBowls? }]` by place, omitting all-zero totals. */
+export function tally(loads) {
+  const totals = new Map();
+  for (const { date, slotId, count, saladBowls = 0, fruitBowls = 0 } of loads) {
     const id = placeId({ date, slotId });
-    byId.set(id, { id, date, slotId, count: count + (byId.get(id)?.count ?? 0) });
+    const total = totals.get(id) ?? { id, date, slotId, count: 0, saladBowls: 0, fruitBowls: 0 };
+    total.count += count;
+    total.saladBowls += saladBowls;
+    total.fruitBowls += fruitBowls;
+    totals.set(id, total);
   }
-  return [...byId.values()].filter(({ count }) => count !== 0);
+  return [...totals.values()].filter(
+    (total) => total.count || total.saladBowls || total.fruitBowls,
+  );
 }
 
-/** The places taken (a positive `count`) and freed between two states of the same deliveries. */
+/** The change in each place's drop `count` and bowl totals between two states of the same deliveries. */
 export function placesMoved(before, after) {
-  const each = (deliveries, count) =>
-    deliveries.filter(holdsPlace).map(({ date, slotId }) => ({ date, slotId, count }));
-  return tally([...each(before, -1), ...each(after, 1)]);
+  const toLoads = (deliveries, sign) =>
+    deliveries.filter(holdsPlace).map(({ date, slotId, type, qty }) => ({
+      date,
+      slotId,
+      count: sign,
+      [`${type}Bowls`]: sign * qty,
+    }));
+  return tally([...toLoads(before, -1), ...toLoads(after, 1)]);
 }
 
 export const withPlaces = ({ slotLoads = [], ...world }, places) => ({
