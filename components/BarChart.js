@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import Row from './Row';
 import Text from './Text';
@@ -8,46 +8,90 @@ const EMPTY_BAR = 3;
 const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, align: 'center' };
 
 /**
- * Upright `bars`, each `{ key, value, caption, figure, spoken }`: `figure` stands over the bar,
- * `caption` under it, and a screen reader says `spoken`. With `onChoose(key)` a bar can be picked.
+ * Upright `bars`, each `{ key, value, caption, figure, spoken, segments? }`: `figure` stands over the
+ * bar, `caption` under it, and a screen reader says `spoken`. `segments`, each `{ color, value }`,
+ * split the bar from the bottom up. With `onChoose(key)` a bar can be picked. The chart scrolls
+ * when its columns would be narrower than `minColumnWidth` times the font scale.
  */
-export default function BarChart({ label, bars, color = 'salad', height = 132, chosen, onChoose }) {
+export default function BarChart({
+  label,
+  bars,
+  color = 'salad',
+  height = 132,
+  minColumnWidth = 0,
+  chosen,
+  onChoose,
+}) {
   const { colors } = useTheme();
   const tallest = Math.max(1, ...bars.map(({ value }) => value));
   const Column = onChoose ? Touchable : View;
+  const columnStyle = [styles.column, { width: minColumnWidth * PixelRatio.getFontScale() }];
+
+  const renderSegment = (segment) =>
+    segment.value > 0 && (
+      <View
+        key={segment.color}
+        style={{ flexGrow: segment.value, backgroundColor: colors[segment.color] }}
+      />
+    );
+
+  function renderBar({ key, value, caption, figure, spoken, segments }) {
+    const isHighlighted = !onChoose || key === chosen;
+    const control = onChoose
+      ? { role: 'radio', 'aria-checked': isHighlighted, haptic: true, onPress: () => onChoose(key) }
+      : { role: 'img', accessible: true };
+    const fill = {
+      height: Math.max(EMPTY_BAR, (height * value) / tallest),
+      backgroundColor: value && segments ? undefined : colors[value ? color : 'hint'],
+      opacity: isHighlighted ? 1 : 0.35,
+    };
+    return (
+      <Column key={key} aria-label={spoken} style={columnStyle} {...control}>
+        <View style={[styles.plot, { minHeight: height }]}>
+          <Text type="tag" color={isHighlighted ? 'ink' : 'soft'} {...ONE_LINE}>
+            {figure}
+          </Text>
+          <View style={[styles.bar, fill]}>{segments?.map(renderSegment)}</View>
+        </View>
+        <Text type="tag" color={isHighlighted ? 'ink' : 'soft'} {...ONE_LINE}>
+          {caption}
+        </Text>
+      </Column>
+    );
+  }
 
   return (
-    <Row role={onChoose ? 'radiogroup' : 'group'} aria-label={label} gap={0} align="stretch">
-      {bars.map(({ key, value, caption, figure, spoken }) => {
-        const lit = !onChoose || key === chosen;
-        const control = onChoose
-          ? { role: 'radio', 'aria-checked': lit, haptic: true, onPress: () => onChoose(key) }
-          : { role: 'img', accessible: true };
-        const fill = {
-          height: Math.max(EMPTY_BAR, (height * value) / tallest),
-          backgroundColor: colors[value ? color : 'hint'],
-          opacity: lit ? 1 : 0.35,
-        };
-        return (
-          <Column key={key} aria-label={spoken} style={styles.column} {...control}>
-            <View style={[styles.plot, { minHeight: height }]}>
-              <Text type="tag" color={lit ? 'ink' : 'soft'} {...ONE_LINE}>
-                {figure}
-              </Text>
-              <View style={[styles.bar, fill]} />
-            </View>
-            <Text type="tag" color={lit ? 'ink' : 'soft'} {...ONE_LINE}>
-              {caption}
-            </Text>
-          </Column>
-        );
-      })}
-    </Row>
+    <ScrollView
+      horizontal
+      tabIndex={0}
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+    >
+      <Row
+        role={onChoose ? 'radiogroup' : 'group'}
+        aria-label={label}
+        gap={0}
+        align="stretch"
+        style={styles.content}
+      >
+        {bars.map(renderBar)}
+      </Row>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1, gap: 6 },
+  content: { flexGrow: 1 },
+  column: { flexGrow: 1, gap: 6 },
   plot: { flexGrow: 1, justifyContent: 'flex-end', gap: 4 },
-  bar: { alignSelf: 'center', width: '66%', maxWidth: 44, borderRadius: 9 },
+  bar: {
+    alignSelf: 'center',
+    width: '66%',
+    maxWidth: 44,
+    borderRadius: 9,
+    overflow: 'hidden',
+    flexDirection: 'column-reverse',
+    gap: 2,
+  },
 });

@@ -1,7 +1,6 @@
 import { loadOf } from '#domain/fulfilment/dispatch';
 import { counted } from '#domain/wording';
 import Avatar from '../../../components/Avatar';
-import Badge from '../../../components/Badge';
 import Icon from '../../../components/Icon';
 import ListRow from '../../../components/ListRow';
 
@@ -17,10 +16,10 @@ export default function RiderChoice({ rider, day, chosen, share, onPress }) {
       aria-checked={chosen}
       leading={<Avatar name={rider.name} />}
       title={rider.name}
+      badge={chosen && { tone: 'good', label: `Gets ${share}` }}
       detail={load.join('\n') || 'No drops to make'}
       onPress={onPress}
     >
-      {chosen && <Badge tone="good" label={`Gets ${share}`} />}
       <Icon
         name={chosen ? 'checkbox' : 'square-outline'}
         size={24}

@@ -31,7 +31,7 @@ export default function SalesChart({ periods }) {
   return (
     <Section title={title} aside="Before refunds">
       <Card>
-        <BarChart label={title} bars={periods.map(barOf)} height={104} />
+        <BarChart label={title} bars={periods.map(barOf)} height={104} minColumnWidth={36} />
       </Card>
     </Section>
   );

@@ -1,5 +1,5 @@
-import { View } from 'react-native';
-import { dayAndMonth, shortDate } from '#domain/wording';
+import { PixelRatio, View } from 'react-native';
+import { shortDate, weekdayAndDay } from '#domain/wording';
 import Meter from '../../../components/Meter';
 import Text from '../../../components/Text';
 import { themedStyles } from '../../../context/ThemeContext';
@@ -18,7 +18,7 @@ export default function DayLoad({ date, count, closed, capacity }) {
       aria-label={[shortDate(date), `${count} of ${capacity}`, word].filter(Boolean).join(', ')}
       style={[styles.day, full && styles.full, closed && styles.closed]}
     >
-      <Text {...small}>{dayAndMonth(date)}</Text>
+      <Text {...small}>{weekdayAndDay(date)}</Text>
       <Text type="heading" color={count > 0 && !word ? 'ink' : small.color} {...FITTED}>
         {closed ? '–' : count}
       </Text>
@@ -33,7 +33,9 @@ export default function DayLoad({ date, count, closed, capacity }) {
 
 const useStyles = themedStyles(({ colors }) => ({
   day: {
-    flex: 1,
+    // Six days to a row, or three at a large font scale.
+    flexBasis: PixelRatio.getFontScale() > 1.15 ? '30%' : '15%',
+    flexGrow: 1,
     paddingTop: 5,
     paddingBottom: 3,
     borderRadius: 10,

@@ -2,7 +2,6 @@ import { phoneInWords } from '#domain/accounts/phone';
 import { staffNameOf } from '#domain/accounts/staff';
 import { counted } from '#domain/wording';
 import Avatar from '../../../components/Avatar';
-import Badge from '../../../components/Badge';
 import IconDisc from '../../../components/IconDisc';
 import ListRow from '../../../components/ListRow';
 import { useAccount } from '../../../context/AccountContext';
@@ -23,9 +22,5 @@ export default function MemberRow({ member, onPress }) {
           detail: "Hasn't signed in yet",
         }
       : { leading: <Avatar name={member.name} />, detail: phoneInWords(member.phone ?? '') };
-  return (
-    <ListRow title={staffNameOf(member)} onPress={onPress} {...who}>
-      {badge && <Badge {...badge} />}
-    </ListRow>
-  );
+  return <ListRow title={staffNameOf(member)} badge={badge} onPress={onPress} {...who} />;
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { PixelRatio, ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { sumOf } from '#domain/booking/book';
 import { bowlsInWords } from '#domain/booking/planWords';
 import { BOWL_TYPES } from '#domain/bowls';
@@ -8,9 +8,9 @@ import { counted, namedDate, shortDate, weekdayAndDay } from '#domain/wording';
 import BarChart from '../../../components/BarChart';
 import Card from '../../../components/Card';
 import Divider from '../../../components/Divider';
+import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';
 import Loaded from '../../../components/Loaded';
-import Notice from '../../../components/Notice';
 import Section from '../../../components/Section';
 import Skeleton from '../../../components/Skeleton';
 import Stack from '../../../components/Stack';
@@ -18,13 +18,14 @@ import { useToday } from '../../../hooks/useNow';
 import { useBowlsAhead } from '../../../hooks/usePrep';
 import { GUTTER } from '../../../utils/theme';
 
-const BAR_WIDTH = 53;
+const COLUMN_WIDTH = 53;
 
 const bowlsOn = (day) => sumOf(BOWL_TYPES, (type) => day[type]);
 
 const barOf = (day) => ({
   key: day.date,
   value: bowlsOn(day),
+  segments: BOWL_TYPES.map((type) => ({ color: type, value: day[type] })),
   figure: bowlsOn(day),
   caption: weekdayAndDay(day.date),
   spoken: `${shortDate(day.date)}, ${counted(bowlsOn(day), 'bowl')}`,
@@ -39,24 +40,28 @@ export default function BowlsAhead() {
   function renderChart(days) {
     if (!days.some(bowlsOn)) {
       return (
-        <Notice icon="bar-chart-outline" message="Bowls are charted here as customers book them." />
+        <ListCard>
+          <ListRow
+            icon="bar-chart-outline"
+            title="No bookings yet"
+            detail="Each day's bowls are charted here."
+          />
+        </ListCard>
       );
     }
     const day = days.find(({ date }) => date === picked) ?? days.find(({ date }) => date > today);
-    const minWidth = days.length * BAR_WIDTH * PixelRatio.getFontScale();
     return (
       <Card flush>
-        <ScrollView horizontal contentContainerStyle={styles.plot}>
-          <Stack grow style={{ minWidth }}>
-            <BarChart
-              label="Bowls booked each day"
-              bars={days.map(barOf)}
-              height={104}
-              chosen={day.date}
-              onChoose={setPicked}
-            />
-          </Stack>
-        </ScrollView>
+        <View style={styles.plot}>
+          <BarChart
+            label="Bowls booked each day"
+            bars={days.map(barOf)}
+            height={104}
+            minColumnWidth={COLUMN_WIDTH}
+            chosen={day.date}
+            onChoose={setPicked}
+          />
+        </View>
         <Divider />
         <Stack style={styles.day}>
           <ListRow
@@ -83,6 +88,6 @@ export default function BowlsAhead() {
 }
 
 const styles = StyleSheet.create({
-  plot: { flexGrow: 1, paddingHorizontal: 8, paddingVertical: 14 },
+  plot: { paddingHorizontal: 8, paddingVertical: 14 },
   day: { paddingHorizontal: GUTTER },
 });
