@@ -6,12 +6,10 @@ import Touchable from '../../../components/Touchable';
 import { themedStyles } from '../../../context/ThemeContext';
 import DishCell from './DishCell';
 
-export const NAME_COLUMN = { width: '50%', paddingVertical: 6, paddingLeft: 12, paddingRight: 4 };
-
-export default function CountRow({ title, detail, isFinal, dishes, chosen, onPress }) {
+export default function CountRow({ title, detail, isFinal, columns, chosen, onPress }) {
   const styles = useStyles();
   const state = isFinal ? 'Final' : 'Open';
-  const counts = dishes.map(({ name, bowls }) => `${bowls} ${name}`);
+  const counts = columns.map(({ name, bowls }) => `${bowls} ${name}`);
   return (
     <Touchable
       haptic
@@ -21,7 +19,7 @@ export default function CountRow({ title, detail, isFinal, dishes, chosen, onPre
       onPress={onPress}
       style={styles.row}
     >
-      <Row gap={8} style={NAME_COLUMN}>
+      <Row gap={8} grow style={[styles.name, chosen && styles.chosen]}>
         <Icon
           name={chosen ? 'radio-button-on' : 'radio-button-off'}
           color={chosen ? 'action' : 'hint'}
@@ -38,10 +36,15 @@ export default function CountRow({ title, detail, isFinal, dishes, chosen, onPre
           </Text>
         </Stack>
       </Row>
-      {dishes.map(({ id, type, bowls }) => (
-        <DishCell key={id} type={type}>
-          <Text type="title" color={bowls ? type : 'soft'} numberOfLines={1} adjustsFontSizeToFit>
-            {bowls || '–'}
+      {columns.map((column) => (
+        <DishCell key={column.id} column={column}>
+          <Text
+            type="title"
+            color={column.bowls ? column.type : 'soft'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {column.bowls || '–'}
           </Text>
         </DishCell>
       ))}
@@ -51,4 +54,6 @@ export default function CountRow({ title, detail, isFinal, dishes, chosen, onPre
 
 const useStyles = themedStyles(({ colors }) => ({
   row: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.line },
+  name: { paddingVertical: 6, paddingLeft: 12, paddingRight: 4 },
+  chosen: { backgroundColor: colors.tint },
 }));

@@ -9,7 +9,7 @@ import StatusFilters from './StatusFilters';
 /** The head of the prep list: the counts, which also pick a slot, and the status filters. */
 export default function DayOverview({ view, now }) {
   const { setParams } = useNavigation();
-  const { date, day, slotId, inSlot, filters, filter } = view;
+  const { day, slotId, inSlot, filters, filter } = view;
   const overdue = inSlot.filter((order) => isOverdue(order, now)).length;
 
   return (
@@ -22,7 +22,6 @@ export default function DayOverview({ view, now }) {
         />
       )}
       <CountTable
-        date={date}
         orders={day.data}
         now={now}
         slotId={slotId}

@@ -1,17 +1,12 @@
-import { StyleSheet } from 'react-native';
-import Stack from '../../../components/Stack';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../../context/ThemeContext';
 
-/** A cell of a dish's column in the count table, in the tint of its bowl type. */
-export default function DishCell({ type, style, children }) {
+/** A cell of a dish's `column` in the count table, in the tint of its bowl type. */
+export default function DishCell({ column: { type, width }, style, children }) {
   const backgroundColor = useTheme().tones[type].ground;
-  return (
-    <Stack gap={2} align="center" grow style={[styles.cell, { backgroundColor }, style]}>
-      {children}
-    </Stack>
-  );
+  return <View style={[styles.cell, { width, backgroundColor }, style]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  cell: { justifyContent: 'center', paddingHorizontal: 4 },
+  cell: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 2 },
 });

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
-import { addDays } from '#domain/calendar';
+import { addDays, weekdayOf } from '#domain/calendar';
 import { workingDayFrom } from '#domain/fulfilment/prep';
-import { shortDate } from '#domain/wording';
+import { dayAndMonth, shortDate, weekdayName } from '#domain/wording';
 import EmptyState from '../../../components/EmptyState';
 import ListScreen from '../../../components/ListScreen';
 import SkeletonCards from '../../../components/SkeletonCards';
@@ -75,6 +75,7 @@ export default function PrepListScreen({ route, navigation }) {
     <>
       <ListScreen
         title="Prep list"
+        subtitle={`${weekdayName(weekdayOf(date))} ${dayAndMonth(date)}`}
         aside={<DayControls date={date} slotId={slotId} canPrint={hasOrders} />}
         queries={[day]}
         skeleton={<SkeletonCards heights={[300, 44, 170]} />}
