@@ -1,8 +1,10 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useToast } from '../context/OverlayContext';
 import { useApis } from '../context/PlatformContext';
 import { useAction } from './useAction';
 import { useLivePages } from './useLivePages';
+import { useToday } from './useNow';
 import { usePages } from './usePages';
 
 export const useFindCustomer = () => useAction(useApis().customers.find);
@@ -20,10 +22,18 @@ export function useCustomer(customerId) {
   return useQuery({ queryKey: ['customer', customerId], queryFn: () => customers.get(customerId) });
 }
 
+/** A customer's deliveries by date, descending. Pages load until one is dated today or earlier. */
 export function useCustomerDeliveries(customerId) {
   const { orders } = useApis();
+  const today = useToday();
   const watch = (count) => orders.watchLatest(customerId, count);
-  return useLivePages({ queryKey: ['customerDeliveries', customerId], watch });
+  const pages = useLivePages({ queryKey: ['customerDeliveries', customerId], watch });
+
+  useEffect(() => {
+    if (pages.data?.every(({ date }) => date > today)) pages.loadMore();
+  }, [pages, today]);
+
+  return pages;
 }
 
 export function useCustomerStatement(passId) {

@@ -17,17 +17,26 @@ export const validPart = (fields, values) =>
   );
 
 /**
- * A `useServerForm` for a screen that closes once it has saved, saying `savedMessage`. It adds the
- * typed `values`, `set(name, value)` for pickers, and `finish(message)` for other ways out.
+ * A `useServerForm` for a screen that closes after saving, with a toast of `savedMessage` or else the
+ * result's `message`. `isUploading` counts as an unsaved change. It adds the typed `values`,
+ * `set(name, value)` for pickers, and `finish(message)` to close after another action.
  */
-export function useEditor({ schema, initial, action, savedMessage }) {
+export function useEditor({
+  schema,
+  initial,
+  action,
+  savedMessage,
+  isUploading = false,
+  onProblem,
+}) {
   const navigation = useNavigation();
   const toast = useToast();
   const [requestId] = useRequestId();
   const [defaultValues] = useState({ ...initial, requestId });
-  const form = useServerForm({ schema, defaultValues, action, onDone: () => finish(savedMessage) });
+  const onDone = (result) => finish(savedMessage ?? result.message);
+  const form = useServerForm({ schema, defaultValues, action, onDone, onProblem });
   const values = useWatch({ control: form.control });
-  const markSaved = useLeaveGuard(form.formState.isDirty);
+  const markSaved = useLeaveGuard(form.formState.isDirty || isUploading);
 
   function finish(message) {
     markSaved();

@@ -104,7 +104,14 @@ export default function CouponForm({ title, coupon }) {
           label="Uses in all"
           inputMode="numeric"
         />
-        <FormField form={form} name="perUserLimit" label="Uses per customer" inputMode="numeric" />
+        <FormField
+          form={form}
+          name="perUserLimit"
+          label="Uses per customer"
+          inputMode="numeric"
+          // "Last day" follows, so the Done key only dismisses the keyboard.
+          onSubmitEditing={null}
+        />
       </FieldPair>
       <PickerField
         label="Last day"

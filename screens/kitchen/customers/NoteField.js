@@ -8,6 +8,8 @@ export default function NoteField({ form, placeholder }) {
       label="Note"
       placeholder={placeholder}
       hint="Only staff see it. Leave out names and numbers."
+      // The actions that take a note are irreversible, so the Done key only dismisses the keyboard.
+      onSubmitEditing={null}
     />
   );
 }

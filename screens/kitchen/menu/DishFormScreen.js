@@ -22,7 +22,7 @@ export default function DishFormScreen({ navigation, route }) {
 
   if (items && menuDays && closedDays && (item || !itemId)) {
     const menu = { today, items, menuDays, closedDays };
-    return <DishForm menu={menu} item={item} start={start} onLeave={navigation.goBack} />;
+    return <DishForm menu={menu} item={item} start={start} />;
   }
   return (
     <Screen title={itemId ? 'Edit dish' : 'New dish'}>

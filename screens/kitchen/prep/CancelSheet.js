@@ -36,10 +36,14 @@ export default function CancelSheet({ orders, work }) {
         <Notice icon="gift-outline" message={`It counts as our fault, so ${credits} back.`} />
       )}
       <FormField
+        optional
         form={form}
         name="note"
-        label="Reason, for the customer (optional)"
+        label="Reason"
         placeholder="We ran out of paneer"
+        hint="The customer will read this."
+        // Cancelling is irreversible, so the Done key only dismisses the keyboard.
+        onSubmitEditing={null}
       />
     </FormSheet>
   );

@@ -8,7 +8,7 @@ import { STEPS, whoseInWords } from './steps';
 
 const withCreditFate = (option) => ({
   ...option,
-  detail: FAIL_REASONS[option.value].ours ? 'Our fault: credits come back' : 'Credits stay spent',
+  detail: FAIL_REASONS[option.value].ours ? 'Our fault: made good' : 'Credits stay spent',
 });
 
 export default function EndSheet({ to, orders, work }) {

@@ -1,12 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { PixelRatio, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { isOverdue } from '#domain/fulfilment/statusPath';
 import Button from '../../../components/Button';
 import Row from '../../../components/Row';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import { themedStyles, useTheme } from '../../../context/ThemeContext';
-import { COLUMN, GUTTER, RADIUS, TAB_BAR } from '../../../utils/theme';
+import { COLUMN, GUTTER, RADIUS, TAB_BAR, TOUCH } from '../../../utils/theme';
 import NextStep from './NextStep';
 
 const TALLEST = 120;
@@ -23,6 +24,9 @@ export default function WorkBar({ view, work, now }) {
   const byHand = view.ticked.length > 0;
   const orders = byHand ? view.ticked : view.workable;
   const chooseRiders = () => work.open({ kind: 'riders', orders, byHand });
+  const askFailReason = () => work.open({ kind: 'end', to: 'failed', orders });
+  // Riders see only today's drops, so an overdue order can be ended but not handed over.
+  const areOverdue = isOverdue(orders[0], now);
 
   return (
     <View style={[styles.place, { paddingBottom: bottom }]}>
@@ -47,8 +51,13 @@ export default function WorkBar({ view, work, now }) {
             <Button compact kind="quiet" label="Clear" onPress={view.clearTicks} />
           </Row>
         )}
-        <Row gap={8} align="stretch">
-          <Button compact kind="soft" icon="bicycle" label="Riders" onPress={chooseRiders} />
+        <Row gap={8} align="stretch" style={styles.actions}>
+          {!areOverdue && (
+            <Button compact kind="soft" icon="bicycle" label="Riders" onPress={chooseRiders} />
+          )}
+          {areOverdue && byHand && (
+            <Button compact kind="soft" label="Not delivered" onPress={askFailReason} />
+          )}
           <NextStep {...{ orders, byHand, work, now }} onNoRider={chooseRiders} />
         </Row>
       </Stack>
@@ -68,6 +77,7 @@ const useStyles = themedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
+  actions: { minHeight: TOUCH },
   selection: { marginTop: -6 },
   count: { flexGrow: 1, marginLeft: 8 },
 }));

@@ -87,6 +87,8 @@ export default function ProductForm({ title, product }) {
         prefix="₹"
         hint="GST included"
         inputMode="decimal"
+        // "On sale" follows, so the Done key only dismisses the keyboard.
+        onSubmitEditing={null}
       />
       <ListCard>
         <SwitchRow

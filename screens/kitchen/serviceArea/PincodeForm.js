@@ -40,6 +40,7 @@ export default function PincodeForm({ served, onAdded }) {
         name="pincodes"
         label="Pincodes"
         placeholder="Type or paste, with commas, spaces or line breaks"
+        keyboardType="numbers-and-punctuation"
         autoCorrect={false}
         style={{ minHeight: 72 }}
       />

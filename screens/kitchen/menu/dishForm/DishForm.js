@@ -1,14 +1,10 @@
-import { useState } from 'react';
 import { BOWL_TYPES } from '#domain/bowls';
 import { isDate } from '#domain/calendar';
 import { dishInput } from '#domain/menuEditing/inputs';
-import Button from '../../../../components/Button';
-import Screen from '../../../../components/Screen';
+import EditorScreen from '../../../../components/EditorScreen';
 import { useToast } from '../../../../context/OverlayContext';
-import { useLeaveGuard } from '../../../../hooks/useLeaveGuard';
+import { useEditor } from '../../../../hooks/useEditor';
 import { useSaveDish, useUploadPhoto } from '../../../../hooks/useMenuEditor';
-import { useRequestId } from '../../../../hooks/useRequestId';
-import { useServerForm } from '../../../../hooks/useServerForm';
 import DaysField from './DaysField';
 import DeleteDishButton from './DeleteDishButton';
 import DietFields from './DietFields';
@@ -34,48 +30,39 @@ const valuesOf = (item, { type, date }) => ({
   dropDates: [],
 });
 
-export default function DishForm({ menu, item, start, onLeave }) {
+export default function DishForm({ menu, item, start }) {
   const toast = useToast();
   const upload = useUploadPhoto();
-  const [requestId] = useRequestId();
-  const [defaultValues] = useState({ ...valuesOf(item, start), requestId });
-  const form = useServerForm({
+  const form = useEditor({
     schema: dishInput,
-    defaultValues,
+    initial: valuesOf(item, start),
     action: useSaveDish(),
-    onDone: finish,
+    isUploading: upload.pending,
     onProblem({ field, message }) {
       if (PICKED_FIELDS.includes(field)) toast({ tone: 'danger', message });
     },
   });
-  const markSaved = useLeaveGuard(form.formState.isDirty || upload.pending);
-
-  function finish({ message }) {
-    markSaved();
-    toast({ tone: 'good', message });
-    onLeave();
-  }
 
   return (
-    <Screen
+    <EditorScreen
+      form={form}
       title={item ? 'Edit dish' : 'New dish'}
       subtitle={item ? 'Past orders stay as they were.' : 'Every dish is vegetarian.'}
-      footer={
-        <Button
-          needsConnection
-          label="Save dish"
-          disabled={upload.pending}
-          busy={form.pending}
-          onPress={form.submit}
-        />
-      }
+      saveLabel="Save dish"
+      saveDisabled={upload.pending}
     >
       <PhotoField form={form} upload={upload} />
       <RecipeFields form={form} />
       <NutritionFields form={form} />
       <DietFields form={form} />
       <DaysField form={form} menu={menu} item={item} />
-      {item && <DeleteDishButton menu={menu} item={item} onDeleted={finish} />}
-    </Screen>
+      {item && (
+        <DeleteDishButton
+          menu={menu}
+          item={item}
+          onDeleted={({ message }) => form.finish(message)}
+        />
+      )}
+    </EditorScreen>
   );
 }

@@ -1,0 +1,122 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { addDays } from '#domain/calendar';
+import CustomerScreen from '../../screens/kitchen/customers/CustomerScreen';
+import MakeGoodSheet from '../../screens/kitchen/customers/MakeGoodSheet';
+import DishFormScreen from '../../screens/kitchen/menu/DishFormScreen';
+import PrepListScreen from '../../screens/kitchen/prep/PrepListScreen';
+import { answering, renderWithFakes } from './support/renderWithFakes';
+import { recordsIn } from './support/snapshotFirebase';
+
+jest.useFakeTimers();
+jest.mock('expo-crypto', () => ({ randomUUID: () => '0b6f3c52-6a0e-4d0b-9a53-6f1c2f0d7e11' }));
+
+const TODAY = '2027-01-07';
+const YESTERDAY = '2027-01-06';
+const DELIVERY = recordsIn('deliveries').find(({ status }) => status === 'out_for_delivery');
+
+const Stack = createNativeStackNavigator();
+const BlankScreen = () => null;
+
+/** Renders `component` with route `params` on top of two blank screens, and returns the navigation ref. */
+async function renderScreen(component, params, apis) {
+  const navigation = createNavigationContainerRef();
+  const routes = [{ name: 'Root' }, { name: 'Previous' }, { name: 'Current', params }];
+  await renderWithFakes(
+    <NavigationContainer ref={navigation} initialState={{ routes }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Root" component={BlankScreen} />
+        <Stack.Screen name="Previous" component={BlankScreen} />
+        <Stack.Screen name="Current" component={component} />
+      </Stack.Navigator>
+    </NavigationContainer>,
+    { apis: { photos: { urlOf: (path) => path }, ...apis } },
+  );
+  return navigation;
+}
+
+/** Renders the prep list of `date` with one order, and selects that order. */
+async function renderSelectedOrder(date, prepApi) {
+  const watchDay = () => answering([{ ...DELIVERY, date }]);
+  await renderScreen(PrepListScreen, { date }, { prep: { watchDay, ...prepApi } });
+  await userEvent.press((await screen.findAllByRole('checkbox'))[0]);
+}
+
+test("the keyboard's Done key does not cancel an order", async () => {
+  const cancel = jest.fn();
+  await renderSelectedOrder(TODAY, { cancel });
+  await userEvent.press(screen.getByText('Cancel order'));
+
+  await userEvent.type(screen.getByLabelText('Reason'), 'Power cut', { submitEditing: true });
+
+  expect(cancel).not.toHaveBeenCalled();
+});
+
+test("the keyboard's Done key does not make a delivery good", async () => {
+  const makeGood = jest.fn();
+  await renderWithFakes(<MakeGoodSheet delivery={DELIVERY} onClose={jest.fn()} />, {
+    apis: { customers: { makeGood } },
+  });
+
+  await userEvent.type(screen.getByLabelText('Note'), 'Lid was open', { submitEditing: true });
+
+  expect(makeGood).not.toHaveBeenCalled();
+});
+
+test('selected overdue orders can be marked not delivered', async () => {
+  const move = jest.fn().mockResolvedValue({ moved: [DELIVERY.id], already: [], stuck: [] });
+  await renderSelectedOrder(YESTERDAY, { move });
+
+  await userEvent.press(screen.getByText('Not delivered'));
+  await userEvent.press(screen.getByText('Too late'));
+  await userEvent.press(screen.getByText('Mark not delivered'));
+
+  expect(move).toHaveBeenCalledWith({
+    to: 'failed',
+    failReason: 'too_late',
+    deliveryIds: [DELIVERY.id],
+  });
+});
+
+test('a dish save that completes after its form closed does not close another screen', async () => {
+  const [dish] = recordsIn('menuItems');
+  let resolveSave;
+  const apis = {
+    menu: { watchItems: () => answering([dish]), watchDaysFrom: () => answering([]) },
+    slots: { watchClosedDaysFrom: () => answering([]) },
+    menuEditor: { saveDish: () => new Promise((resolve) => (resolveSave = resolve)) },
+  };
+  const navigation = await renderScreen(DishFormScreen, { itemId: dish.id }, apis);
+  await userEvent.press(await screen.findByText('Save dish'));
+  await act(async () => navigation.goBack());
+
+  await act(async () => resolveSave({ message: 'Dish saved' }));
+
+  expect(await screen.findByText('Dish saved')).toBeOnTheScreen();
+  expect(navigation.getCurrentRoute().name).toBe('Previous');
+});
+
+test("a customer's past delivery is listed behind more than a page of future ones", async () => {
+  const futureCount = 30;
+  const deliveries = Array.from({ length: futureCount + 1 }, (_, index) => ({
+    ...DELIVERY,
+    id: `delivery-${index}`,
+    date: addDays(TODAY, futureCount - index),
+  }));
+  const customer = {
+    contact: { name: 'Asha', createdAt: 0 },
+    passes: [],
+    unfinished: [],
+    actions: [],
+  };
+  const apis = {
+    customers: { get: async () => customer },
+    orders: { watchLatest: (_, count) => answering(deliveries.slice(0, count)) },
+  };
+  await renderScreen(CustomerScreen, { customerId: 'asha' }, apis);
+
+  await userEvent.press(await screen.findByText('Deliveries'));
+
+  expect(await screen.findByText(/^Thu 7 Jan/)).toBeOnTheScreen();
+});
