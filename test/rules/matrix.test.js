@@ -51,6 +51,7 @@ const MATRIX = {
   creditNoteCounters: SERVERS,
   dailyCaps: SERVERS,
   invoiceCounters: SERVERS,
+  jobRequests: SERVERS,
   menuChanges: SERVERS,
   outbox: SERVERS,
   outboxBundles: SERVERS,

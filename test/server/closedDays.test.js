@@ -86,7 +86,10 @@ test('the job finishes a closing that died midway', async (t) => {
 
   const recover = cutOffAfter(t, kitchen, 2);
   const { refunded, warnings } = await close(11);
-  assert.deepEqual([refunded, warnings], [50, ['We are still trying to refund 1 delivery.']]);
+  assert.deepEqual(
+    [refunded, warnings],
+    [50, ['We are still refunding 1 delivery, which can take a few minutes.']],
+  );
 
   recover();
   await kitchen.runJobs('refundClosedDays');

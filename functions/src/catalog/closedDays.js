@@ -5,48 +5,56 @@ import { IN_KITCHEN } from '../domain/statuses.js';
 import { counted, shortDate } from '../domain/wording.js';
 import { recordStaffAction } from '../platform/audit.js';
 import { sweep, sweepPages } from '../platform/sweep.js';
+import { createSweepSignal, requestJob } from './jobRequests.js';
 
 const DELIVERIES_PER_COMMIT = 50;
 
-/** Cancels whatever a closed day still has in the kitchen, and counts the deliveries. */
-async function refundDay(ctx, date) {
-  const { store } = ctx;
-  let refunded = 0;
+const queryInKitchen = (store, date) =>
+  store.query('deliveries').where('date', '==', date).where('status', 'in', IN_KITCHEN);
 
-  async function cancel(tx, deliveries) {
+/** Cancels a closed date's deliveries that are in the kitchen, until `signal` aborts. Returns how many. */
+async function refundDay(ctx, date, signal) {
+  const { store } = ctx;
+  let refundedCount = 0;
+
+  async function cancelPage(tx, deliveries) {
     const closure = await tx.get('closedDays', date);
     if (!closure) return [];
     return cancelAllAsOurFault(ctx, tx, { deliveries, reason: 'closed_day', note: closure.reason });
   }
 
-  const inKitchen = store
-    .query('deliveries')
-    .where('date', '==', date)
-    .where('status', 'in', IN_KITCHEN)
-    .select('userId');
-  const job = { name: `Closing ${date}`, query: inKitchen, size: DELIVERIES_PER_COMMIT };
-  const { failed } = await sweepPages(store, job, async (page) => {
-    const cancelledIds = await store.transact((tx) => cancel(tx, page));
-    refunded += cancelledIds.length;
+  const query = queryInKitchen(store, date).select('userId');
+  const job = { name: `Closing ${date}`, query, size: DELIVERIES_PER_COMMIT, signal };
+  await sweepPages(store, job, async (page) => {
+    const cancelledIds = await store.transact((tx) => cancelPage(tx, page));
+    refundedCount += cancelledIds.length;
   });
-  return { refunded, waiting: failed };
+  return refundedCount;
 }
 
+const formatDeliveries = (count) => counted(count, 'delivery', 'deliveries');
+
 async function closeDay(ctx, { date, reason }) {
-  requireComingDay(date, dateOf(ctx.now));
+  const { store, now } = ctx;
+  const signal = createSweepSignal();
+  requireComingDay(date, dateOf(now));
   const closed = `Closed ${shortDate(date)}`;
   // The day closes first, so that nothing new is booked while the refunds are made.
-  await ctx.store.transact(async (tx) => {
+  await store.transact(async (tx) => {
     if ((await tx.peek('closedDays', date))?.reason === reason) return;
     tx.swap('closedDays', date, { date, reason });
     recordStaffAction(tx, ctx, { action: 'closeDay', summary: `${closed} (${reason})` });
   });
-  const { refunded, waiting } = await refundDay(ctx, date);
-  const deliveries = (count) => counted(count, 'delivery', 'deliveries');
+  const refunded = await refundDay(ctx, date, signal);
+  const pending = await store.count(queryInKitchen(store, date));
+  if (pending) await requestJob(store, 'refundClosedDays');
   return {
     refunded,
-    message: refunded ? `${closed}, and refunded ${deliveries(refunded)}.` : `${closed}.`,
-    warnings: waiting ? [`We are still trying to refund ${deliveries(waiting)}.`] : [],
+    pending,
+    message: refunded ? `${closed}, and refunded ${formatDeliveries(refunded)}.` : `${closed}.`,
+    warnings: pending
+      ? [`We are still refunding ${formatDeliveries(pending)}, which can take a few minutes.`]
+      : [],
   };
 }
 
@@ -69,11 +77,6 @@ export function refundClosedDays(ctx) {
 }
 
 export const closedDayCalls = {
-  closeDay: {
-    access: ['kitchen'],
-    input: closeDayInput,
-    options: { timeoutSeconds: 300 },
-    run: closeDay,
-  },
+  closeDay: { access: ['kitchen'], input: closeDayInput, run: closeDay },
   reopenDay: { access: ['kitchen'], input: reopenDayInput, run: reopenDay },
 };

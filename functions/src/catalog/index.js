@@ -3,6 +3,7 @@ import { endCoupon, saveCoupon } from './coupons.js';
 import { closedDayCalls, refundClosedDays } from './closedDays.js';
 import { followMenu } from './followMenu.js';
 import { fruitFactCalls } from './fruitFacts.js';
+import { createJobTrigger } from './jobRequests.js';
 import { menuCalls } from './menu.js';
 import { getKitchenFigures } from './figures.js';
 import { photo } from './photoPage.js';
@@ -33,5 +34,7 @@ export const jobs = {
   followMenu: { schedule: 'every 5 minutes', run: followMenu },
   refundClosedDays: { schedule: 'every 5 minutes', run: refundClosedDays },
 };
+
+export const triggers = { runRequestedJob: createJobTrigger(jobs) };
 
 export const pages = { photo };

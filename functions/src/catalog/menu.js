@@ -3,7 +3,8 @@ import * as changes from '../domain/menuEditing/changes.js';
 import * as inputs from '../domain/menuEditing/inputs.js';
 import { recordStaffAction } from '../platform/audit.js';
 import { idForRequest } from '../platform/requestIds.js';
-import { followMenu, noteMenuChange } from './followMenu.js';
+import { applyMenuChange, recordMenuChange } from './followMenu.js';
+import { createSweepSignal, requestJob } from './jobRequests.js';
 import { keepPhoto } from './photos.js';
 
 // A booking locks the days and dishes that it reads, so it lands wholly before an edit or after it.
@@ -20,7 +21,8 @@ async function readMenu(tx, today, alsoDates) {
 
 /** Commits a pure `change` to the menu, and then brings the deliveries of its days up to date. */
 async function editMenu(ctx, change, input, alsoDates = []) {
-  const message = await ctx.store.transact(async (tx) => {
+  const signal = createSweepSignal();
+  const { message, menuChange } = await ctx.store.transact(async (tx) => {
     const menu = await readMenu(tx, dateOf(ctx.now), alsoDates);
     const { saved, removed, days, summary } = change(menu, input);
     const dates = days.map(({ date }) => date);
@@ -33,13 +35,14 @@ async function editMenu(ctx, change, input, alsoDates = []) {
     }
     if (removed) tx.remove('menuItems', removed.id);
     days.forEach((day) => tx.set('menuDays', day.date, day));
-    if (dates.length) noteMenuChange(tx, dates);
     if (saved || removed || days.length)
       recordStaffAction(tx, ctx, { action: change.name, summary });
-    return summary;
+    return { message: summary, menuChange: dates.length ? recordMenuChange(tx, dates) : null };
   });
-  await followMenu(ctx);
-  return { message };
+  const isComplete = !menuChange || (await applyMenuChange(ctx, menuChange, signal));
+  if (isComplete) return { message };
+  await requestJob(ctx.store, 'followMenu');
+  return { message: `${message}. Booked orders will follow in a few minutes.` };
 }
 
 async function saveDish(ctx, { requestId, ...dish }) {

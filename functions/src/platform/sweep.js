@@ -26,9 +26,17 @@ export async function sweep(store, { name, query, concurrency = 1 }, workOnOne) 
   return job.tally;
 }
 
-/** The same for `work` that takes a whole page of records at once. */
-export async function sweepPages(store, { name, query, size }, work) {
+/**
+ * The same for `work` that takes a whole page of records. The first page always runs. If `signal`
+ * is aborted before a later one, the sweep stops and its result has `aborted: true`.
+ */
+export async function sweepPages(store, { name, query, size, signal }, work) {
   const job = { name, work, tally: { done: 0, failed: 0 } };
-  for await (const page of store.pages(query, size)) await attempt(page, job);
+  let isFirstPage = true;
+  for await (const page of store.pages(query, size)) {
+    if (!isFirstPage && signal?.aborted) return { ...job.tally, aborted: true };
+    await attempt(page, job);
+    isFirstPage = false;
+  }
   return job.tally;
 }

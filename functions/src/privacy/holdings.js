@@ -141,6 +141,7 @@ export const HOLDINGS = {
   dishRatings: NOBODY,
   fruitFacts: NOBODY,
   invoiceCounters: NOBODY,
+  jobRequests: NOBODY,
   menuChanges: NOBODY,
   menuDays: NOBODY,
   menuItems: NOBODY,
