@@ -8,7 +8,28 @@ if (!executablePath)
 // When its connection fails, Firestore probes google.com. A test should reach nothing but this machine.
 const NO_OTHER_HOST = `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`;
 
+// Chromium reads only the last --disable-features, so this repeats those of Playwright's that we need.
+const DISABLED_FEATURES = [
+  // Preloading the address bar's popups costs over a second of CPU for each browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // These make network requests of their own.
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // These change the timing of navigation and shutdown that Playwright relies on.
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'PaintHolding',
+];
+
 export const launchOptions = {
   executablePath,
-  args: ['--disable-gpu', '--disable-quic', NO_OTHER_HOST],
+  args: [
+    '--disable-gpu',
+    '--disable-quic',
+    NO_OTHER_HOST,
+    `--disable-features=${DISABLED_FEATURES.join(',')}`,
+  ],
 };
