@@ -4,7 +4,7 @@ import { bell } from '../support/messages.js';
 test('a screen that crashes says so, and leaves the way back', async ({
   page,
   kitchen,
-  complaints,
+  consoleErrors,
 }) => {
   const asha = await kitchen.addPerson();
   await kitchen.store.set('notifications', 'garbled', {
@@ -20,5 +20,5 @@ test('a screen that crashes says so, and leaves the way back', async ({
   await expect(shown(page, 'The fault is ours')).toBeVisible();
   await button(page, 'Back').click();
   await expect(shown(page, 'Hello, Asha')).toBeVisible();
-  expect(complaints.splice(0), 'The fault still reaches the console').not.toEqual([]);
+  expect(consoleErrors.splice(0), 'The fault still reaches the console').not.toEqual([]);
 });

@@ -3,6 +3,7 @@ import { button, expect, field, openAs, shown, test } from '../support/browser.j
 import { applyCoupon, payWith } from '../support/checkout.js';
 import { getHeading, getRadio, getTab } from '../support/locators.js';
 import { emptyOut, makeOperator } from '../support/manage.js';
+import { addOperator } from '../support/people.js';
 import { codeSentTo } from '../support/signIn.js';
 
 async function fillIn(page, typed, submit) {
@@ -29,9 +30,15 @@ async function goBackAfter(page, news) {
   await button(page, 'Back').click();
 }
 
+async function removeFromStaff(page, memberName) {
+  await button(page, memberName).click();
+  await button(page, 'Remove from staff').click();
+  await button(page, 'Remove').click();
+}
+
 test('a kitchen opens from an empty database and sells a pass', async ({
   page,
-  context,
+  secondDevice,
   kitchen,
 }) => {
   test.slow();
@@ -92,9 +99,8 @@ test('a kitchen opens from an empty database and sells a pass', async ({
   await fillIn(page, { 'Mobile number': '98250-22222' }, 'Add to staff');
   await goBackAfter(page, 'will be a rider on signing in');
   await expect(checklist).toContainText('5 of 6 done');
-  const other = await context.newPage();
-  await signUp(other, kitchen, '+919825022222', 'Imran Shaikh');
-  await expect(getTab(other, 'Drops')).toBeVisible();
+  await signUp(secondDevice, kitchen, '+919825022222', 'Imran Shaikh');
+  await expect(getTab(secondDevice, 'Drops')).toBeVisible();
 
   await getTab(page, 'Manage').click();
   await button(page, /^Coupons/).click();
@@ -104,12 +110,12 @@ test('a kitchen opens from an empty database and sells a pass', async ({
   await fillIn(page, { 'Discount in %': '10%' }, 'Save coupon');
   await expect(button(page, /HELLO/)).toContainText('0 of 100 used');
 
-  await openAs(other, await addCustomer(kitchen));
-  await button(other, 'Buy pass').click();
-  await button(other, 'Continue · ₹1,850').click();
-  await applyCoupon(other, 'hello');
-  await payWith(other, 'Pay ₹1,665', 'Pay by UPI');
-  await expect(getHeading(other, 'Your pass is ready')).toBeVisible();
+  await openAs(secondDevice, await addCustomer(kitchen));
+  await button(secondDevice, 'Buy pass').click();
+  await button(secondDevice, 'Continue · ₹1,850').click();
+  await applyCoupon(secondDevice, 'hello');
+  await payWith(secondDevice, 'Pay ₹1,665', 'Pay by UPI');
+  await expect(getHeading(secondDevice, 'Your pass is ready')).toBeVisible();
   expect(await kitchen.all('invoices')).toMatchObject([
     { totalPaise: 166500, seller: { name: 'Nirav Foods' }, item: { name: 'Desk 10', meals: 10 } },
   ]);
@@ -120,35 +126,48 @@ test('a kitchen opens from an empty database and sells a pass', async ({
   await expect(checklist).toHaveCount(0);
 });
 
-test('a slot in use hands over its customers, and a role comes and goes at once', async ({
+test("retiring a slot in use moves its customer's next delivery", async ({
   page,
-  context,
+  secondDevice,
   kitchen,
 }) => {
   const asha = await addCustomer(kitchen, ['salad-20']);
   await asha.schedule();
-  const hers = await context.newPage();
-  await openAs(hers, asha);
-  await openAs(page, await kitchen.addPerson({ role: 'kitchen', name: 'Nirav Patel' }), '/slots');
+  await openAs(secondDevice, asha);
+  await openAs(page, await addOperator(kitchen), '/slots');
 
   await button(page, 'Retire Lunch').click();
   await getRadio(page, /Evening/).click();
   await button(page, 'Move and retire').click();
-  await expect(shown(page, 'Lunch is retired')).toBeVisible();
-  await expect(hers.getByTestId('next-delivery')).toContainText('4 – 5 pm');
 
-  await page.goto('/staff');
+  await expect(shown(page, 'Lunch is retired')).toBeVisible();
+  await expect(secondDevice.getByTestId('next-delivery')).toContainText('4 – 5 pm');
+});
+
+test("granting and removing a role switches that user's open app", async ({
+  page,
+  secondDevice,
+  kitchen,
+}) => {
+  const asha = await addCustomer(kitchen, ['salad-20']);
+  await asha.schedule();
+  await openAs(secondDevice, asha);
+  await openAs(page, await addOperator(kitchen), '/staff');
+
   await button(page, 'Add someone').click();
   await fillIn(page, { 'Mobile number': asha.phone }, 'Add to staff');
   await expect(shown(page, 'Asha Mehta is a customer with 20 meals to go')).toBeVisible();
   await button(page, 'Add them anyway').click();
-  await expect(getTab(hers, 'Drops')).toBeVisible();
+  await expect(getTab(secondDevice, 'Drops')).toBeVisible();
 
-  for (const name of [/^Asha Mehta/, /^Nirav Patel/]) {
-    await button(page, name).click();
-    await button(page, 'Remove from staff').click();
-    await button(page, 'Remove').click();
-  }
-  await expect(getTab(hers, 'Wallet')).toBeVisible();
+  await removeFromStaff(page, /^Asha Mehta/);
+  await expect(getTab(secondDevice, 'Wallet')).toBeVisible();
+});
+
+test('removing the last operator is refused', async ({ page, kitchen }) => {
+  await openAs(page, await addOperator(kitchen), '/staff');
+
+  await removeFromStaff(page, /^Nirav Patel/);
+
   await expect(shown(page, 'The kitchen needs at least one operator')).toBeVisible();
 });

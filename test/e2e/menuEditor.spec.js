@@ -5,22 +5,21 @@ import { dishCard } from '../support/menu.js';
 import { addChef, choosePhoto, tablePhoto } from '../support/menuEditor.js';
 import { jan } from '../support/paperBook.js';
 
-/** A customer with two salads booked for Friday, whose Home is open in a second tab. */
-async function openCustomerTab(context, kitchen) {
+/** Opens Home on `page` as a new customer who has two salads booked for Friday. */
+async function openCustomerHome(page, kitchen) {
   const asha = await addCustomer(kitchen, ['salad-20']);
   await asha.extra(jan(8), { qty: 2 });
-  const home = await context.newPage();
-  await openAs(home, asha);
-  return { asha, home, next: home.getByTestId('next-delivery') };
+  await openAs(page, asha);
+  return { asha, nextDelivery: page.getByTestId('next-delivery') };
 }
 
 test("a new dish with a photo takes the place of a customer's Chef's pick", async ({
   page,
-  context,
+  secondDevice,
   kitchen,
 }) => {
-  const { next } = await openCustomerTab(context, kitchen);
-  await expect(next).toContainText("Chef's pick");
+  const { nextDelivery } = await openCustomerHome(secondDevice, kitchen);
+  await expect(nextDelivery).toContainText("Chef's pick");
   await openAs(page, await addChef(kitchen), '/menu');
   await expect(shown(page, '2 booked bowls have no dish')).toBeVisible();
 
@@ -50,8 +49,8 @@ test("a new dish with a photo takes the place of a customer's Chef's pick", asyn
   await getRadio(page, /^Paneer Tikka/).click();
   await button(page, 'Put on the menu').click();
   await expect(button(page, 'Salad on Fri 8 Jan: Paneer Tikka, 2 booked')).toBeVisible();
-  await expect(next).toContainText('Paneer Tikka');
-  await expect(next.locator('img[src*="/photo/"]')).toBeVisible();
+  await expect(nextDelivery).toContainText('Paneer Tikka');
+  await expect(nextDelivery.locator('img[src*="/photo/"]')).toBeVisible();
 
   await button(page, 'Later week').click();
   await button(page, 'Copy a week').click();
@@ -61,10 +60,10 @@ test("a new dish with a photo takes the place of a customer's Chef's pick", asyn
 
 test("a customer can cancel when a deleted dish's late replacement doesn't suit them", async ({
   page,
-  context,
+  secondDevice,
   kitchen,
 }) => {
-  const { asha, home, next } = await openCustomerTab(context, kitchen);
+  const { asha, nextDelivery } = await openCustomerHome(secondDevice, kitchen);
   await kitchen.store.update('users', asha.uid, { avoid: ['nuts'] });
   const chef = await addChef(kitchen);
   await chef.save({ addDates: [jan(8)] });
@@ -79,10 +78,10 @@ test("a customer can cancel when a deleted dish's late replacement doesn't suit 
   await button(page, 'Replace and delete').click();
   await expect(dishCard(page, 'Peanut Slaw')).toContainText('On Fri 8 Jan');
 
-  await expect(next).toContainText('it leaves the kitchen');
-  await button(next, 'Cancel Fri 8 Jan').click();
-  await button(home, 'Cancel delivery').click();
-  await expect(shown(home, 'Salad make-good')).toBeVisible();
+  await expect(nextDelivery).toContainText('it leaves the kitchen');
+  await button(nextDelivery, 'Cancel Fri 8 Jan').click();
+  await button(secondDevice, 'Cancel delivery').click();
+  await expect(shown(secondDevice, 'Salad make-good')).toBeVisible();
 
   await dishCard(page, 'Peanut Slaw').click();
   await button(page, 'Take it off Fri 8 Jan').click();
@@ -105,10 +104,10 @@ test('a fruit with no fact gets one', async ({ page, kitchen }) => {
 
 test('closing a day gives a make-good pass and takes the date out of the picker', async ({
   page,
-  context,
+  secondDevice,
   kitchen,
 }) => {
-  const { home } = await openCustomerTab(context, kitchen);
+  await openCustomerHome(secondDevice, kitchen);
   await openAs(page, await addChef(kitchen), '/closed-days');
   await getRadio(page, 'Fri 8 Jan').click();
   await expect(shown(page, '1 delivery will be cancelled and refunded')).toBeVisible();
@@ -116,14 +115,14 @@ test('closing a day gives a make-good pass and takes the date out of the picker'
   await expect(shown(page, 'Enter a reason')).toBeVisible();
   await getRadio(page, 'Heavy rain').click();
   await button(page, 'Close and refund').click();
-  await expect(shown(home, 'Salad make-good')).toBeVisible();
+  await expect(shown(secondDevice, 'Salad make-good')).toBeVisible();
 
-  await home.goto('/extra');
-  await expect(getRadio(home, 'Sat 9 Jan')).toBeVisible();
-  await expect(getRadio(home, 'Fri 8 Jan')).toBeHidden();
-  await button(home, 'Another day').click();
-  await expect(getRadio(home, 'Fri 8 Jan, Closed')).toBeDisabled();
+  await secondDevice.goto('/extra');
+  await expect(getRadio(secondDevice, 'Sat 9 Jan')).toBeVisible();
+  await expect(getRadio(secondDevice, 'Fri 8 Jan')).toBeHidden();
+  await button(secondDevice, 'Another day').click();
+  await expect(getRadio(secondDevice, 'Fri 8 Jan, Closed')).toBeDisabled();
   await button(page, 'Reopen Fri 8 Jan').click();
   await button(page, 'Reopen').click();
-  await expect(getRadio(home.getByRole('dialog'), 'Fri 8 Jan')).toBeEnabled();
+  await expect(getRadio(secondDevice.getByRole('dialog'), 'Fri 8 Jan')).toBeEnabled();
 });

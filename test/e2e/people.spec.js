@@ -13,7 +13,7 @@ const tap = (page, name) => page.getByRole('button', { name }).click();
 
 test('a customer rates and reports, the kitchen makes it good, and the answer shows', async ({
   page,
-  browser,
+  secondDevice,
   kitchen,
 }) => {
   const asha = await addCustomer(kitchen, ['salad-5']);
@@ -32,14 +32,12 @@ test('a customer rates and reports, the kitchen makes it good, and the answer sh
   await tap(page, 'Send to the kitchen');
   await expect(shown(page, "The kitchen's answer will appear here.")).toBeVisible();
 
-  const desk = await browser.newPage();
-  await openAs(desk, await addOperator(kitchen), '/reports');
-  await expect(desk.getByTestId('report')).toContainText('<b>Limp</b> leaves');
-  await button(desk, 'Make good').click();
-  await field(desk, 'Your reply').fill('Sorry, we have changed our supplier.');
-  await tap(desk, 'Give back 1 credit');
-  await expect(shown(desk, 'Nobody is waiting')).toBeVisible();
-  await desk.close();
+  await openAs(secondDevice, await addOperator(kitchen), '/reports');
+  await expect(secondDevice.getByTestId('report')).toContainText('<b>Limp</b> leaves');
+  await button(secondDevice, 'Make good').click();
+  await field(secondDevice, 'Your reply').fill('Sorry, we have changed our supplier.');
+  await tap(secondDevice, 'Give back 1 credit');
+  await expect(shown(secondDevice, 'Nobody is waiting')).toBeVisible();
 
   await expect(shown(page, 'Sorry, we have changed our supplier.').first()).toBeVisible();
   await expect(shown(page, '1 credit made good')).toBeVisible();
@@ -48,7 +46,7 @@ test('a customer rates and reports, the kitchen makes it good, and the answer sh
 
 test('a pass is extended and voided, and its credit note reaches the register and the wallet', async ({
   page,
-  browser,
+  secondDevice,
   kitchen,
 }) => {
   const asha = await addCustomer(kitchen, [], { name: 'આશા મહેતા', phone: '+919825012345' });
@@ -80,14 +78,12 @@ test('a pass is extended and voided, and its credit note reaches the register an
     /^\ufeff"Date".*"CN\/26-27\/000001".*આશા મહેતા.*,-3380\.00,/s,
   );
 
-  const phone = await browser.newPage();
-  await openAs(phone, asha, '/wallet');
-  await openShelf(phone, 'Invoices');
-  await tap(phone, 'Salad 20 refund');
-  const note = await downloadFile(phone);
+  await openAs(secondDevice, asha, '/wallet');
+  await openShelf(secondDevice, 'Invoices');
+  await tap(secondDevice, 'Salad 20 refund');
+  const note = await downloadFile(secondDevice);
   expect(note.name).toBe('Katori-credit-note-CN-26-27-000001.pdf');
   expect((await readPdf(note.bytes)).text).toMatch(/Moved to Surat.*Total returned ₹3,380\.00/);
-  await phone.close();
 });
 
 test('money that came after its payer left is voided for that reason', async ({

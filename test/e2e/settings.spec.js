@@ -113,13 +113,12 @@ test('the profile, the theme and the switches are saved, the theme even offline'
 
 test('deleting an account signs out every phone, and signing in again offers to keep it', async ({
   page,
-  context,
+  secondDevice,
   kitchen,
 }) => {
   const asha = await addCustomer(kitchen, ['salad-20']);
   await asha.schedule();
-  const otherPhone = await context.newPage();
-  await openAs(otherPhone, asha);
+  await openAs(secondDevice, asha);
   await openAs(page, asha, '/settings');
   await row(page, 'Delete account').click();
   const atStake = page.getByTestId('credits-at-stake');
@@ -127,8 +126,7 @@ test('deleting an account signs out every phone, and signing in again offers to 
   await expect(shown(page, '6 deliveries are cancelled')).toBeVisible();
   await confirmDeletion(page);
   await expect(shown(page, /To keep it, sign in by .* on Thu 4 Feb/)).toBeVisible();
-  await expect(button(otherPhone, 'Continue with Google')).toBeVisible();
-  await otherPhone.close();
+  await expect(button(secondDevice, 'Continue with Google')).toBeVisible();
   expect(await asha.deliveries({ status: 'cancelled' })).toHaveLength(6);
 
   await signInAgain(page, kitchen, asha);

@@ -5,7 +5,7 @@ import { recordMailIn, startMailCatcher } from '../../dev/mailCatcher.js';
 import { seedCatalogue } from '../../dev/seed/catalogue.js';
 import { seedDemoKitchen } from '../../dev/seed/index.js';
 import { wipe } from '../../dev/seed/wipe.js';
-import { complaintsOf } from './console.js';
+import { collectConsoleErrors } from './console.js';
 import { kitchenOn, THURSDAY } from './kitchen.js';
 import { signInWithToken } from './pageActions.js';
 
@@ -55,13 +55,23 @@ export const test = base.extend({
     await provide(kitchenOn(backend));
   },
 
-  complaints: [({ browser }, provide) => provide(complaintsOf(browser)), { scope: 'worker' }],
+  /** A page in its own browser context. Chromium throttles the frames of a context's background tab. */
+  async secondDevice({ browser }, provide) {
+    const page = await browser.newPage();
+    await provide(page);
+    await page.close();
+  },
+
+  consoleErrors: [
+    ({ browser }, provide) => provide(collectConsoleErrors(browser)),
+    { scope: 'worker' },
+  ],
 
   /** Fails a test in which any page crashed, or wrote an error or a warning to its console. */
   quietConsole: [
-    async ({ complaints }, provide) => {
+    async ({ consoleErrors }, provide) => {
       await provide();
-      expect([...new Set(complaints.splice(0))], 'the console').toEqual([]);
+      expect([...new Set(consoleErrors.splice(0))], 'the console').toEqual([]);
     },
     { auto: true },
   ],

@@ -1,20 +1,35 @@
-// What the browser and Firestore log when a test cuts the line, or has the server refuse something.
-const CAUSED_ON_PURPOSE = [
-  /^Failed to load resource: net::ERR_/,
-  /^Failed to load resource: the server responded with a status of 4\d\d/,
-  /@firebase\/firestore.*(transport errored|Could not reach Cloud Firestore backend)/s,
-];
+import { PORTS } from '../../dev/emulators.js';
 
-/** Gives a list that gains each crash, console error and console warning of any of `browser`'s pages. */
-export function complaintsOf(browser) {
-  const complaints = [];
+// Tests cut the connection, abort requests and provoke refusals on purpose, and the browser logs each.
+const CONNECTION_ERROR =
+  /^Failed to load resource: net::ERR_(INTERNET_DISCONNECTED|FAILED|TIMED_OUT|NAME_NOT_RESOLVED)$/;
+const FIRESTORE_OFFLINE_WARNING =
+  /@firebase\/firestore.*(transport errored|Could not reach Cloud Firestore backend)/s;
+const CLIENT_ERROR_STATUS = /^Failed to load resource: the server responded with a status of 4\d\d/;
+
+/** A 4xx status is an answer from an API, but a bug when it is for an app asset or a dish photo. */
+function isApiUrl(url) {
+  const { port, pathname } = new URL(url);
+  const apiPorts = [PORTS.auth, PORTS.firestore, PORTS.functions];
+  return apiPorts.includes(Number(port)) && !pathname.includes('/photo/');
+}
+
+function isExpectedMessage(message) {
+  const text = message.text();
+  if (CLIENT_ERROR_STATUS.test(text)) return isApiUrl(message.location().url);
+  return CONNECTION_ERROR.test(text) || FIRESTORE_OFFLINE_WARNING.test(text);
+}
+
+/** Returns an array that collects the uncaught errors, console errors and warnings of every page. */
+export function collectConsoleErrors(browser) {
+  const consoleErrors = [];
   browser.on('context', (context) => {
-    context.on('weberror', (crash) => complaints.push(crash.error().stack));
+    context.on('weberror', (webError) => consoleErrors.push(webError.error().stack));
     context.on('console', (message) => {
-      const text = message.text();
-      if (!['error', 'warning'].includes(message.type())) return;
-      if (!CAUSED_ON_PURPOSE.some((pattern) => pattern.test(text))) complaints.push(text);
+      if (['error', 'warning'].includes(message.type()) && !isExpectedMessage(message)) {
+        consoleErrors.push(`${message.text()} (${message.location().url})`);
+      }
     });
   });
-  return complaints;
+  return consoleErrors;
 }
