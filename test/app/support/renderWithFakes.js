@@ -21,8 +21,8 @@ export function renderWithFakes(element, { apis, services } = {}) {
   const client = new QueryClient({ defaultOptions: { queries: forever, mutations: forever } });
   const allApis = {
     clock: { now: () => NOW, subscribe: () => () => {} },
-    session: { watch: answering({ uid: 'asha', claimedRole: 'customer' }) },
     ...apis,
+    session: { watch: answering({ uid: 'asha', claimedRole: 'customer' }), ...apis?.session },
   };
   return renderAsync(
     <ApisContext value={allApis}>
