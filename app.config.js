@@ -1,8 +1,6 @@
 import { withInfoPlist } from 'expo/config-plugins.js';
 
-const { env } = process;
-
-const SETTINGS = [
+const SETTING_NAMES = [
   'FIREBASE_API_KEY',
   'FIREBASE_PROJECT_ID',
   'FIREBASE_APP_ID',
@@ -11,11 +9,14 @@ const SETTINGS = [
   'GOOGLE_MAPS_API_KEY',
 ];
 
-// Settings go into the native app and not its bundles, so `npm run build` needs none.
-const isRelease = env.EAS_BUILD_PROFILE && env.EAS_BUILD_PROFILE !== 'development';
-const missing = SETTINGS.filter((name) => !env[name]?.trim());
-if (isRelease && missing.length) {
-  throw new Error(`This build needs ${missing.join(', ')}. See docs/deploy.md.`);
+const settings = Object.fromEntries(SETTING_NAMES.map((name) => [name, process.env[name]?.trim()]));
+const missingSettings = SETTING_NAMES.filter((name) => !settings[name]);
+
+// Only EAS tells this file that it is building a release. A local release build can't be told from
+// `npm run build`, which needs no settings, so index.js reports `missingSettings` at launch.
+const easProfile = process.env.EAS_BUILD_PROFILE;
+if (easProfile && easProfile !== 'development' && missingSettings.length) {
+  throw new Error(`This build needs ${missingSettings.join(', ')}. See docs/deploy.md.`);
 }
 
 // expo-task-manager declares background fetch too, which the app never uses.
@@ -28,7 +29,7 @@ const withoutBackgroundFetch = (config) =>
   });
 
 // iOS returns from Google's chooser through the client id, reversed. Android needs no plugin.
-const iosUrlScheme = env.GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
+const iosUrlScheme = settings.GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
 const googleSignInPlugins = iosUrlScheme
   ? [['@react-native-google-signin/google-signin', { iosUrlScheme }]]
   : [];
@@ -60,7 +61,7 @@ export default {
     ],
     // A backup would carry the sign-in and the saved copy off the phone.
     allowBackup: false,
-    config: { googleMaps: { apiKey: env.GOOGLE_MAPS_API_KEY } },
+    config: { googleMaps: { apiKey: settings.GOOGLE_MAPS_API_KEY } },
   },
   plugins: [
     [
@@ -98,12 +99,16 @@ export default {
     withoutBackgroundFetch,
   ],
   extra: {
-    google: { webClientId: env.GOOGLE_WEB_CLIENT_ID, iosClientId: env.GOOGLE_IOS_CLIENT_ID },
-    hasMapsKey: Boolean(env.GOOGLE_MAPS_API_KEY),
+    missingSettings,
+    google: {
+      webClientId: settings.GOOGLE_WEB_CLIENT_ID,
+      iosClientId: settings.GOOGLE_IOS_CLIENT_ID,
+    },
+    hasMapsKey: Boolean(settings.GOOGLE_MAPS_API_KEY),
     firebase: {
-      apiKey: env.FIREBASE_API_KEY,
-      projectId: env.FIREBASE_PROJECT_ID,
-      appId: env.FIREBASE_APP_ID,
+      apiKey: settings.FIREBASE_API_KEY,
+      projectId: settings.FIREBASE_PROJECT_ID,
+      appId: settings.FIREBASE_APP_ID,
     },
   },
 };

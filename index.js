@@ -4,21 +4,32 @@ import { REGION } from '#domain/deployment';
 import App from './App';
 import { createApis } from './apis';
 import { openFirebase } from './apis/firebase';
+import MissingSettingsScreen from './screens/MissingSettingsScreen';
 import { createNotifier, unpluggedPush } from './services/notifier';
 import { createPaymentGateway, unpluggedSheet } from './services/paymentGateway';
 import { phoneServices } from './services/phone';
 import { createTripSharing } from './services/tripSharing';
 
-const settings = Constants.expoConfig.extra.firebase;
-const functionsUrl = `https://${REGION}-${settings.projectId}.cloudfunctions.net`;
+const { firebase: firebaseOptions, missingSettings } = Constants.expoConfig.extra;
 
-const firebase = openFirebase({ ...settings, functionsUrl }, phoneServices.authPersistence);
-const apis = createApis(firebase, phoneServices.storage);
-const services = {
-  ...phoneServices,
-  notifier: createNotifier(unpluggedPush),
-  paymentGateway: createPaymentGateway(apis.payments, unpluggedSheet),
-  tripSharing: createTripSharing(apis, phoneServices.tracker),
-};
+function registerApp() {
+  const functionsUrl = `https://${REGION}-${firebaseOptions.projectId}.cloudfunctions.net`;
+  const firebase = openFirebase(
+    { ...firebaseOptions, functionsUrl },
+    phoneServices.authPersistence,
+  );
+  const apis = createApis(firebase, phoneServices.storage);
+  const services = {
+    ...phoneServices,
+    notifier: createNotifier(unpluggedPush),
+    paymentGateway: createPaymentGateway(apis.payments, unpluggedSheet),
+    tripSharing: createTripSharing(apis, phoneServices.tracker),
+  };
+  registerRootComponent(() => <App apis={apis} services={services} />);
+}
 
-registerRootComponent(() => <App apis={apis} services={services} />);
+if (missingSettings.length) {
+  registerRootComponent(() => <MissingSettingsScreen names={missingSettings} />);
+} else {
+  registerApp();
+}

@@ -27,7 +27,9 @@ jest.mock('expo', () => ({
   isRunningInExpoGo: () => false,
   registerRootComponent: jest.fn(),
 }));
-jest.mock('expo-constants', () => ({ expoConfig: { extra: { firebase: {} } } }));
+jest.mock('expo-constants', () => ({
+  expoConfig: { extra: { firebase: {}, missingSettings: [] } },
+}));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );

@@ -24,6 +24,29 @@ test('a store build stops, naming each setting that is missing', async () => {
   );
 });
 
+/** Resolves with the `extra` that a local build embeds for expo-constants. */
+async function readEmbeddedExtra(settings) {
+  const { stdout } = await run('expo', ['config', '--type', 'public', '--json'], {
+    stdio: 'pipe',
+    env: { EXPO_NO_DOTENV: '1', ...settings },
+  });
+  return JSON.parse(stdout).extra;
+}
+
+test('a local build embeds the names of its blank settings', async () => {
+  const extra = await readEmbeddedExtra({
+    ...FILLED,
+    FIREBASE_API_KEY: ' ',
+    GOOGLE_IOS_CLIENT_ID: '',
+  });
+  assert.deepEqual(extra.missingSettings, ['FIREBASE_API_KEY', 'GOOGLE_IOS_CLIENT_ID']);
+});
+
+test('whitespace around a setting is removed', async () => {
+  const extra = await readEmbeddedExtra({ ...BLANK, FIREBASE_PROJECT_ID: ' katori-live\n' });
+  assert.equal(extra.firebase.projectId, 'katori-live');
+});
+
 test('with its settings, the app asks each phone for no more than it uses', async () => {
   const GOOGLE_IOS_CLIENT_ID = 'katori.apps.googleusercontent.com';
   const { stdout } = await configureWith({ ...FILLED, GOOGLE_IOS_CLIENT_ID });
