@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as v from 'valibot';
+import { INITIAL_REVISION } from '#domain/catalog/revisions';
 import { useToast } from '../context/OverlayContext';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useRequestId } from './useRequestId';
@@ -32,7 +33,8 @@ export function useEditor({
   const navigation = useNavigation();
   const toast = useToast();
   const [requestId] = useRequestId();
-  const [defaultValues] = useState({ ...initial, requestId });
+  // The record's revision stays as it was when the form opened, so the server can refuse a stale save.
+  const [defaultValues] = useState({ revision: INITIAL_REVISION, ...initial, requestId });
   const onDone = (result) => finish(savedMessage ?? result.message);
   const form = useServerForm({ schema, defaultValues, action, onDone, onProblem });
   const values = useWatch({ control: form.control });

@@ -1,5 +1,6 @@
 import { addDays, dateOf } from '../domain/calendar.js';
 import { couponChoiceInput, couponInput, discountInWords } from '../domain/billing/couponTerms.js';
+import { refuseStaleSave } from '../domain/catalog/revisions.js';
 import { Refusal } from '../domain/refusal.js';
 import { counted, fullDate } from '../domain/wording.js';
 import { recordStaffAction } from '../platform/audit.js';
@@ -10,7 +11,7 @@ const noSuchCoupon = () => new Refusal('not-found', "That coupon doesn't exist."
 export const saveCoupon = {
   access: ['kitchen'],
   input: couponInput,
-  run: (ctx, { id, code: typedCode, requestId, ...terms }) =>
+  run: (ctx, { id, code: typedCode, requestId, revision, ...terms }) =>
     ctx.store.transact(async (tx) => {
       const code = id ?? typedCode;
       const before = await tx.peek('coupons', code);
@@ -18,10 +19,12 @@ export const saveCoupon = {
       if (!id && before && before.requestId !== requestId) {
         throw new Refusal('taken', `There is already a coupon ${code}`, { field: 'code' });
       }
+      refuseStaleSave(before, { requestId, revision }, 'coupon');
       if (terms.validTo < dateOf(ctx.now) && terms.validTo !== before?.validTo) {
         throw new Refusal('bad-input', 'Pick today or a later day', { field: 'validTo' });
       }
-      tx.swap('coupons', code, before ? terms : { ...terms, code, requestId, used: 0, held: 0 });
+      const initialFields = before ? {} : { code, requestId, used: 0, held: 0 };
+      tx.swap('coupons', code, { ...initialFields, ...terms, revision: requestId });
       const offer = `${discountInWords(terms)} off, ${counted(terms.maxUses, 'use')}, until ${fullDate(terms.validTo)}`;
       const summary = `${before ? 'Edited' : 'Added'} the coupon ${code}: ${offer}`;
       recordStaffAction(tx, ctx, { action: 'saveCoupon', summary });
@@ -38,7 +41,7 @@ export const endCoupon = {
       if (!coupon) throw noSuchCoupon();
       const yesterday = addDays(dateOf(ctx.now), -1);
       if (coupon.validTo <= yesterday) return;
-      tx.swap('coupons', code, { validTo: yesterday });
+      tx.swap('coupons', code, { validTo: yesterday, revision: tx.newId() });
       recordStaffAction(tx, ctx, { action: 'endCoupon', summary: `Ended the coupon ${code}` });
     }),
 };

@@ -45,8 +45,8 @@ async function editMenu(ctx, change, input, alsoDates = []) {
   return { message: `${message}. Booked orders will follow in a few minutes.` };
 }
 
-async function saveDish(ctx, { requestId, ...dish }) {
-  const newId = idForRequest(ctx.caller.uid, requestId);
+async function saveDish(ctx, dish) {
+  const newId = idForRequest(ctx.caller.uid, dish.requestId);
   const answer = await editMenu(ctx, changes.saveDish, { ...dish, newId });
   return { ...answer, itemId: dish.id ?? newId };
 }

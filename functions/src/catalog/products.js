@@ -1,4 +1,5 @@
 import { productInput } from '../domain/catalog/products.js';
+import { refuseStaleSave } from '../domain/catalog/revisions.js';
 import { Refusal } from '../domain/refusal.js';
 import { counted, rupees } from '../domain/wording.js';
 import { recordStaffAction } from '../platform/audit.js';
@@ -15,13 +16,14 @@ function summaryOf(before, { name, meals, validityDays, pricePaise, active }) {
 export const saveProduct = {
   access: ['kitchen'],
   input: productInput,
-  async run(ctx, { id, requestId, ...product }) {
+  async run(ctx, { id, requestId, revision, ...product }) {
     const productId = await saveListed(ctx, 'passProducts', { id, requestId }, (tx, found) => {
+      refuseStaleSave(found.before, { requestId, revision }, 'pass');
       const sameName = ({ name }) => name.toLowerCase() === product.name.toLowerCase();
       if (product.active && found.others.some(sameName)) {
         throw new Refusal('taken', 'Another pass on sale has this name', { field: 'name' });
       }
-      tx.set('passProducts', found.id, product);
+      tx.set('passProducts', found.id, { ...product, revision: requestId });
       recordStaffAction(tx, ctx, {
         action: 'saveProduct',
         summary: summaryOf(found.before, product),

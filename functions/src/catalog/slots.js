@@ -1,3 +1,4 @@
+import { refuseStaleSave } from '../domain/catalog/revisions.js';
 import { Refusal } from '../domain/refusal.js';
 import { slotCutoffInWords, slotChoiceInput, slotInput } from '../domain/catalog/slots.js';
 import { counted, timeRange } from '../domain/wording.js';
@@ -15,10 +16,16 @@ function refuseTwin(slot, others) {
 export const saveSlot = {
   access: ['kitchen'],
   input: slotInput,
-  async run(ctx, { id, requestId, ...slot }) {
+  async run(ctx, { id, requestId, revision, ...slot }) {
     const slotId = await saveListed(ctx, 'timeSlots', { id, requestId }, (tx, found) => {
+      refuseStaleSave(found.before, { requestId, revision }, 'time slot');
       refuseTwin(slot, found.others);
-      tx.set('timeSlots', found.id, { active: true, ...found.before, ...slot });
+      tx.set('timeSlots', found.id, {
+        active: true,
+        ...found.before,
+        ...slot,
+        revision: requestId,
+      });
       const terms = `${timeRange(slot)}, ${counted(slot.capacity, 'drop')}, cutoff ${slotCutoffInWords(slot)}`;
       const summary = `${found.before ? 'Edited' : 'Added'} the ${slot.label} slot: ${terms}`;
       recordStaffAction(tx, ctx, { action: 'saveSlot', summary });

@@ -3,6 +3,7 @@ import * as v from 'valibot';
 import { couponCode } from './coupons.js';
 import { date, form, optional, requestId, typedNumber, typedRupees } from '../fields.js';
 import { HIGHEST_PRICE_PAISE } from '../catalog/products.js';
+import { revision } from '../catalog/revisions.js';
 import { rupees } from '../wording.js';
 
 export const couponFieldsFor = (kind) => ({
@@ -23,7 +24,7 @@ export const couponFieldsFor = (kind) => ({
 
 /** With `id` it edits that coupon, whose code stays. */
 export const couponInput = v.lazy((sent) =>
-  form({ id: optional(couponCode), ...couponFieldsFor(sent?.kind), requestId }),
+  form({ id: optional(couponCode), ...couponFieldsFor(sent?.kind), requestId, revision }),
 );
 
 export const couponChoiceInput = form({ code: couponCode });

@@ -11,6 +11,7 @@ import {
   typedRupees,
 } from '../fields.js';
 import { counted } from '../wording.js';
+import { revision } from './revisions.js';
 
 export const HIGHEST_PRICE_PAISE = 10_000_000;
 
@@ -26,7 +27,7 @@ export const productFields = {
 const daysToEat = ({ meals }) => Math.ceil(meals / MAX_QTY);
 
 export const productInput = v.pipe(
-  form({ id: optional(id('Choose a pass')), ...productFields, requestId }),
+  form({ id: optional(id('Choose a pass')), ...productFields, requestId, revision }),
   v.forward(
     v.check(
       (product) => product.validityDays >= daysToEat(product),

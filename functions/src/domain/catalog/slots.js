@@ -3,6 +3,7 @@ import { cutoffOf } from '../booking/places.js';
 import { dateOf, datesFrom, daysBetween, instantOf, isSunday, timeOf } from '../calendar.js';
 import { form, id, optional, requestId, text, typedNumber } from '../fields.js';
 import { clockTime } from '../wording.js';
+import { revision } from './revisions.js';
 
 const DAYS_AHEAD = 14;
 const LATEST_END = '23:45';
@@ -21,7 +22,7 @@ export const slotFields = {
 };
 
 export const slotInput = v.pipe(
-  form({ id: optional(slotId), ...slotFields, requestId }),
+  form({ id: optional(slotId), ...slotFields, requestId, revision }),
   v.forward(
     v.partialCheck(
       [['start'], ['end']],

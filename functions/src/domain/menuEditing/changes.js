@@ -3,6 +3,7 @@
 import { BOWL_NAMES } from '../bowls.js';
 import { weekOf } from '../calendar.js';
 import { requireComingDay } from '../catalog/closedDays.js';
+import { refuseStaleSave } from '../catalog/revisions.js';
 import { Refusal } from '../refusal.js';
 import { dayAndMonth, listed, shortDate } from '../wording.js';
 
@@ -83,11 +84,12 @@ export function copyWeek(menu, input) {
 export const hasName = (name) => (record) => record.name.toLowerCase() === name.toLowerCase();
 
 /** Edits the dish `id`, or adds one as `newId`. It joins `addDates` and leaves `dropDates`. */
-export function saveDish(menu, { id, newId, addDates, dropDates, ...values }) {
+export function saveDish(menu, { id, newId, requestId, revision, addDates, dropDates, ...values }) {
   const before = id && requireDish(menu, id);
+  refuseStaleSave(before, { requestId, revision }, 'dish');
   const { type, name } = values;
   const fruitNames = type === 'fruit' ? values.fruitNames : [];
-  const saved = { ...values, id: id ?? newId, fruitNames, isVeg: true };
+  const saved = { ...values, id: id ?? newId, fruitNames, isVeg: true, revision: requestId };
   if (menu.items.filter(hasName(name)).some((other) => other.id !== saved.id)) {
     throw new Refusal('taken', 'Another dish has this name', { field: 'name' });
   }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { ALLERGENS } from '../bowls.js';
+import { revision } from '../catalog/revisions.js';
 import {
   bowlType,
   date,
@@ -49,6 +50,7 @@ export const dishInput = v.pipe(
   form({
     id: optional(id('Pick a dish')),
     requestId,
+    revision,
     type: bowlType,
     name: text('the name', 50),
     photoUrl: optional(
