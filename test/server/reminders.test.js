@@ -82,6 +82,19 @@ describe('messages', { concurrency: true }, () => {
     ]);
   });
 
+  test('meals that would lapse because their dates are full are warned of', async () => {
+    const scene = await openWith('salad-5');
+    const { store } = scene.kitchen;
+    const { capacity } = await store.get('timeSlots', 'lunch');
+    for (const date of ['2027-01-20', '2027-01-21']) {
+      await store.set('slotLoads', `${date}_lunch`, { date, slotId: 'lunch', count: capacity });
+    }
+    await scene.asha.schedule({ days: [1, 2, 3, 4, 5], startDate: '2027-01-18' });
+    assert.deepEqual(await warnings(scene, ['2027-01-15']), [
+      ['2027-01-15', '2 meals will lapse on Fri 22 Jan'],
+    ]);
+  });
+
   test('three meals to go is told once a pass, counting those that are booked', async () => {
     const scene = await openWith('salad-5');
     const { kitchen, asha } = scene;

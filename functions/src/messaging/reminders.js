@@ -29,8 +29,14 @@ export function remindOfCutoffs(ctx) {
 export async function warnOfCredits(ctx) {
   const { store, now } = ctx;
   const today = dateOf(now);
-  const closedDays = await store.find(store.query('closedDays').where('date', '>=', today));
-  const world = { now, closedDays, slots: await readSlots(store) };
+  const findUpcoming = (collection) =>
+    store.find(store.query(collection).where('date', '>=', today));
+  const [closedDays, slotLoads, slots] = await Promise.all([
+    findUpcoming('closedDays'),
+    findUpcoming('slotLoads'),
+    readSlots(store),
+  ]);
+  const world = { now, closedDays, slotLoads, slots };
 
   // A pass with time and credits to spare can give no warning, so its book isn't read.
   const soon = endOfDate(addDays(today, LAPSE_WARNINGS.at(-1)));
