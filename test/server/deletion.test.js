@@ -101,6 +101,27 @@ test('leaving and coming back is no way to skip after the cutoff', async () => {
   await assertBooksBalance(kitchen);
 });
 
+test("a past day's delivery that the kitchen never sent is made good, not forfeited", async () => {
+  const { kitchen, asha } = await openWithSchedule();
+  await kitchen.setClock('2027-01-09', '09:00');
+  assert.equal((await asha.call('previewDeletion')).credits, 20);
+  await asha.call('requestDeletion');
+  await asha.call('keepAccount');
+  assert.equal((await asha.on(FRIDAY)).cancelReason, 'never_sent');
+  assert.equal(await asha.creditsLeft(), 20);
+  await assertBooksBalance(kitchen);
+});
+
+test("a removal deletes the rider's position on a drop that it cancels", async () => {
+  const { kitchen, asha, order: neverEnded, sendOut } = await openFriday();
+  await sendOut([neverEnded]);
+  await kitchen.store.set('riderLocations', neverEnded.id, { lat: 23, lng: 72.5 });
+  await asha.call('requestDeletion');
+  await kitchen.setClock('2027-02-06', '02:30');
+  await kitchen.runJobs('removeAccounts');
+  assert.deepEqual(await kitchen.all('riderLocations'), []);
+});
+
 test('a sign-in that never got a profile is removed after 28 days, unless it was invited', async () => {
   const kitchen = await openKitchen({ catalogue: false });
   const { auth, store, providers } = kitchen;

@@ -12,11 +12,10 @@ async function* withIds(store, collection, ids) {
 
 export const withOwnId = (store, collection, uid) => withIds(store, collection, [uid]);
 
-/** Records kept under the id of a delivery that is on the road, and has the person in `field`. */
-export const onDropsWith = (field) =>
-  async function* (store, collection, uid) {
-    const theirs = store.query('deliveries').where(field, '==', uid);
-    const drops = await store.find(theirs.where('status', '==', 'out_for_delivery').select());
-    const ids = drops.map(({ id }) => id);
-    yield* withIds(store, collection, ids);
-  };
+/** Finds the records keyed by the id of a delivery that the rider `uid` has out for delivery. */
+export async function* findByCarriedDrops(store, collection, uid) {
+  const assigned = store.query('deliveries').where('riderId', '==', uid);
+  const drops = await store.find(assigned.where('status', '==', 'out_for_delivery').select());
+  const ids = drops.map(({ id }) => id);
+  yield* withIds(store, collection, ids);
+}

@@ -6,7 +6,7 @@
 // show     a record as exported, where it also holds something of someone else's
 // erase    the fields that replace a record's own, or null to delete it; without it the record is kept
 import { isOpen } from '../domain/statuses.js';
-import { onDropsWith, withField, withOwnId } from './finders.js';
+import { findByCarriedDrops, withField, withOwnId } from './finders.js';
 
 const DELETE = () => null;
 const NOBODY = [];
@@ -85,9 +85,8 @@ export const HOLDINGS = {
     },
   ],
   riderLocations: [
-    { find: onDropsWith('userId'), erase: DELETE },
     {
-      find: onDropsWith('riderId'),
+      find: findByCarriedDrops,
       section: 'yourPosition',
       show: ({ lat, lng, at }) => ({ lat, lng, at }),
       erase: DELETE,

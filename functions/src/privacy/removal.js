@@ -14,7 +14,8 @@ const begin = (ctx, userId) =>
     if (!user?.deletionRequestedAt || canKeep(user, ctx.now)) return false;
     if (user.removalStartedAt) return true;
     // A booking from another phone may have crossed with the request, or a drop never been ended.
-    await closeBook(ctx, tx, { userId, statuses: UNFINISHED });
+    const { cancelledIds } = await closeBook(ctx, tx, { userId, statuses: UNFINISHED });
+    cancelledIds.forEach((deliveryId) => tx.remove('riderLocations', deliveryId));
     tx.swap('users', userId, { removalStartedAt: ctx.now });
     return true;
   });

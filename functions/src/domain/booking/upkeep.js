@@ -6,6 +6,7 @@ import { pauseOf } from './book.js';
 import { bookPlanUnwatched } from './bookPlan.js';
 import { cancel, slotFields } from './delivery.js';
 import { operation } from './operation.js';
+import { cancelAndRepay } from './ourFault.js';
 import { cutoffOf, withPlaces } from './places.js';
 import { turnOff } from './scheduleChanges.js';
 
@@ -60,12 +61,17 @@ export const moveOffSlot = operation((draft, { now }, { slotId, replacement }) =
   return { moved: moved.length, kept: open.length - moved.length };
 });
 
-/** For a deletion request. As with a skip, credits go back to their passes only before the cutoff. */
+/**
+ * For a deletion request. As with a skip, credits go back to their passes only before the cutoff.
+ * A delivery still scheduled after its date is the kitchen's fault, as it is when its pass expires.
+ */
 export const closeBook = operation((draft, { now }, { statuses = IN_KITCHEN } = {}) => {
   draft.schedules.forEach(turnOff);
   const cancelled = draft.deliveries.filter(({ status }) => statuses.includes(status));
   for (const delivery of cancelled) {
-    cancel(delivery, now, isOpen(delivery, now) ? 'account_closed' : 'account_closed_late');
+    const wasNeverSent = delivery.status === 'scheduled' && delivery.date < dateOf(now);
+    if (wasNeverSent) cancelAndRepay(draft, now, delivery, { reason: 'never_sent' });
+    else cancel(delivery, now, isOpen(delivery, now) ? 'account_closed' : 'account_closed_late');
   }
   return { cancelledIds: cancelled.map(({ id }) => id) };
 });
