@@ -1,6 +1,7 @@
 // The rules that turn on a record's fields. Who may do what at all is in matrix.test.js.
 import { describe, test } from 'node:test';
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
+import { ALLERGENS } from '#domain/bowls';
 import { openRules } from '../support/rules.js';
 
 const { as, put } = await openRules();
@@ -21,6 +22,9 @@ describe('a profile', () => {
     await assertSucceeds(own().update(preferences));
     await assertFails(as.leaving.doc('users/leaving').update({ theme: 'light' }));
   });
+
+  test('accepts every allergen that the app offers', () =>
+    assertSucceeds(own().update({ avoid: ALLERGENS })));
 
   for (const change of [
     { role: 'kitchen' },

@@ -159,6 +159,17 @@ test('guesses are capped for the day, through Apply and Pay alike', async () => 
   assert.equal((await quote(asha, 'WELCOME10')).discountPaise, 33800);
 });
 
+test('the 31st order of a day is refused before the provider sees it', async () => {
+  const { asha, ...shop } = await openShop();
+  for (let orderCount = 0; orderCount < 30; orderCount += 1) {
+    // Each order is aged past the re-check period, so the next one does not re-check it.
+    const { orderId } = await order(asha);
+    await shop.store.update('payments', orderId, { createdAt: 0 });
+  }
+  await assert.rejects(order(asha), { reason: 'too-many' });
+  assert.deepEqual(await shop.counts('payments', 'devOrders'), [30, 30]);
+});
+
 test('a zero total gives a pass and an invoice without the provider', async () => {
   const { asha, ...shop } = await openShop();
   const free = await order(asha, { couponCode: 'ONTHEHOUSE' });

@@ -81,8 +81,15 @@ test('an app of version 1 still gets every field of the answers that it knows', 
 });
 
 test('version 1 data gives the bowl counts that version 1 gave', async () => {
-  const { countBowlsAhead } = await askAsScreensDo(await openSnapshot(1));
-  assert.deepEqual(countBowlsAhead.days, readFormat(1, 'answers').countBowlsAhead.days);
+  const kitchen = await openSnapshot(1);
+  const { days } = await kitchen.callAs(operator.uid)('countBowlsAhead');
+  assert.deepEqual(days, readFormat(1, 'answers').countBowlsAhead.days);
+});
+
+test('version 1 data gives the kitchen figures that version 1 gave', async () => {
+  const kitchen = await openSnapshot(1);
+  const { serverNow, ...figures } = await kitchen.callAs(operator.uid)('getKitchenFigures');
+  assert.deepEqual(figures, { soldThisMonth: 4, customers: 2, takingOffers: 1 });
 });
 
 test('the server stamps an empty database, and stops within a minute of a newer stamp', async (t) => {
