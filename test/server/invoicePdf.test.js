@@ -89,7 +89,19 @@ test('Gujarati and Hindi have a glyph for every letter, and markup stays text', 
   });
   assertSays(text.replaceAll(' ', ''), ['હેતલશાહकमला<b>&amp;</b>(x)Tj']);
   assert.doesNotMatch(text, MISSING_GLYPH);
-  assert.match((await invoiceWith({ user: { name: 'கமலா' } })).text, MISSING_GLYPH);
+});
+
+test('a name wholly in a script with no font prints as Customer, above the number', async () => {
+  for (const name of ['கமலா ராஜன்', 'عائِشہ خان']) {
+    const { text } = await invoiceWith({ user: { name }, address: null });
+    assertSays(text, ['Billed to Customer +91 98250 12345']);
+  }
+});
+
+test('other words in a script with no font print as one omission mark', async () => {
+  const { text } = await invoiceWith({ address: { line1: '12 முருகன் இல்லம், Café Block' } });
+  assertSays(text, ['12 […], Café Block']);
+  assert.doesNotMatch(text, MISSING_GLYPH);
 });
 
 test('the longest details wrap inside the margins of one A4 page', async () => {

@@ -4,6 +4,7 @@ import { BOWL_NAMES } from '../../domain/bowls.js';
 import { dateOf } from '../../domain/calendar.js';
 import { phoneInWords } from '../../domain/accounts/phone.js';
 import { counted, fullDate, rupees } from '../../domain/wording.js';
+import { toPrintableName } from '../../platform/pdf/fonts.js';
 
 const toThePaisa = (paise) => `${rupees(paise)}${paise % 100 ? '' : '.00'}`;
 const present = (...lines) => lines.filter(Boolean);
@@ -17,7 +18,7 @@ const sellerOf = ({ name, address, gstin, fssai }) => ({
 
 const buyerOf = ({ name, companyName, address, phone, email, gstin }) => ({
   heading: 'Billed to',
-  name: companyName ?? name,
+  name: companyName ?? toPrintableName(name),
   lines: present(companyName && name, address, phone && phoneInWords(phone), email),
   numbers: present(gstin && `GSTIN ${gstin}`),
 });

@@ -4,6 +4,7 @@ import { containsInWords } from '../../domain/menu/clashes.js';
 import { areasOf, slotsOf } from '../../domain/fulfilment/prep.js';
 import { shortDate, timeRange } from '../../domain/wording.js';
 import { INKS } from '../../platform/pdf/document.js';
+import { toPrintableName } from '../../platform/pdf/fonts.js';
 import { writeText } from '../../platform/pdf/text.js';
 
 const MM = 72 / 25.4;
@@ -35,7 +36,11 @@ function drawLabel(doc, { order, number }, left, top) {
     const counter = { x, y: y + 4, width, size: 8, face: 'strong', align: 'right' };
     writeText(doc, `${number} of ${qty}`, counter);
   }
-  write(order.firstName, { face: 'title', size: 12.5, width: width - COUNTER_WIDTH });
+  write(toPrintableName(order.firstName), {
+    face: 'title',
+    size: 12.5,
+    width: width - COUNTER_WIDTH,
+  });
   write(address.floorDesk || address.label, { face: 'strong' });
   write(`${address.line1}, ${address.area}`);
   write(`${shortDate(order.date)}, ${timeRange(order.slot)}`);

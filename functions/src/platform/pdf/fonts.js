@@ -32,3 +32,15 @@ export const runsOf = (text, face) =>
     const script = Object.keys(groups).find((name) => groups[name]);
     return { letters, script, font: FACES[face][script] };
   });
+
+const EMOJI = /\p{RGI_Emoji}/gv;
+// Common is digits, punctuation and spaces. Inherited is accents and joiners.
+const UNSUPPORTED_LETTER = String.raw`[^\p{sc=Latin}\p{sc=Cyrillic}\p{sc=Gujarati}\p{sc=Devanagari}\p{sc=Common}\p{sc=Inherited}]`;
+const UNSUPPORTED_WORD = String.raw`(?:${UNSUPPORTED_LETTER}\p{sc=Inherited}*)+`;
+const UNSUPPORTED_WORDS = new RegExp(`${UNSUPPORTED_WORD}(?: ${UNSUPPORTED_WORD})*`, 'gu');
+
+/** Removes emoji, and replaces each run of words that the fonts lack with an omission mark. */
+export const toPrintableText = (text) => text.replace(EMOJI, '').replace(UNSUPPORTED_WORDS, '[…]');
+
+/** Returns `name`, or "Customer" if the fonts have none of its letters. */
+export const toPrintableName = (name) => (/\p{L}/u.test(toPrintableText(name)) ? name : 'Customer');

@@ -1,14 +1,11 @@
 // Wrapped text in any mix of Latin, Gujarati and Devanagari, on one baseline.
 import { INKS } from './document.js';
-import { runsOf } from './fonts.js';
+import { runsOf, toPrintableText } from './fonts.js';
 
 const USUAL = { face: 'body', size: 10, color: INKS.ink, align: 'left', maxLines: Infinity };
 const LINE_HEIGHT = 1.45;
 const BASELINE = 1.08;
 const SLACK_BEFORE = { left: 0, center: 0.5, right: 1 };
-
-// The fonts have no emoji, and each would print as a box.
-const EMOJI = /\p{RGI_Emoji}/gv;
 
 const graphemes = new Intl.Segmenter('en', { granularity: 'grapheme' });
 const lettersOf = (text) => [...graphemes.segment(text)].map(({ segment }) => segment);
@@ -55,7 +52,7 @@ export function writeText(doc, text, options) {
   const style = { ...USUAL, ...options };
   let top = style.y;
   doc.fillColor(style.color);
-  for (const line of linesOf(doc, String(text).replace(EMOJI, ''), style)) {
+  for (const line of linesOf(doc, toPrintableText(String(text)), style)) {
     let x = style.x + (style.width - widthOf(doc, line, style)) * SLACK_BEFORE[style.align];
     for (const run of runsOf(line, style.face)) {
       x = drawRun(doc, run, x, top + style.size * BASELINE);
