@@ -1,5 +1,6 @@
 import { dateOf, instantOf } from '../domain/calendar.js';
 import { firstDayOf, monthOf } from '../domain/billing/sales.js';
+import { countAudience } from '../messaging/announcements.js';
 
 /** Counts for the Manage tab, of records that the kitchen may not read for itself. */
 export const getKitchenFigures = {
@@ -10,11 +11,11 @@ export const getKitchenFigures = {
       .query('users')
       .where('role', '==', 'customer')
       .where('deletionRequestedAt', '==', null);
-    const [soldThisMonth, customers, takingOffers] = await Promise.all([
+    const [soldThisMonth, customers, audience] = await Promise.all([
       store.count(store.query('invoices').where('issuedAt', '>=', monthBegan)),
       store.count(staying),
-      store.count(staying.where('notifPrefs.promo', '==', true)),
+      countAudience({ store }),
     ]);
-    return { soldThisMonth, customers, takingOffers };
+    return { soldThisMonth, customers, takingOffers: audience.readers };
   },
 };

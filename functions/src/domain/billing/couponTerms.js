@@ -1,6 +1,6 @@
 // A coupon as the kitchen sets it up. What a customer may do with one is in coupons.js.
 import * as v from 'valibot';
-import { couponCode } from './coupons.js';
+import { couponCode, isExpired, isFullyClaimed } from './coupons.js';
 import { date, form, optional, requestId, typedNumber, typedRupees } from '../fields.js';
 import { HIGHEST_PRICE_PAISE } from '../catalog/products.js';
 import { revision } from '../catalog/revisions.js';
@@ -33,7 +33,7 @@ export const couponChoiceInput = form({ code: couponCode });
 export const discountInWords = ({ kind, value }) => (kind === 'flat' ? rupees(value) : `${value}%`);
 
 /** 'live', 'ended' or 'claimed' */
-export function couponStateOf({ validTo, used, held, maxUses }, today) {
-  if (today > validTo) return 'ended';
-  return used + held >= maxUses ? 'claimed' : 'live';
+export function couponStateOf(coupon, today) {
+  if (isExpired(coupon, today)) return 'ended';
+  return isFullyClaimed(coupon) ? 'claimed' : 'live';
 }

@@ -1,6 +1,6 @@
 // Ways to read a customer's book: `{ userId, passes, schedules, deliveries }`.
 import { dateOf } from '../calendar.js';
-import { isUnfinished } from '../statuses.js';
+import { isOpen, isUnfinished } from '../statuses.js';
 
 export const sumOf = (list, amountOf) => list.reduce((sum, entry) => sum + amountOf(entry), 0);
 
@@ -12,8 +12,7 @@ export const inDateOrder = (deliveries) =>
   );
 
 /** Open and not skipped: its bowls will come unless the customer says otherwise. */
-export const isBooked = (delivery, now) =>
-  delivery.status === 'scheduled' && now < delivery.cutoffAt;
+export const isBooked = (delivery, now) => delivery.status === 'scheduled' && isOpen(delivery, now);
 
 export const holdsPlace = ({ status }) => status !== 'skipped' && status !== 'cancelled';
 

@@ -1,5 +1,6 @@
 // A place is one drop in one slot on one date.
 import { dateOf, DAY, HOUR, instantOf, isSunday } from '../calendar.js';
+import { closureOn } from '../catalog/closedDays.js';
 import { Refusal } from '../refusal.js';
 import { shortDate, timeRange } from '../wording.js';
 import { holdsPlace } from './book.js';
@@ -16,8 +17,6 @@ export function firstOpenDate(slot, instant) {
   const date = dateOf(earliestStart);
   return cutoffOf(date, slot) > instant ? date : dateOf(earliestStart + DAY);
 }
-
-const closureOn = ({ closedDays = [] }, date) => closedDays.find((day) => day.date === date);
 
 function isFull({ slotLoads = [] }, date, slot) {
   const load = slotLoads.find((one) => one.date === date && one.slotId === slot.id);

@@ -1,13 +1,14 @@
 import { holdsPlace, isPausedOn } from './book.js';
 import { dateProblem } from './suggestions.js';
 import { dateOf, weekdayOf, weekOf } from '../calendar.js';
+import { closureOn } from '../catalog/closedDays.js';
 import { inArrivalOrder } from '../fulfilment/orders.js';
 
 function dayOf(book, world, date) {
   const own = inArrivalOrder(book.deliveries.filter((delivery) => delivery.date === date));
   const bowls = own.filter(holdsPlace);
   if (bowls.length) return { kind: 'bowls', deliveries: bowls };
-  if (world.closedDays.some((day) => day.date === date)) return { kind: 'closed' };
+  if (closureOn(world, date)) return { kind: 'closed' };
 
   const skipped = own.filter(({ status }) => status === 'skipped');
   if (skipped.length) return { kind: 'skipped', deliveries: skipped };

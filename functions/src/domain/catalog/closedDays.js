@@ -9,6 +9,8 @@ export const closeDayInput = form({ date: date('Pick a day'), reason: text('a re
 
 export const reopenDayInput = form({ date: date('Pick a day') });
 
+export const closureOn = ({ closedDays = [] }, date) => closedDays.find((day) => day.date === date);
+
 /** The kitchen can plan or close any delivery day from today up to this one. */
 export const lastDayToPlan = (today) => addDays(today, 366);
 

@@ -9,6 +9,7 @@ import {
 import { bowlsInWords } from '../booking/planWords.js';
 import { dateProblem } from '../booking/suggestions.js';
 import { BOWL_TYPES } from '../bowls.js';
+import { closureOn } from '../catalog/closedDays.js';
 import { isUnfinished } from '../statuses.js';
 
 /** A date's closure or its dishes, salad first, and the customer's deliveries on it. */
@@ -40,7 +41,7 @@ export const servingDatesOf = (item, { menuDays, closedDays }, today) =>
   menuDays
     .filter(({ date, itemIds }) => date >= today && itemIds.includes(item.id))
     .map(({ date }) => date)
-    .filter((date) => !closedDays.some((closed) => closed.date === date));
+    .filter((date) => !closureOn({ closedDays }, date));
 
 /** The `wanted` date if it is among `dates` and can still be booked, else the next that can, or null. */
 export function dateToBook(dates, world, wanted) {

@@ -2,12 +2,10 @@
 // `days` to write, any item `saved` or `removed`, and a `summary` of what was done.
 import { BOWL_NAMES } from '../bowls.js';
 import { weekOf } from '../calendar.js';
-import { requireComingDay } from '../catalog/closedDays.js';
+import { closureOn, requireComingDay } from '../catalog/closedDays.js';
 import { refuseStaleSave } from '../catalog/revisions.js';
 import { Refusal } from '../refusal.js';
 import { dayAndMonth, listed, shortDate } from '../wording.js';
-
-export const closureOn = ({ closedDays }, date) => closedDays.find((day) => day.date === date);
 
 export function dishesOn({ items, menuDays }, date) {
   const itemIds = menuDays.find((day) => day.date === date)?.itemIds ?? [];

@@ -2,8 +2,9 @@
 import { sumOf } from '../booking/book.js';
 import { BOWL_TYPES } from '../bowls.js';
 import { daysBetween, mondayOf, weekOf } from '../calendar.js';
+import { closureOn } from '../catalog/closedDays.js';
 import { dayAndMonth, weekInWords } from '../wording.js';
-import { closureOn, dishesOn, hasName } from './changes.js';
+import { dishesOn, hasName } from './changes.js';
 
 /** "Next week", "In 3 weeks", "4 weeks ago" */
 export function relativeWeek(monday, today) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { lastDayToPlan } from '#domain/catalog/closedDays';
-import { closureOn, dishesOn, plannedDatesOf } from '#domain/menuEditing/changes';
+import { closureOn, lastDayToPlan } from '#domain/catalog/closedDays';
+import { dishesOn, plannedDatesOf } from '#domain/menuEditing/changes';
 import { namedDate, shortDate } from '#domain/wording';
 import DateSheet from '../../../../components/DateSheet';
 import FieldError from '../../../../components/FieldError';
