@@ -5,14 +5,14 @@ import { cancelAsOurFault } from '#domain/booking/ourFault';
 import { pauseSchedule, stopSchedule } from '#domain/booking/scheduleChanges';
 import { isPast, nextDeliveries, timelineOf } from '#domain/fulfilment/orders';
 import { promptsOf } from '#domain/booking/prompts';
-import { thisWeekOf } from '#domain/booking/week';
+import { getHomeWeek } from '#domain/booking/week';
 import { jan, openPaperBook, scheduledPaperBook } from '../support/paperBook.js';
 
 const coming = ({ book, world }) =>
   nextDeliveries(book.deliveries, world.now).map(({ type, date }) => `${type} ${date.slice(8)}`);
 const prompts = ({ book, world }) => promptsOf(book, world);
 const told = (paper) => prompts(paper).map(({ title, message }) => `${title}: ${message}`);
-const week = ({ book, world }) => thisWeekOf(book, world).map(({ kind }) => kind);
+const week = ({ book, world }) => getHomeWeek(book, world).map(({ kind }) => kind);
 const steps = (delivery) => timelineOf(delivery).map(({ status, state }) => `${status} ${state}`);
 
 test('the next day comes in slot order, with the first open delivery once its cutoffs pass', () => {
@@ -57,6 +57,20 @@ test('the week tells each kind of day apart, and on a Sunday it is the coming on
   paper.world.closedDays = [{ date: jan(14), reason: 'Uttarayan' }];
   paper.goTo(jan(10), '10:00');
   assert.deepEqual(week(paper), ['bowls', 'free', 'skipped', 'closed', 'paused', 'free']);
+});
+
+test('a customer who starts on a Saturday sees the next week', () => {
+  const paper = openPaperBook();
+  paper.goTo(jan(9), '11:30');
+  paper.buy('first', 20, 60);
+  paper.schedule({ startDate: jan(11) });
+  assert.deepEqual(week(paper), ['bowls', 'free', 'bowls', 'free', 'bowls', 'free']);
+});
+
+test('a week with a past delivery is still shown on its Saturday', () => {
+  const paper = scheduledPaperBook();
+  paper.goTo(jan(9), '11:30');
+  assert.deepEqual(week(paper), ['gone', 'gone', 'gone', 'gone', 'bowls', 'gone']);
 });
 
 test('a schedule that will use every meal needs no prompt', () => {

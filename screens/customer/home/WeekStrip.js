@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { dateOf, isSunday } from '#domain/calendar';
+import { dateOf } from '#domain/calendar';
 import { eatenInWeek, grams } from '#domain/menu/nutrition';
-import { thisWeekOf } from '#domain/booking/week';
+import { getHomeWeek } from '#domain/booking/week';
 import Row from '../../../components/Row';
 import Section from '../../../components/Section';
 import DaySheet from './DaySheet';
@@ -13,7 +13,7 @@ export default function WeekStrip({ book, world, nextDate }) {
   const { navigate } = useNavigation();
   const [openDate, setOpenDate] = useState(null);
   const today = dateOf(world.now);
-  const days = thisWeekOf(book, world);
+  const days = getHomeWeek(book, world);
   const openDay = days.find(({ date, deliveries }) => deliveries && date === openDate);
   const { proteinG } = eatenInWeek(book.deliveries, today);
 
@@ -31,7 +31,7 @@ export default function WeekStrip({ book, world, nextDate }) {
 
   return (
     <Section
-      title={isSunday(today) ? 'The week ahead' : 'This week'}
+      title={days[0].date > today ? 'The week ahead' : 'This week'}
       aside={
         <SmallLink
           label={proteinG ? `${grams(proteinG)} protein so far` : 'Your nutrition'}

@@ -1,6 +1,6 @@
 import { holdsPlace, isPausedOn } from './book.js';
 import { dateProblem } from './suggestions.js';
-import { dateOf, weekdayOf, weekOf } from '../calendar.js';
+import { addDays, dateOf, weekdayOf, weekOf } from '../calendar.js';
 import { closureOn } from '../catalog/closedDays.js';
 import { inArrivalOrder } from '../fulfilment/orders.js';
 
@@ -23,6 +23,12 @@ function dayOf(book, world, date) {
 /**
  * Monday to Saturday as `{ date, kind }`: 'bowls' or 'skipped' with their `deliveries`, 'paused'
  * with the schedule's `type`, 'closed', 'free' while an extra can be booked, and then 'gone'.
+ * Returns the next week when every day of the current one is 'gone'.
  */
-export const thisWeekOf = (book, world) =>
-  weekOf(dateOf(world.now)).map((date) => ({ date, ...dayOf(book, world, date) }));
+export function getHomeWeek(book, world) {
+  const getDays = (dateInWeek) =>
+    weekOf(dateInWeek).map((date) => ({ date, ...dayOf(book, world, date) }));
+  const today = dateOf(world.now);
+  const days = getDays(today);
+  return days.every(({ kind }) => kind === 'gone') ? getDays(addDays(today, 7)) : days;
+}
