@@ -1,10 +1,17 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { addExtraDelivery } from '#domain/booking/deliveryChanges';
 import { preview } from '#domain/booking/preview';
 import { pauseSchedule, stopSchedule } from '#domain/booking/scheduleChanges';
-import { pauseNotesInWords, returnInWords, rhythmInWords } from '#domain/booking/scheduleWords';
+import {
+  getPauseScopeWarning,
+  pauseNotesInWords,
+  returnInWords,
+  rhythmInWords,
+} from '#domain/booking/scheduleWords';
 import {
   dateProblem,
+  getEarliestStartDate,
   likelyType,
   suggestedExtra,
   suggestedSchedule,
@@ -75,4 +82,26 @@ test('a pause says what comes back, what still comes, and where the credits go n
   );
   const rhythms = [jan(11), jan(12)].map((today) => rhythmInWords(book.schedules[0], today));
   assert.deepEqual(rhythms, ['Paused', 'Mon, Wed, Fri']);
+});
+
+test("the earliest start date after Saturday's cutoff is Monday", () => {
+  const paper = openPaperBook();
+  paper.goTo(jan(9), '01:00');
+  assert.equal(getEarliestStartDate(paper.world, 'evening'), jan(9));
+  assert.equal(getEarliestStartDate(paper.world, 'lunch'), jan(11));
+});
+
+test('pausing the only schedule has no scope warning', () => {
+  assert.equal(getPauseScopeWarning(scheduledPaperBook().book, 'salad'), null);
+});
+
+test('the pause scope warning names the other schedule and the extras', () => {
+  const paper = scheduledPaperBook();
+  paper.buy('fruit', 10, 30, 'fruit');
+  paper.schedule({ type: 'fruit', slotId: 'evening' });
+  paper.run(addExtraDelivery, { ...paper.usual, date: jan(9) });
+  assert.equal(
+    getPauseScopeWarning(paper.book, 'salad'),
+    "This won't pause your fruit schedule or your extras.",
+  );
 });

@@ -3,9 +3,15 @@ import { StyleSheet } from 'react-native';
 import { forecastOf } from '#domain/booking/forecast';
 import { preview } from '#domain/booking/preview';
 import { pauseSchedule } from '#domain/booking/scheduleChanges';
-import { pauseNotesInWords, returnInWords, spanInWords } from '#domain/booking/scheduleWords';
+import {
+  getPauseScopeWarning,
+  pauseNotesInWords,
+  returnInWords,
+  spanInWords,
+} from '#domain/booking/scheduleWords';
 import { dateProblem } from '#domain/booking/suggestions';
 import { forecastInWords } from '#domain/booking/words';
+import { BOWL_NAMES } from '#domain/bowls';
 import { dateOf } from '#domain/calendar';
 import Button from '../../../components/Button';
 import DatePicker from '../../../components/DatePicker';
@@ -26,6 +32,7 @@ export default function PauseSheet({ book, world, type, pause, onClose }) {
   const after = ends.length ? preview(pauseSchedule, book, world, span) : {};
   const forecast = after.book && forecastOf(after.book, after.world, type);
   const outlook = forecast && forecastInWords(forecast);
+  const scopeWarning = getPauseScopeWarning(book, type);
 
   const save = () =>
     pausing.run(span, {
@@ -47,13 +54,14 @@ export default function PauseSheet({ book, world, type, pause, onClose }) {
 
   return (
     <Sheet
-      title="Pause deliveries"
+      title={`Pause ${BOWL_NAMES[type].many}`}
       subtitle={
         ends.length === 1 ? 'Now tap your last day away' : 'Tap your first day away, then your last'
       }
       footer={footer}
       onClose={onClose}
     >
+      {scopeWarning && <Notice tone="warning" message={scopeWarning} />}
       <DatePicker
         min={dateOf(world.now)}
         whyNot={(date) => dateProblem(world, date) === 'closed' && 'Closed'}

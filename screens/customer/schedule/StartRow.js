@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { firstOpenDate, slotOf } from '#domain/booking/places';
-import { dateProblem } from '#domain/booking/suggestions';
-import { dateOf, laterOf, mondayOf } from '#domain/calendar';
+import { dateProblem, getEarliestStartDate } from '#domain/booking/suggestions';
+import { dateOf, laterOf } from '#domain/calendar';
 import { namedDate } from '#domain/wording';
 import DateSheet from '../../../components/DateSheet';
 import ListRow from '../../../components/ListRow';
@@ -9,17 +8,14 @@ import ListRow from '../../../components/ListRow';
 export default function StartRow({ world, slotId, running, value, onChange }) {
   const [open, setOpen] = useState(false);
   const today = dateOf(world.now);
-  const slot = slotOf(world, slotId);
-  const firstOpen = slot ? firstOpenDate(slot, world.now) : today;
-  const earliest = laterOf(firstOpen, mondayOf(firstOpen));
+  const earliest = getEarliestStartDate(world, slotId);
   const started = running && value <= today;
-  const start = running ? value : laterOf(value, earliest);
 
   return (
     <>
       <ListRow
         title={started ? 'Started' : 'Start'}
-        value={namedDate(start, today)}
+        value={namedDate(value, today)}
         onPress={() => setOpen(true)}
       />
       {open && (

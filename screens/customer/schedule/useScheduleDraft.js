@@ -3,8 +3,13 @@ import { scheduleOf } from '#domain/booking/book';
 import { settingsOf } from '#domain/booking/inputs';
 import { preview } from '#domain/booking/preview';
 import { saveSchedule } from '#domain/booking/scheduleChanges';
-import { suggestedSchedule, usableAddressId } from '#domain/booking/suggestions';
+import {
+  getEarliestStartDate,
+  suggestedSchedule,
+  usableAddressId,
+} from '#domain/booking/suggestions';
 import { BOWL_TYPES } from '#domain/bowls';
+import { laterOf } from '#domain/calendar';
 
 const versionOf = (schedule) => schedule && JSON.stringify([schedule.active, settingsOf(schedule)]);
 
@@ -26,7 +31,10 @@ function draftOf(book, world, type, edits) {
   const chosen = { ...suggested, ...changes };
   const settings = settingsOf({ ...chosen, addressId: usableAddressId(world, chosen.addressId) });
   const edited = JSON.stringify(settings) !== JSON.stringify(suggested);
-  return { changes, settings, edited };
+  if (scheduleOf(book, type)?.active) return { changes, settings, edited };
+
+  const startDate = laterOf(settings.startDate, getEarliestStartDate(world, settings.slotId));
+  return { changes, settings: { ...settings, startDate }, edited };
 }
 
 /** The settings on screen for `type`, and the `outcome` of saving them. Each type keeps its edits. */

@@ -1,4 +1,5 @@
 // A schedule, and what a pause or a stop would do to it, said before the customer decides.
+import { isUnfinished } from '../statuses.js';
 import { counted, listed, shortDate, weekdayShort } from '../wording.js';
 import { isPausedOn, scheduledFor, sumOf } from './book.js';
 import { planWarnings } from './planWords.js';
@@ -20,6 +21,17 @@ export function returnInWords(book, type, { cancelledDates }) {
   if (!lost.length) return 'No booked delivery is cancelled';
   const credits = sumOf(lost, ({ qty }) => qty);
   return `Cancels ${counted(lost.length, 'delivery', 'deliveries')} and returns ${counted(credits, 'credit')}`;
+}
+
+/** Names what a pause of the `type` schedule does not stop, or returns null if there is nothing. */
+export function getPauseScopeWarning({ schedules, deliveries }, type) {
+  const unaffected = schedules
+    .filter((schedule) => schedule.active && schedule.type !== type)
+    .map((schedule) => `your ${schedule.type} schedule`);
+  if (deliveries.some((delivery) => delivery.isExtra && isUnfinished(delivery))) {
+    unaffected.push('your extras');
+  }
+  return unaffected.length ? `This won't pause ${unaffected.join(' or ')}.` : null;
 }
 
 /** What else a previewed pause would do: the days it can't reach, and those it books instead. */

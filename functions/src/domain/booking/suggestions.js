@@ -1,9 +1,17 @@
 // What the booking forms open with, so that most people only have to confirm.
 import { BOWL_TYPES } from '../bowls.js';
-import { dateOf, datesFrom, instantOf, isSunday, weekdayOf } from '../calendar.js';
+import {
+  dateOf,
+  datesFrom,
+  instantOf,
+  isSunday,
+  laterOf,
+  mondayOf,
+  weekdayOf,
+} from '../calendar.js';
 import { holdsPlace, livePasses, scheduleOf } from './book.js';
 import { settingsOf } from './inputs.js';
-import { placeProblem } from './places.js';
+import { firstOpenDate, placeProblem, slotOf } from './places.js';
 import { WINDOW_DAYS } from './planner.js';
 import { isSlotFull } from './scheduleChanges.js';
 
@@ -41,6 +49,13 @@ export function suggestedSchedule(book, world, type) {
   });
   const hasRoom = (slot) => !isSlotFull(book, world, { ...settings, slotId: slot.id });
   return { ...settings, slotId: bestSlotId(world, settings, hasRoom) };
+}
+
+/** The first Monday-to-Saturday date whose cutoff for `slotId` has not passed. */
+export function getEarliestStartDate(world, slotId) {
+  const slot = slotOf(world, slotId);
+  const date = slot ? firstOpenDate(slot, world.now) : dateOf(world.now);
+  return laterOf(date, mondayOf(date));
 }
 
 /** Why no slot can be booked on `date`, as `placeProblem` says it, or null when one can. */
