@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import { isSunday } from '#domain/calendar';
 import { counted, firstNameOf } from '#domain/wording';
 import Badge from '../../components/Badge';
 import BowlBanner from '../../components/BowlBanner';
@@ -6,6 +7,7 @@ import Card from '../../components/Card';
 import Meter from '../../components/Meter';
 import Stack from '../../components/Stack';
 import Text from '../../components/Text';
+import { useToday } from '../../hooks/useNow';
 import { useProfile } from '../../hooks/useProfile';
 import { GUTTER } from '../../utils/theme';
 
@@ -14,6 +16,12 @@ const WAITING = {
   greeting: 'Hello',
   title: 'No drops yet',
   line: 'They appear here as the kitchen gives them to you.',
+};
+const SUNDAY = {
+  icon: 'sunny',
+  greeting: 'Hello',
+  title: 'No drops',
+  line: "We don't deliver on Sundays.",
 };
 const FINISHED = {
   icon: 'checkmark-done',
@@ -27,7 +35,8 @@ export default function DayAtRest({ tally }) {
   const name = firstNameOf(useProfile().name);
   const { delivered = 0, failed = 0 } = tally ?? {};
   const ended = delivered + failed;
-  const { icon, greeting, title, line } = ended ? FINISHED : WAITING;
+  const emptyState = isSunday(useToday()) ? SUNDAY : WAITING;
+  const { icon, greeting, title, line } = ended ? FINISHED : emptyState;
   return (
     <Card flush>
       <BowlBanner type={ended ? 'salad' : 'fruit'}>

@@ -10,7 +10,7 @@ const ENDINGS = ['delivered', 'failed'];
 
 /** Where a bowl can be left: its `label` for staff, and what the customer is `told`. */
 export const DELIVERED_TO = {
-  desk: { label: 'Desk', told: 'Handed over' },
+  desk: { label: 'Desk or door', told: 'Handed over' },
   reception: { label: 'Reception', told: 'Left at reception' },
   security: { label: 'Security', told: 'Left with security' },
 };
