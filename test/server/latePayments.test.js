@@ -97,6 +97,17 @@ test('a wrong amount gives no pass, and is flagged and told', async (t) => {
   assert.deepEqual(await titlesIn(shop), ["Your payment didn't match the price"]);
 });
 
+test('more money on an order under review raises the amount to return', async (t) => {
+  const { asha, ...shop } = await openShop();
+  const placed = await order(asha);
+  for (const amountPaise of [100, 500]) {
+    const checkOrder = async () => ({ status: 'paid', amountPaise });
+    t.mock.method(shop.providers.payments, 'checkOrder', checkOrder);
+    await confirm(asha, placed);
+  }
+  assert.equal((await shop.paymentOf(placed)).receivedPaise, 500);
+});
+
 test('while the provider fails, nothing is decided, retried or held for long', async (t) => {
   const { asha, ...shop } = await openShop();
   const placed = await order(asha, WELCOME);

@@ -29,10 +29,11 @@ function markPaid(ctx, payment) {
 }
 
 function markWrongAmount(ctx, payment, receivedPaise) {
-  const isNews = (order) => !isPaid(order) && !order.problem;
-  return changeWhile(ctx, payment, isNews, (tx, order) => {
+  const hasIncreased = (order) => order.needsReview && receivedPaise > order.receivedPaise;
+  const isUnrecorded = (order) => !isPaid(order) && (!order.problem || hasIncreased(order));
+  return changeWhile(ctx, payment, isUnrecorded, (tx, order) => {
     queueMessage(tx, ctx.now, {
-      key: `wrong-amount-${order.id}`,
+      key: `wrong-amount-${order.id}-${receivedPaise}`,
       userId: order.userId,
       kind: 'account',
       title: "Your payment didn't match the price",
