@@ -144,7 +144,9 @@ function assertForecastComesTrue(paper) {
   const [lapsedBefore, earlier] = [lapsed(), delivered().map(({ id }) => id)];
 
   paper.liveUntil(addDays(forecast.endsOn, 1));
+  // The forecast covers live passes, so not a bowl that outlasts its voided pass.
   const dates = delivered()
+    .filter(({ draws }) => draws.some(({ passId }) => !paper.pass(passId).voidedAt))
     .filter(({ id }) => !earlier.includes(id))
     .map(({ date }) => date);
   assert.equal(forecast.lapsing, lapsed() - lapsedBefore);
