@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserSessionPersistence } from 'firebase/auth';
 import { openDirections } from '../../services/directions';
 import { location } from '../../services/location';
@@ -8,7 +7,9 @@ import { files } from './files';
 import { googleSignIn } from './GoogleChooser';
 import SchematicMap from './map/SchematicMap';
 import PdfFrame from './PdfFrame';
+import { signInStorage, storage } from './storage';
 import { tracker } from './tracker';
+import './coveredScreens.css';
 import './phoneFrame.css';
 
 /** The browser's versions of the phone's services. Each tab keeps its own sign-in and saved copy. */
@@ -25,11 +26,7 @@ export const browserServices = {
   setColorScheme(choice) {
     document.documentElement.style.colorScheme = choice === 'system' ? 'light dark' : choice;
   },
-  signInStorage: {
-    getItem: async (key) => sessionStorage.getItem(key),
-    setItem: async (key, value) => sessionStorage.setItem(key, value),
-    removeItem: async (key) => sessionStorage.removeItem(key),
-  },
-  storage: AsyncStorage,
+  signInStorage,
+  storage,
   tracker,
 };
