@@ -8,10 +8,10 @@ import { pointOnRoute } from '../route.js';
 import { callerWith, tokenOf } from '../seed/people.js';
 
 /**
- * Sends the demo rider out, and puts him `share` of the way to the demo customer, or else to his
- * first drop. The `point` is null when he has nothing to carry.
+ * Starts the demo rider's trip, and sets his position to `share` (0 to 1) of the route to a drop:
+ * that of `customerId`, else the demo customer's, else the first. `point` is null if he has no drop.
  */
-export async function driveRider(ctx, { share }) {
+export async function driveRider(ctx, { share, customerId }) {
   const { store, now } = ctx;
   const own = store.query('deliveries').where('riderId', '==', LOGINS.rider.uid);
   const drops = (await store.find(own.where('date', '==', dateOf(now)))).filter(isReady);
@@ -20,11 +20,12 @@ export async function driveRider(ctx, { share }) {
     await callerWith(ctx, tokenOf(LOGINS.rider))('startTrip', { deliveryIds: idsOf(drops) });
   }
 
-  const goal = drops.find(({ userId }) => userId === LOGINS.customer.uid) ?? drops[0];
-  const point = pointOnRoute(pinOf(goal.address) ?? CITY_CENTRE, share);
+  const findDrop = (uid) => drops.find(({ userId }) => userId === uid);
+  const destination = findDrop(customerId) ?? findDrop(LOGINS.customer.uid) ?? drops[0];
+  const point = pointOnRoute(pinOf(destination.address) ?? CITY_CENTRE, share);
   const position = { ...point, at: Date.now(), otherDrops: drops.length - 1 };
   await store.batch((batch) =>
     drops.forEach(({ id }) => batch.set('riderLocations', id, { deliveryId: id, ...position })),
   );
-  return { point, firstName: goal.firstName };
+  return { point, firstName: destination.firstName };
 }

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { mobileNumber } from '../../functions/src/domain/accounts/phone.js';
 import * as fields from '../../functions/src/domain/fields.js';
 import { LOGINS } from '../logins.js';
 import { bareCall } from './bareCall.js';
@@ -8,6 +9,14 @@ import { runJobs } from './runJobs.js';
 
 const open = (entries, run) => ({ access: 'anyone', input: fields.form(entries), run });
 const instant = v.pipe(v.string(), v.transform(Date.parse), v.finite('Give an ISO date and time'));
+
+/** The latest feed `entries`, and `namesByUserId` for the recipients of its pushes. */
+async function getFeed({ store, providers }) {
+  const entries = await providers.feed.latest();
+  const userIds = entries.filter(({ channel }) => channel === 'push').map(({ to }) => to);
+  const { users } = await store.getEach({ users: [...new Set(userIds)] });
+  return { entries, namesByUserId: Object.fromEntries(users.map(({ id, name }) => [id, name])) };
+}
 
 export const devCalls = {
   devBareCall: bareCall,
@@ -20,11 +29,11 @@ export const devCalls = {
 
   devDeliverDue: open({}, deliverWhatIsDue),
 
-  devDriveRider: open({ share: v.number() }, driveRider),
+  devDriveRider: open({ share: v.number(), customerId: v.nullish(v.string()) }, driveRider),
 
   devRunJobs: open({}, async (ctx) => void (await runJobs(ctx))),
 
-  devLastSms: open({ phone: v.string() }, async ({ providers }, { phone }) => {
+  devLastSms: open({ phone: mobileNumber }, async ({ providers }, { phone }) => {
     const [last] = await providers.feed.latest({ channel: 'sms', to: phone, limit: 1 });
     return { body: last?.body ?? null };
   }),
@@ -36,7 +45,7 @@ export const devCalls = {
     },
   ),
 
-  devFeed: open({}, async ({ providers }) => ({ entries: await providers.feed.latest() })),
+  devFeed: open({}, getFeed),
 
   devSignIn: open({ login: v.picklist(Object.keys(LOGINS)) }, async ({ auth }, { login }) => ({
     token: await auth.createCustomToken(LOGINS[login].uid),

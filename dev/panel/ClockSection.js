@@ -1,7 +1,7 @@
 import Row from '../../components/Row';
 import Section from '../../components/Section';
 import { useApis } from '../../context/PlatformContext';
-import { dateOf, DAY, HOUR, timeOf } from '../../functions/src/domain/calendar';
+import { dateOf, DAY, HOUR, MINUTE, timeOf } from '../../functions/src/domain/calendar';
 import { clockTime, counted, shortDate } from '../../functions/src/domain/wording';
 import { useNow } from '../../hooks/useNow';
 import DevButton from './DevButton';
@@ -28,6 +28,7 @@ export default function ClockSection({ call }) {
   return (
     <Section title="Clock" aside={`${shortDate(dateOf(now))}, ${clockTime(timeOf(now))}`}>
       <Row gap={8} wrap>
+        <DevButton label="+10 min" onRun={() => advance(10 * MINUTE)} />
         <DevButton label="+1 hour" onRun={() => advance(HOUR)} />
         <DevButton label="+1 day" onRun={() => advance(DAY)} />
         <DevButton label="+1 week" onRun={() => advance(7 * DAY)} />

@@ -3,25 +3,26 @@ import ListCard from '../../components/ListCard';
 import ListRow from '../../components/ListRow';
 import Section from '../../components/Section';
 import { useAccount } from '../../context/AccountContext';
+import { phoneInWords } from '../../functions/src/domain/accounts/phone';
 import { problemOf } from '../../utils/problem';
-import { LOGINS } from '../logins';
 import { pretendSystem } from '../standIns/notifier';
 import PushSwitch from './PushSwitch';
 
-const nameOf = (uid) =>
-  Object.values(LOGINS).find((login) => login.uid === uid)?.name ?? 'a customer';
-
 const ROW_BY_CHANNEL = {
-  sms: ({ to, body }) => ({ icon: 'chatbubble', title: `Text to ${to}`, detail: body }),
-  push: ({ to, body }) => ({
+  sms: ({ to, body }) => ({
+    icon: 'chatbubble',
+    title: `Text to ${phoneInWords(to)}`,
+    detail: body,
+  }),
+  push: ({ to, body }, namesByUserId) => ({
     icon: 'notifications',
-    title: `Push to ${nameOf(to)}`,
+    title: `Push to ${namesByUserId[to] ?? 'a deleted account'}`,
     detail: `${body.title}\n${body.body}`,
   }),
   call: ({ to, body }) => ({
     icon: 'call',
-    title: `Masked call to ${to}`,
-    detail: `From ${body.riderPhone}`,
+    title: `Masked call to ${phoneInWords(to)}`,
+    detail: `From ${phoneInWords(body.riderPhone)}`,
   }),
   mail: ({ to, body }) => ({
     icon: 'mail',
@@ -32,7 +33,7 @@ const ROW_BY_CHANNEL = {
 
 export default function FeedSection({ call, onDone }) {
   const uid = useAccount()?.uid;
-  const [{ entries = [], failure }, setFeed] = useState({});
+  const [{ entries = [], namesByUserId, failure }, setFeed] = useState({});
   useEffect(() => {
     call('devFeed').then(setFeed, (error) => setFeed({ failure: problemOf(error).message }));
   }, [call]);
@@ -52,7 +53,7 @@ export default function FeedSection({ call, onDone }) {
         {entries.map((entry) => (
           <ListRow
             key={entry.id}
-            {...ROW_BY_CHANNEL[entry.channel](entry)}
+            {...ROW_BY_CHANNEL[entry.channel](entry, namesByUserId)}
             onPress={tapOn(entry)}
           />
         ))}

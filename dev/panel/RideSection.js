@@ -1,39 +1,43 @@
 import Row from '../../components/Row';
 import Section from '../../components/Section';
+import { useAccount } from '../../context/AccountContext';
 import { useServices } from '../../context/PlatformContext';
 import { MINUTE, SECOND } from '../../functions/src/domain/calendar';
 import { RIDE_KEY } from '../route';
 import DevButton from './DevButton';
 
-const STEPS = 30;
-const STEP_TAKES = 2 * SECOND;
-const WAITS_AT_THE_DESK = 10 * MINUTE;
+const STEP_COUNT = 30;
+const STEP_INTERVAL_MS = 2 * SECOND;
+const POSITION_TTL_MS = 10 * MINUTE;
 
-// Outside the component, so that a ride goes on after the panel is closed.
-let rides = 0;
+// Module state, so that a ride continues after the panel unmounts.
+let currentRideId = 0;
 
 export default function RideSection({ call, onDone }) {
   const { storage } = useServices();
+  const customerId = useAccount()?.uid;
 
-  async function drive(ride, step) {
-    const { point, firstName } = await call('devDriveRider', { share: step / STEPS });
-    if (!point) return 'Imran has nothing packed or out today';
-    storage.setItem(RIDE_KEY, JSON.stringify({ point, until: Date.now() + WAITS_AT_THE_DESK }));
-    // A step that fails ends the ride, much as a flat battery would.
-    const goOn = () => ride === rides && drive(ride, step + 1).catch(() => {});
-    if (step < STEPS) setTimeout(goOn, STEP_TAKES);
+  async function runStep(rideId, stepIndex) {
+    const share = stepIndex / STEP_COUNT;
+    const { point, firstName } = await call('devDriveRider', { share, customerId });
+    if (!point) return 'Imran has nothing to carry. As Nirav, pack an order and give it to him.';
+    storage.setItem(RIDE_KEY, JSON.stringify({ point, until: Date.now() + POSITION_TTL_MS }));
+    // A newer ride or a failed call ends this ride.
+    const runNextStep = () =>
+      rideId === currentRideId && runStep(rideId, stepIndex + 1).catch(() => {});
+    if (stepIndex < STEP_COUNT) setTimeout(runNextStep, STEP_INTERVAL_MS);
     return `Imran reaches ${firstName} in a minute`;
   }
 
-  function setOff() {
-    rides += 1;
-    return drive(rides, 0).finally(onDone);
+  function startRide() {
+    currentRideId += 1;
+    return runStep(currentRideId, 0).finally(onDone);
   }
 
   return (
     <Section title="Rider">
       <Row>
-        <DevButton icon="bicycle" label="Drive Imran along a route" onRun={setOff} />
+        <DevButton icon="bicycle" label="Drive Imran along a route" onRun={startRide} />
       </Row>
     </Section>
   );

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { before, test } from 'node:test';
 import sharp from 'sharp';
-import { functionsUrlOn, HOST } from '../../dev/emulators.js';
+import { FUNCTIONS_URL } from '../../dev/emulators.js';
 import { openDevBackend } from '../../dev/functions/devBackend.js';
 import { seedMenu } from '../../dev/seed/menu.js';
 import { THURSDAY } from '../support/kitchen.js';
 
 const { store } = openDevBackend();
-const ask = (path, options) => fetch(`${functionsUrlOn(HOST)}/${path}`, options);
+const ask = (path, options) => fetch(`${FUNCTIONS_URL}/${path}`, options);
 let photoUrl;
 
 before(async () => {
