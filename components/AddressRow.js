@@ -1,4 +1,4 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { addressInWords, MOST_ADDRESSES } from '#domain/accounts/address';
 import AddressOptions from './AddressOptions';
@@ -9,8 +9,6 @@ import Sheet from './Sheet';
 /** "Deliver to", which opens the saved addresses. With `children` in it, the sheet stays open on a pick. */
 export default function AddressRow({ addresses, value, onChange, summary, children }) {
   const navigation = useNavigation();
-  // The sheet steps aside for the address form, and is back with the new address in it.
-  const inFront = useIsFocused();
   const [open, setOpen] = useState(false);
   const chosen = addresses.find(({ id }) => id === value);
   const close = () => setOpen(false);
@@ -29,7 +27,7 @@ export default function AddressRow({ addresses, value, onChange, summary, childr
         value={summary ?? addressInWords(chosen)}
         onPress={() => setOpen(true)}
       />
-      {open && inFront && (
+      {open && (
         <Sheet
           title="Deliver to"
           onClose={close}

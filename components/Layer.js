@@ -1,10 +1,17 @@
+import { useContext } from 'react';
 import { Modal, Platform } from 'react-native';
+import { ScreenFocusContext } from '../context/ScreenFocusContext';
 import IosLayer from './IosLayer';
 
 const Presenter = Platform.OS === 'ios' ? IosLayer : Modal;
 
-/** Covers the whole screen for as long as it is mounted. `onBack` is Android's Back, or Escape. */
+/**
+ * Covers the window while it is mounted and its screen is focused. `onBack` handles Android's Back,
+ * VoiceOver's escape gesture and the Escape key.
+ */
 export default function Layer({ label, onBack, children }) {
+  // A deep link or a push can open another screen. A modal left mounted would take its toasts.
+  if (!useContext(ScreenFocusContext)) return null;
   return (
     <Presenter
       transparent

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useRef } from 'react';
 import { View } from 'react-native';
 import { GAP } from '../utils/theme';
 import Loaded from './Loaded';
@@ -13,9 +14,12 @@ const idOf = ({ id }) => id;
  */
 export default function ListScreen({ list, queries, skeleton, empty, ...frame }) {
   const content = useContentStyle(frame);
+  const defaultRef = useRef(null);
+  const ref = list.ref ?? defaultRef;
   return (
-    <ScreenFrame {...frame}>
+    <ScreenFrame scrollRef={ref} {...frame}>
       <FlashList
+        ref={ref}
         tabIndex={0}
         keyExtractor={idOf}
         ItemSeparatorComponent={Gap}

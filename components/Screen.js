@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { GAP } from '../utils/theme';
 import ScreenFrame, { useContentStyle } from './ScreenFrame';
@@ -9,10 +10,12 @@ const FOOTER_ROOM = 80;
 /** A scrolling page. It owns the safe area, the keyboard and the background; see ScreenFrame. */
 export default function Screen({ scrollRef, buttonUnderField, children, ...frame }) {
   const content = useContentStyle(frame);
+  const defaultRef = useRef(null);
+  const ref = scrollRef ?? defaultRef;
   return (
-    <ScreenFrame {...frame}>
+    <ScreenFrame scrollRef={ref} {...frame}>
       <KeyboardAwareScrollView
-        ref={scrollRef}
+        ref={ref}
         tabIndex={0}
         bottomOffset={ERROR_ROOM + (frame.footer || buttonUnderField ? FOOTER_ROOM : 0)}
         keyboardShouldPersistTaps="handled"

@@ -1,4 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useScrollToTop } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,10 +12,18 @@ import OfflineBanner from './OfflineBanner';
 import ScreenHeader from './ScreenHeader';
 import Stack from './Stack';
 
+const useIsInTabs = () => useContext(BottomTabBarHeightContext) !== undefined;
+
+// A component, because `useScrollToTop` throws on the screens that render outside a navigator.
+function ScrollToTopOnTabPress({ scrollRef }) {
+  useScrollToTop(scrollRef);
+  return null;
+}
+
 /** The style for a scroller's content that keeps it clear of the tab bar and the home bar. */
 export function useContentStyle({ footer }) {
   const { bottom } = useSafeAreaInsets();
-  const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const inTabs = useIsInTabs();
   const covered = (footer ? 0 : bottom) + (inTabs ? TAB_BAR.height + TAB_BAR.margin : 0);
   return {
     ...COLUMN,
@@ -26,12 +35,13 @@ export function useContentStyle({ footer }) {
 }
 
 /**
- * The page around a scroller. `header` replaces the usual one (`title`, `subtitle`, `aside`),
- * `pinned` stays put under it, and `footer` rides above the keyboard.
+ * The page around the scroller in `scrollRef`. `header` replaces the default one (`title`, `subtitle`,
+ * `aside`), `pinned` is fixed under it, and `footer` stays above the keyboard.
  */
-export default function ScreenFrame({ header, pinned, footer, children, ...heading }) {
+export default function ScreenFrame({ scrollRef, header, pinned, footer, children, ...heading }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const inTabs = useIsInTabs();
   return (
     <LinearGradient
       colors={[colors.pageTop, colors.pageBottom]}
@@ -44,6 +54,7 @@ export default function ScreenFrame({ header, pinned, footer, children, ...headi
         {pinned}
       </Stack>
       {children}
+      {inTabs && <ScrollToTopOnTabPress scrollRef={scrollRef} />}
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <Footer>{footer}</Footer>

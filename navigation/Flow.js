@@ -3,7 +3,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useTheme } from '../context/ThemeContext';
-import CrashGuard from './CrashGuard';
+import ScreenLayout from './ScreenLayout';
 import TabBar from './TabBar';
 
 const Stack = createNativeStackNavigator();
@@ -11,11 +11,11 @@ const Tab = createBottomTabNavigator();
 const NO_HEADER = { headerShown: false };
 const TITLE = { formatter: () => 'Katori' };
 
-const guarded = ({ children }) => <CrashGuard>{children}</CrashGuard>;
+const renderLayout = ({ children }) => <ScreenLayout>{children}</ScreenLayout>;
 
 const screensOf = (Navigator, routes) =>
   Object.entries(routes).map(([name, { screen }]) => (
-    <Navigator.Screen key={name} name={name} getComponent={screen} layout={guarded} />
+    <Navigator.Screen key={name} name={name} getComponent={screen} layout={renderLayout} />
   ));
 
 const pathsOf = (routes) =>

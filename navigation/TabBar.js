@@ -16,6 +16,11 @@ export default function TabBar({ tabs, state, navigation, insets }) {
     transform: [{ translateX: `${position.get() * 100}%` }],
   }));
 
+  function pressTab({ key, name }) {
+    navigation.emit({ type: 'tabPress', target: key });
+    navigation.navigate(name);
+  }
+
   return (
     <View style={[styles.place, { bottom: insets.bottom + TAB_BAR.margin }]}>
       <View style={styles.capsule}>
@@ -29,7 +34,7 @@ export default function TabBar({ tabs, state, navigation, insets }) {
               label={tabs[name].label ?? name}
               icon={tabs[name].icon}
               active={i === state.index}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => pressTab({ key, name })}
             />
           ))}
         </View>
