@@ -1,10 +1,16 @@
-import { selectionAsync } from 'expo-haptics';
-import { Pressable, StyleSheet } from 'react-native';
+import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
+import { Platform, Pressable, StyleSheet } from 'react-native';
+
+// On Android `selectionAsync` runs the vibrator for 50 ms, which feels like a buzz and not a tick.
+const playSelectionHaptic = () =>
+  Platform.OS === 'android'
+    ? performAndroidHapticsAsync(AndroidHaptics.Clock_Tick)
+    : selectionAsync();
 
 /** Anything that can be tapped. It dips while pressed, and ticks when `haptic` is set. */
 export default function Touchable({ role = 'button', haptic, onPress, style, ...props }) {
   function press() {
-    if (haptic) selectionAsync();
+    if (haptic) playSelectionHaptic();
     onPress();
   }
   return (
