@@ -3,8 +3,8 @@ import { useFileActions } from '../hooks/useFileActions';
 import Button from './Button';
 import Row from './Row';
 
-/** Share and Download for what `getFile` gives. `kind` is Download's; other props go to both. */
-export default function FileButtons({ getFile, kind, ...both }) {
+/** Share and Download for what `getFile` gives. Other props go to both. */
+export default function FileButtons({ getFile, ...both }) {
   const { download, share } = useFileActions(getFile);
   const propsFor = ({ pending, run }) => ({
     busy: pending,
@@ -15,7 +15,7 @@ export default function FileButtons({ getFile, kind, ...both }) {
   return (
     <Row wrap>
       <Button label="Share" icon="share-outline" kind="soft" {...propsFor(share)} />
-      <Button label="Download" icon="download-outline" kind={kind} {...propsFor(download)} />
+      <Button label="Download" icon="download-outline" {...propsFor(download)} />
     </Row>
   );
 }

@@ -10,7 +10,7 @@ const BOWL = 132;
 const HOLE = 6;
 
 /** A card shaped like a ticket: `children` on its face, and a bowl on its perforated stub. */
-export default function PassTicket({ type, photoUrl, children, ...card }) {
+export default function PassTicket({ type, children, ...card }) {
   const { colors, tones } = useTheme();
   return (
     <Card flush style={styles.ticket} {...card}>
@@ -18,7 +18,7 @@ export default function PassTicket({ type, photoUrl, children, ...card }) {
         {children}
       </Stack>
       <View aria-hidden style={[styles.stub, { backgroundColor: tones[type].ground }]}>
-        <BowlPicture type={type} photoUrl={photoUrl} size={BOWL} style={styles.bowl} />
+        <BowlPicture type={type} size={BOWL} style={styles.bowl} />
         <Svg width={HOLE} height="100%" style={styles.perforation}>
           <Line
             y1={HOLE}
