@@ -1,5 +1,6 @@
-import { PixelRatio, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { getFontScale } from '../utils/fontScale';
 import Row from './Row';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -25,14 +26,11 @@ export default function BarChart({
   const { colors } = useTheme();
   const tallest = Math.max(1, ...bars.map(({ value }) => value));
   const Column = onChoose ? Touchable : View;
-  const columnStyle = [styles.column, { width: minColumnWidth * PixelRatio.getFontScale() }];
+  const columnStyle = [styles.column, { width: minColumnWidth * getFontScale() }];
 
-  const renderSegment = (segment) =>
-    segment.value > 0 && (
-      <View
-        key={segment.color}
-        style={{ flexGrow: segment.value, backgroundColor: colors[segment.color] }}
-      />
+  const renderSegment = ({ color: segmentColor, value }) =>
+    value > 0 && (
+      <View key={segmentColor} style={{ flexGrow: value, backgroundColor: colors[segmentColor] }} />
     );
 
   function renderBar({ key, value, caption, figure, spoken, segments }) {

@@ -1,5 +1,6 @@
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BOWL_TYPES } from '#domain/bowls';
+import { getFontScale } from '../utils/fontScale';
 import Row from './Row';
 
 // Past this text size a long word no longer fits half the screen.
@@ -7,7 +8,7 @@ const LARGE_TEXT = 1.3;
 
 /** A day's salad and fruit bowl side by side, each drawn by `cardOf(type)`. */
 export default function BowlPair({ cardOf }) {
-  const stacked = PixelRatio.getFontScale() > LARGE_TEXT;
+  const stacked = getFontScale() > LARGE_TEXT;
   return (
     <Row align="stretch" wrap={stacked}>
       {BOWL_TYPES.map((type) => (

@@ -1,4 +1,5 @@
 import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../context/ThemeContext';
 import { RADIUS } from '../utils/theme';
 import Button from './Button';
@@ -11,10 +12,14 @@ import Text from './Text';
 /** The question that `useConfirm` asks. Its answer is true, false, or null for Android's Back. */
 export default function Dialog({ title, message, yes, no = 'Not now', danger, icon, answer }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   return (
     <Layer label={title} onBack={() => answer(null)}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.stage}>
-        <Card gap={20} style={styles.dialog}>
+        <Card
+          gap={20}
+          style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}
+        >
           <Stack gap={8} align="center">
             <IconDisc
               name={icon ?? (danger ? 'alert' : 'help')}

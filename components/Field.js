@@ -1,6 +1,7 @@
 import { useState } from 'react';
-import { PixelRatio, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
 import { themedStyles, useTheme } from '../context/ThemeContext';
+import { getFontScale, MAX_FONT_SCALE } from '../utils/fontScale';
 import { RADIUS, TYPE } from '../utils/theme';
 import FieldError from './FieldError';
 import Row from './Row';
@@ -15,7 +16,6 @@ export default function Field({
   trailing,
   hint,
   error,
-  grow,
   onBlur,
   style,
   ...input
@@ -30,7 +30,7 @@ export default function Field({
   }
 
   return (
-    <Stack gap={6} grow={grow}>
+    <Stack gap={6}>
       <Row gap={6} align="baseline">
         <Text type="label">{label}</Text>
         {optional && (
@@ -49,6 +49,8 @@ export default function Field({
           <TextInput
             aria-label={label}
             aria-invalid={Boolean(error)}
+            accessibilityHint={error || hint || undefined}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             placeholderTextColor={colors.hint}
             keyboardAppearance={isDark ? 'dark' : 'light'}
             onFocus={() => setFocused(true)}
@@ -98,7 +100,7 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   afterPrefix: { paddingLeft: 8 },
   tall: {
-    minHeight: 96 * PixelRatio.getFontScale(),
+    minHeight: 96 * getFontScale(),
     paddingVertical: 12,
     textAlignVertical: 'top',
   },

@@ -1,5 +1,6 @@
 import { Children } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { getFontScale } from '../utils/fontScale';
 import Row from './Row';
 
 /** Two short fields side by side, or one over the other where they wouldn't fit. */
@@ -14,5 +15,5 @@ export default function FieldPair({ children }) {
 }
 
 const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexBasis: 136 * PixelRatio.getFontScale() },
+  half: { flexGrow: 1, flexBasis: 136 * getFontScale() },
 });

@@ -4,35 +4,43 @@ import { createContext, useContext, useId, useLayoutEffect, useState } from 'rea
 import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { useModalTurn } from '../context/OverlayContext';
 
-const SetInnerContext = createContext(null);
+const SetNestedLayersContext = createContext(null);
 
-function Outermost({ children, ...modal }) {
-  const [inner, setInner] = useState({});
+function RootLayer({ children, onRequestClose, ...modalProps }) {
+  const [nestedLayers, setNestedLayers] = useState({});
+  const layers = Object.entries({ root: { children, onRequestClose }, ...nestedLayers });
   return (
-    <Modal {...modal} visible={useModalTurn()}>
-      <SetInnerContext value={setInner}>
-        {children}
-        {Object.entries(inner).map(([id, content], i, all) => (
-          <View key={id} aria-modal={i === all.length - 1} style={StyleSheet.absoluteFill}>
-            {content}
+    <Modal {...modalProps} visible={useModalTurn()}>
+      <SetNestedLayersContext value={setNestedLayers}>
+        {layers.map(([id, layer], index) => (
+          <View
+            key={id}
+            collapsable={false}
+            accessibilityViewIsModal={index === layers.length - 1}
+            onAccessibilityEscape={layer.onRequestClose}
+            style={StyleSheet.absoluteFill}
+          >
+            {layer.children}
           </View>
         ))}
-      </SetInnerContext>
+      </SetNestedLayersContext>
     </Modal>
   );
 }
 
-function Inner({ children }) {
+function NestedLayer({ children, onRequestClose }) {
   const id = useId();
-  const setInner = useContext(SetInnerContext);
-  useLayoutEffect(() => setInner((all) => ({ ...all, [id]: children })), [children, id, setInner]);
+  const setNestedLayers = useContext(SetNestedLayersContext);
+  useLayoutEffect(() => {
+    setNestedLayers((layers) => ({ ...layers, [id]: { children, onRequestClose } }));
+  }, [children, id, onRequestClose, setNestedLayers]);
   useLayoutEffect(() => {
     Keyboard.dismiss();
-    return () => setInner(({ [id]: gone, ...others }) => others);
-  }, [id, setInner]);
+    return () => setNestedLayers(({ [id]: removedLayer, ...otherLayers }) => otherLayers);
+  }, [id, setNestedLayers]);
   return null;
 }
 
 export default function IosLayer(props) {
-  return useContext(SetInnerContext) ? <Inner {...props} /> : <Outermost {...props} />;
+  return useContext(SetNestedLayersContext) ? <NestedLayer {...props} /> : <RootLayer {...props} />;
 }

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { useScreenReaderAlert } from '../hooks/useScreenReaderAlert';
 import { RADIUS } from '../utils/theme';
 import Icon from './Icon';
 import Row from './Row';
@@ -22,9 +23,11 @@ export default function Notice({
   children,
 }) {
   const { ink, ground } = useTheme().tones[tone];
+  const isAlert = tone === 'danger';
+  useScreenReaderAlert(isAlert && [title, message].filter(Boolean).join('. '));
   return (
     <Row
-      role={tone === 'danger' ? 'alert' : undefined}
+      role={isAlert ? 'alert' : undefined}
       align="flex-start"
       style={[styles.notice, { backgroundColor: ground, borderColor: `${ink}22` }]}
     >

@@ -1,9 +1,10 @@
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { creditsOf, lastDateOf, livePasses, scheduleOf, sumOf } from '#domain/booking/book';
 import { rhythmInWords } from '#domain/booking/scheduleWords';
 import { BOWL_NAMES, BOWL_TYPES } from '#domain/bowls';
 import { dateOf } from '#domain/calendar';
 import { counted, dayAndMonth } from '#domain/wording';
+import { getFontScale } from '../utils/fontScale';
 import BowlPicture from './BowlPicture';
 import Card from './Card';
 import CreditsBar from './CreditsBar';
@@ -73,7 +74,7 @@ export default function PassChoice({ book, previewed = book, now, value, onChang
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: 120 * PixelRatio.getFontScale(), padding: 11 },
+  card: { flexGrow: 1, flexBasis: 120 * getFontScale(), padding: 11 },
   credits: { marginRight: 8 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
 });

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themedStyles } from '../context/ThemeContext';
 import { useLasting } from '../hooks/useLasting';
 import { useOnline } from '../hooks/useOnline';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { COLUMN, GAP, GUTTER, RADIUS } from '../utils/theme';
 import Footer from './Footer';
 import IconButton from './IconButton';
@@ -25,6 +26,7 @@ export default function Sheet({ title, subtitle, footer, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const offline = useLasting(!useOnline());
+  const scrollRef = useScrollToFocusedInput();
   const drop = useSharedValue(RISE);
   useEffect(() => drop.set(withTiming(0, { duration: 220 })), [drop]);
 
@@ -43,7 +45,11 @@ export default function Sheet({ title, subtitle, footer, onClose, children }) {
     <Layer label={title} onBack={onClose}>
       <GestureHandlerRootView style={styles.stage}>
         <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, dimming]} />
-        <KeyboardAvoidingView behavior="padding" style={styles.stage}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={styles.stage}
+        >
           <Pressable
             aria-hidden
             tabIndex={-1}
@@ -70,6 +76,7 @@ export default function Sheet({ title, subtitle, footer, onClose, children }) {
               </View>
             </GestureDetector>
             <ScrollView
+              ref={scrollRef}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[
                 styles.body,

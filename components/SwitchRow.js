@@ -1,4 +1,4 @@
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import ListRow from './ListRow';
 
@@ -7,7 +7,8 @@ export default function SwitchRow({ value, onChange, disabled, ...row }) {
   return (
     <ListRow {...row}>
       <Switch
-        aria-label={row.title}
+        // React Native's Switch ignores `aria-label`.
+        accessibilityLabel={row.title}
         value={value}
         onValueChange={onChange}
         disabled={disabled}
@@ -15,7 +16,13 @@ export default function SwitchRow({ value, onChange, disabled, ...row }) {
         trackColor={{ false: colors.hint, true: colors.salad }}
         thumbColor="#ffffff"
         activeThumbColor="#ffffff"
+        style={styles.switch}
       />
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({
+  // On iOS the default is 'flex-start', which puts the switch at the top of its row.
+  switch: { alignSelf: 'center' },
+});

@@ -1,5 +1,6 @@
 import { Text as NativeText } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
+import { MAX_FONT_SCALE } from '../utils/fontScale';
 import { TYPE } from '../utils/theme';
 
 /** `type` is a key of TYPE and `color` a key of the theme's colours. `grow` fills a row. */
@@ -7,7 +8,9 @@ export default function Text({ type = 'body', color = 'ink', align, grow, style,
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // React Native's Text ignores `aria-live`.
+      accessibilityLiveRegion={props['aria-live']}
       style={[
         TYPE[type],
         { color: colors[color] ?? color, textAlign: align, flexShrink: 1 },

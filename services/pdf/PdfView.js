@@ -17,7 +17,7 @@ export default function PdfView({ base64, label, onDrawn, onError }) {
   return (
     <WebView
       ref={webView}
-      aria-label={label}
+      accessibilityLabel={label}
       source={{ uri }}
       originWhitelist={['file://']}
       allowFileAccess

@@ -1,14 +1,17 @@
 import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal, Platform } from 'react-native';
+import { Modal, PixelRatio, Platform, ScrollView, TextInput } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import Button from '../../components/Button';
 import DateSheet from '../../components/DateSheet';
+import Field from '../../components/Field';
 import Loaded from '../../components/Loaded';
 import Sheet from '../../components/Sheet';
 import Text from '../../components/Text';
 import { useConfirm } from '../../context/OverlayContext';
 import { useAction } from '../../hooks/useAction';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
+import { getFontScale } from '../../utils/fontScale';
 import { createTimeoutError, REQUEST_TIMEOUT_MS } from '../../utils/timeout';
 import { renderWithFakes } from './support/renderWithFakes';
 
@@ -114,4 +117,42 @@ describe('sheets and questions', () => {
       expect(presented()).toHaveLength(1);
     });
   }
+});
+
+describe('when the keyboard opens, a sheet', () => {
+  const { scrollTo } = ScrollView.prototype;
+
+  async function showKeyboard(focusedInput) {
+    await renderWithFakes(<Sheet title="Change delivery" />);
+    jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(focusedInput);
+    KeyboardEvents.addListener.mock.calls
+      .filter(([event]) => event === 'keyboardDidShow')
+      .forEach(([, listener]) => listener());
+  }
+
+  beforeEach(() => jest.clearAllMocks());
+
+  test('scrolls to the label of the focused input', async () => {
+    await showKeyboard({ measureLayout: (_ancestor, onMeasured) => onMeasured(16, 500) });
+    expect(scrollTo.mock.calls).toEqual([[{ y: 460 }]]);
+  });
+
+  test('does not scroll when no input is focused', async () => {
+    await showKeyboard(null);
+    expect(scrollTo).not.toHaveBeenCalled();
+  });
+});
+
+test.each([
+  [1.3, 1.3],
+  [3.571, 2],
+])('at a system font scale of %d, layouts scale by %d', (systemScale, expectedScale) => {
+  jest.spyOn(PixelRatio, 'getFontScale').mockReturnValueOnce(systemScale);
+  expect(getFontScale()).toBe(expectedScale);
+});
+
+test('an input has the same font scale limit as its label', async () => {
+  await renderWithFakes(<Field label="Pincode" />);
+  expect(screen.getByLabelText('Pincode')).toHaveProp('maxFontSizeMultiplier', 2);
+  expect(screen.getByText('Pincode')).toHaveProp('maxFontSizeMultiplier', 2);
 });

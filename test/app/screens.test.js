@@ -76,6 +76,19 @@ const VISITORS = [
 const Blank = () => null;
 const complaints = ['error', 'warn'].map((level) => jest.spyOn(console, level));
 
+const CONTROL_ROLES = ['button', 'checkbox', 'link', 'radio', 'switch', 'tab'];
+const isHost = ({ type }) => typeof type === 'string';
+const isControl = ({ type, props }) =>
+  type === 'TextInput' || CONTROL_ROLES.includes(props.role ?? props.accessibilityRole);
+const hasAccessibleAncestor = ({ parent }) =>
+  Boolean(parent) && ((isHost(parent) && parent.props.accessible) || hasAccessibleAncestor(parent));
+
+/** VoiceOver treats an `accessible` view as one element, and can't reach a control inside it. */
+const findNestedControls = () =>
+  screen.UNSAFE_root.findAll(
+    (node) => isHost(node) && isControl(node) && hasAccessibleAncestor(node),
+  ).map(({ props }) => props.accessibilityLabel ?? props.role);
+
 /** Launches the app on a route, and gives queries within that screen once it has its content. */
 async function open({ path, screen: load }, { isConnected = true } = {}) {
   const link = path.replace(/:(\w+)\??/g, (_, name) => PARAMS[name]);
@@ -93,6 +106,7 @@ async function open({ path, screen: load }, { isConnected = true } = {}) {
   expect(page.queryAllByLabelText('Loading').length).toBe(0);
   expect(page.UNSAFE_queryAllByType(EmptyState).map(({ props }) => props.title)).toEqual([]);
   expect(page.UNSAFE_queryAllByProps({ role: 'heading' }).length).toBeGreaterThan(0);
+  expect(findNestedControls()).toEqual([]);
   expect(complaints.flatMap(({ mock }) => mock.calls)).toEqual([]);
   return page;
 }
