@@ -1,8 +1,8 @@
-import { PixelRatio } from 'react-native';
 import Badge from '../../../components/Badge';
 import PinMap from '../../../components/PinMap';
 import Touchable from '../../../components/Touchable';
 import { themedStyles } from '../../../context/ThemeContext';
+import { getFontScale } from '../../../utils/fontScale';
 
 /** A still map that opens the real one, since a live map would fight the form for every scroll. */
 export default function PinPreview({ pin, frame, onPress }) {
@@ -12,7 +12,7 @@ export default function PinPreview({ pin, frame, onPress }) {
     <Touchable aria-label={label} onPress={onPress}>
       <PinMap
         still
-        height={132 * PixelRatio.getFontScale()}
+        height={132 * getFontScale()}
         pins={pin ? [{ kind: 'desk', ...pin }] : []}
         frame={frame}
       />

@@ -1,10 +1,11 @@
-import { PixelRatio, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ALLERGEN_NAMES } from '#domain/bowls';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
+import { getFontScale } from '../../../utils/fontScale';
 import AllergenPicture from './AllergenPicture';
 
 export default function AllergenTile({ allergen, avoided, disabled, onChange }) {
@@ -38,7 +39,7 @@ export default function AllergenTile({ allergen, avoided, disabled, onChange }) 
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 130 * PixelRatio.getFontScale(), padding: 12 },
+  tile: { flexGrow: 1, flexBasis: 130 * getFontScale(), padding: 12 },
   top: { marginBottom: 6 },
   off: { opacity: 0.55 },
 });

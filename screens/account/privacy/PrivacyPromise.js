@@ -1,10 +1,11 @@
-import { PixelRatio, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import BowlBanner from '../../../components/BowlBanner';
 import Card from '../../../components/Card';
 import IconDisc from '../../../components/IconDisc';
 import Row from '../../../components/Row';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
+import { getFontScale } from '../../../utils/fontScale';
 
 const NEVER = { megaphone: 'No adverts', 'eye-off': 'No analytics', card: 'No card details' };
 
@@ -33,5 +34,5 @@ export default function PrivacyPromise() {
 
 const styles = StyleSheet.create({
   nevers: { padding: 8 },
-  never: { flexGrow: 1, flexBasis: 80 * PixelRatio.getFontScale(), paddingVertical: 6 },
+  never: { flexGrow: 1, flexBasis: 80 * getFontScale(), paddingVertical: 6 },
 });

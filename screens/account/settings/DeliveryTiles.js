@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { avoidedInWords } from '#domain/menu/clashes';
 import { listed } from '#domain/wording';
 import Card from '../../../components/Card';
@@ -9,6 +9,7 @@ import Row from '../../../components/Row';
 import Text from '../../../components/Text';
 import { useAddresses } from '../../../hooks/useAddresses';
 import { useProfile } from '../../../hooks/useProfile';
+import { getFontScale } from '../../../utils/fontScale';
 
 export default function DeliveryTiles() {
   const { navigate } = useNavigation();
@@ -46,6 +47,6 @@ export default function DeliveryTiles() {
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 130 * PixelRatio.getFontScale(), padding: 14 },
+  tile: { flexGrow: 1, flexBasis: 130 * getFontScale(), padding: 14 },
   marks: { marginBottom: 8 },
 });

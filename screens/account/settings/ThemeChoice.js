@@ -1,10 +1,11 @@
-import { PixelRatio, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import Section from '../../../components/Section';
 import Text from '../../../components/Text';
 import { useThemeChoice } from '../../../hooks/useThemeChoice';
+import { getFontScale } from '../../../utils/fontScale';
 import ThemeSwatch from './ThemeSwatch';
 
 const OPTIONS = {
@@ -42,5 +43,5 @@ export default function ThemeChoice() {
 }
 
 const styles = StyleSheet.create({
-  option: { flexGrow: 1, flexBasis: 86 * PixelRatio.getFontScale(), padding: 6, paddingBottom: 8 },
+  option: { flexGrow: 1, flexBasis: 86 * getFontScale(), padding: 6, paddingBottom: 8 },
 });

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { PixelRatio, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
+import { getFontScale } from '../../../utils/fontScale';
 
 const SHORTCUTS = [
   { label: 'Menu', icon: 'leaf-outline', screen: 'Menu' },
@@ -28,7 +29,7 @@ export default function Shortcuts() {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    flexBasis: 84 * PixelRatio.getFontScale(),
+    flexBasis: 84 * getFontScale(),
     paddingHorizontal: 8,
     paddingVertical: 11,
     alignItems: 'center',

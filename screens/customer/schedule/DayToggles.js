@@ -1,10 +1,11 @@
-import { PixelRatio, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { DELIVERY_WEEKDAYS } from '#domain/calendar';
 import { counted, weekdayName, weekdayShort } from '#domain/wording';
 import Button from '../../../components/Button';
 import Chip from '../../../components/Chip';
 import Row from '../../../components/Row';
 import Section from '../../../components/Section';
+import { getFontScale } from '../../../utils/fontScale';
 import { TOUCH, TYPE } from '../../../utils/theme';
 
 const PRESETS = { 'Mon/Wed/Fri': [1, 3, 5], 'Every weekday': [1, 2, 3, 4, 5] };
@@ -53,6 +54,6 @@ const styles = StyleSheet.create({
   day: {
     flexGrow: 0,
     marginVertical: 3,
-    minWidth: PixelRatio.getFontScale() > 1.4 ? '32%' : '15.3%',
+    minWidth: getFontScale() > 1.4 ? '32%' : '15.3%',
   },
 });

@@ -1,10 +1,11 @@
-import { PixelRatio, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import IconDisc from '../../../components/IconDisc';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import Touchable from '../../../components/Touchable';
+import { getFontScale } from '../../../utils/fontScale';
 import SummaryLine from './SummaryLine';
 
 /** A way into one of the kitchen's screens: a row of a list, or a `tile`. */
@@ -33,6 +34,6 @@ export default function Destination({ tile, icon, tone, title, summary, onPress 
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: 130 * PixelRatio.getFontScale(), padding: 14 },
+  tile: { flexGrow: 1, flexBasis: 130 * getFontScale(), padding: 14 },
   row: { paddingVertical: 10, flexDirection: 'row', alignItems: 'center', gap: 12 },
 });

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { PixelRatio, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isOverdue } from '#domain/fulfilment/statusPath';
 import Button from '../../../components/Button';
@@ -7,14 +7,13 @@ import Row from '../../../components/Row';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import { themedStyles, useTheme } from '../../../context/ThemeContext';
+import { getFontScale } from '../../../utils/fontScale';
 import { COLUMN, GUTTER, RADIUS, TAB_BAR, TOUCH } from '../../../utils/theme';
 import NextStep from './NextStep';
 
 const TALLEST = 120;
 
-export const RoomForWorkBar = () => (
-  <View style={{ height: TALLEST * PixelRatio.getFontScale() }} />
-);
+export const RoomForWorkBar = () => <View style={{ height: TALLEST * getFontScale() }} />;
 
 /** Floats over the tab bar, and acts on the ticked orders, or with none ticked on all in view. */
 export default function WorkBar({ view, work, now }) {

@@ -1,8 +1,9 @@
-import { PixelRatio, View } from 'react-native';
+import { View } from 'react-native';
 import { shortDate, weekdayAndDay } from '#domain/wording';
 import Meter from '../../../components/Meter';
 import Text from '../../../components/Text';
 import { themedStyles } from '../../../context/ThemeContext';
+import { getFontScale } from '../../../utils/fontScale';
 
 const FITTED = { align: 'center', numberOfLines: 1, adjustsFontSizeToFit: true };
 
@@ -34,7 +35,7 @@ export default function DayLoad({ date, count, closed, capacity }) {
 const useStyles = themedStyles(({ colors }) => ({
   day: {
     // Six days to a row, or three at a large font scale.
-    flexBasis: PixelRatio.getFontScale() > 1.15 ? '30%' : '15%',
+    flexBasis: getFontScale() > 1.15 ? '30%' : '15%',
     flexGrow: 1,
     paddingTop: 5,
     paddingBottom: 3,
