@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { addressInWords, MOST_ADDRESSES } from '#domain/accounts/address';
+import { addressInWords } from '#domain/accounts/address';
+import AddAddressButton from './AddAddressButton';
 import AddressOptions from './AddressOptions';
 import Button from './Button';
 import ListRow from './ListRow';
@@ -34,9 +35,7 @@ export default function AddressRow({ addresses, value, onChange, summary, childr
           footer={children && <Button label="Done" onPress={close} />}
         >
           <AddressOptions addresses={addresses} value={value} onChange={pick} />
-          {addresses.length < MOST_ADDRESSES && (
-            <Button compact kind="soft" icon="add" label="Add an address" onPress={addAddress} />
-          )}
+          <AddAddressButton addressCount={addresses.length} />
           {children}
         </Sheet>
       )}

@@ -10,6 +10,7 @@ import { useChangeDelivery } from '../hooks/useDeliveries';
 import { useDeliveryPreview } from '../hooks/useDeliveryPreview';
 import { DISCARD_QUESTION } from '../hooks/useLeaveGuard';
 import { useReportToast } from '../hooks/useReportToast';
+import AddAddressButton from './AddAddressButton';
 import AddressOptions from './AddressOptions';
 import BowlsRow from './BowlsRow';
 import Button from './Button';
@@ -87,6 +88,7 @@ export default function ChangeDeliverySheet({ delivery, onClose }) {
             </ListCard>
             <Section title="Deliver to">
               <AddressOptions addresses={world.addresses} {...bind('addressId')} />
+              <AddAddressButton addressCount={world.addresses.length} />
             </Section>
             <RiderNoteField form={{ ...form, submit }} />
           </>

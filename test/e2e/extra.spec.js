@@ -54,13 +54,16 @@ test('an extra keeps its choices while a pass is bought, and ends at its cutoff'
 
 test('one delivery changes, and its schedule stays as it was', async ({ page, kitchen }) => {
   const asha = await addCustomer(kitchen, ['salad-20']);
-  await asha.addAddress({ label: 'Home' });
   await asha.schedule();
   await openAs(page, asha, '/schedule');
   await button(page, 'Change Mon 11 Jan').click();
   const sheet = page.getByRole('dialog', { name: 'Change Mon 11 Jan' });
   await getRadio(sheet, '4 – 5 pm').click();
   await button(sheet, 'More bowls').click();
+  await button(sheet, 'Add an address').click();
+  await field(page, 'Building').fill('Sahjanand Apartments');
+  await field(page, 'Pincode').fill('380007');
+  await button(page, 'Save address').click();
   await getRadio(sheet, /^Home/).click();
   await field(sheet, 'Note for the rider').fill('x'.repeat(141));
   await button(sheet, 'Save changes').click();
