@@ -4,7 +4,7 @@ import { creditsOf, lastDateOf, mealsToGo } from '#domain/booking/book';
 import { skipDelivery } from '#domain/booking/deliveryChanges';
 import { cancelAsOurFault, makeDeliveryGood } from '#domain/booking/ourFault';
 import { expirePasses, extendPass, voidPass } from '#domain/booking/passChanges';
-import { entryInWords } from '#domain/booking/words';
+import { entryInWords, getMadeGoodNote } from '#domain/booking/words';
 import { jan, openPaperBook, scheduledPaperBook } from '../support/paperBook.js';
 
 const credits = (paper, passId) =>
@@ -82,6 +82,18 @@ test('our fault comes back on one make-good pass, good for 7 days more than the 
     paper.messages[0].body,
     'The kitchen is closed that day (Uttarayan). 2 credits are back on a make-good pass, to use by Fri 29 Jan.',
   );
+});
+
+test('only the pass that paid for a made-good delivery has a note about it', () => {
+  const paper = scheduledPaperBook(20, 60, { qty: 2 });
+  paper.buy('fruit', 10, 30, 'fruit');
+  paper.run(cancelAsOurFault, { deliveryIds: [paper.on(jan(11)).id], reason: 'closed_day' });
+  const { deliveries } = paper.book;
+  assert.equal(
+    getMadeGoodNote(paper.pass('first'), deliveries),
+    '“Used” includes Mon 11 Jan, for which 2 credits are back on a make-good pass.',
+  );
+  assert.equal(getMadeGoodNote(paper.pass('fruit'), deliveries), null);
 });
 
 test('closing a day spares a drop that has left the kitchen, which the kitchen can still cancel', () => {

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { isLive } from '#domain/booking/book';
+import { getMadeGoodNote } from '#domain/booking/words';
 import { counted } from '#domain/wording';
 import Button from '../../../components/Button';
+import Notice from '../../../components/Notice';
 import PassCard from '../../../components/PassCard';
 import Row from '../../../components/Row';
 import Stack from '../../../components/Stack';
@@ -15,6 +17,7 @@ export default function PassOverview({ pass, deliveries }) {
   const { type, paymentId, entryCount, voidedAt } = pass;
   const navigation = useNavigation();
   const live = isLive(pass, useNow());
+  const madeGoodNote = getMadeGoodNote(pass, deliveries);
   const linkTo = (...route) => ({
     compact: true,
     kind: 'outline',
@@ -25,6 +28,7 @@ export default function PassOverview({ pass, deliveries }) {
   return (
     <Stack>
       <PassCard pass={pass} deliveries={deliveries} />
+      {madeGoodNote && <Notice icon="gift" message={madeGoodNote} />}
       {live && <PassForecast pass={pass} />}
       <Row wrap>
         {live && (

@@ -1,7 +1,8 @@
 // What happened to a credit, as a person says it.
 import { daysBetween } from '../calendar.js';
 import { counted, shortDate } from '../wording.js';
-import { holdsPlace, isForfeited } from './book.js';
+import { heldFrom, holdsPlace, isForfeited } from './book.js';
+import { creditsAre, datesInWords } from './planWords.js';
 
 const ENTRY_TITLES = {
   bought: 'Pass bought',
@@ -89,4 +90,14 @@ export function forecastInWords({ lastBowlDate, endsOn, lapsing, lapsesOn }) {
   if (!lastBowlDate) return null;
   const margin = marginInWords(daysBetween(lastBowlDate, endsOn));
   return `At this pace your last bowl comes on ${shortDate(lastBowlDate)}, ${margin}.`;
+}
+
+/** Explains the credits of `pass` that count as used but were made good, or returns null. */
+export function getMadeGoodNote(pass, deliveries) {
+  const madeGood = deliveries.filter(
+    (delivery) => delivery.madeGoodAt && heldFrom(pass.id, [delivery]) > 0,
+  );
+  if (!madeGood.length) return null;
+  const creditCount = heldFrom(pass.id, madeGood);
+  return `“Used” includes ${datesInWords(madeGood)}, for which ${creditsAre(creditCount)} back on a make-good pass.`;
 }
