@@ -8,13 +8,17 @@ import EmptyState from '../../../components/EmptyState';
 import Loaded from '../../../components/Loaded';
 import ProductTicket from '../../../components/ProductTicket';
 import Screen from '../../../components/Screen';
-import SkeletonCards from '../../../components/SkeletonCards';
 import Stack from '../../../components/Stack';
 import { useMenuItems } from '../../../hooks/useMenu';
 import { useProducts } from '../../../hooks/useProducts';
 import PassPromises from './PassPromises';
+import TicketSkeleton from './TicketSkeleton';
 
 const TYPES = BOWL_TYPES.map((value) => ({ value, label: `${BOWL_NAMES[value].title} bowls` }));
+const SKELETON = [0, 1, 2].map((index) => <TicketSkeleton key={index} />);
+
+const getDefaultType = (products) =>
+  BOWL_TYPES.find((type) => products.some((product) => product.type === type)) ?? BOWL_TYPES[0];
 
 export default function BuyPassScreen({ navigation, route }) {
   const products = useProducts();
@@ -23,7 +27,8 @@ export default function BuyPassScreen({ navigation, route }) {
 
   const onSale = products.data ?? [];
   const picked = onSale.find(({ id }) => id === choice.productId);
-  const type = [picked?.type, choice.type, ...BOWL_TYPES].find((one) => BOWL_TYPES.includes(one));
+  const requestedType = BOWL_TYPES.includes(choice.type) ? choice.type : getDefaultType(onSale);
+  const type = picked?.type ?? requestedType;
   const offered = onSale.filter((product) => product.type === type);
   const chosen = picked ?? offered[Math.floor((offered.length - 1) / 2)];
   const pictured = dishes.filter((dish) => dish.type === type && dish.photoUrl);
@@ -53,7 +58,7 @@ export default function BuyPassScreen({ navigation, route }) {
             />
           ))}
         </Stack>
-        <PassPromises />
+        <PassPromises product={chosen} />
       </>
     ) : (
       <EmptyState
@@ -73,7 +78,7 @@ export default function BuyPassScreen({ navigation, route }) {
         value={type}
         onChange={(next) => setChoice({ type: next })}
       />
-      <Loaded queries={[products]} skeleton={<SkeletonCards heights={[136, 136, 136]} />}>
+      <Loaded queries={[products]} skeleton={SKELETON}>
         {renderOffers}
       </Loaded>
     </Screen>

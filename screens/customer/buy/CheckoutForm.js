@@ -8,6 +8,7 @@ import { useProfile } from '../../../hooks/useProfile';
 import BookingOutlook from './BookingOutlook';
 import CompanyFields from './CompanyFields';
 import CouponField from './CouponField';
+import PassPromises from './PassPromises';
 import PassSummary from './PassSummary';
 import PayBar from './PayBar';
 import PriceLines from './PriceLines';
@@ -66,7 +67,8 @@ export default function CheckoutForm({ product, gstPercent, book, world }) {
         locked={locked}
         onWantedChange={checkout.setForCompany}
       />
-      {addingPhone && <AddPhoneSheet onClose={() => setAddingPhone(false)} />}
+      <PassPromises product={product} />
+      {addingPhone && <AddPhoneSheet onClose={() => setAddingPhone(false)} onDone={checkout.pay} />}
     </Screen>
   );
 }

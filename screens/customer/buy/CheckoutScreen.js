@@ -3,11 +3,11 @@ import { canInvoice } from '#domain/billing/invoiceRecord';
 import EmptyState from '../../../components/EmptyState';
 import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
-import SkeletonCards from '../../../components/SkeletonCards';
 import { useBookWithPlaces } from '../../../hooks/useBook';
 import { useProducts } from '../../../hooks/useProducts';
 import { useSettings } from '../../../hooks/useSettings';
 import CheckoutForm from './CheckoutForm';
+import CheckoutSkeleton from './CheckoutSkeleton';
 
 export default function CheckoutScreen({ navigation, route }) {
   const products = useProducts();
@@ -38,10 +38,7 @@ export default function CheckoutScreen({ navigation, route }) {
       };
   return (
     <Screen title="Checkout">
-      <Loaded
-        queries={[products, business, booking]}
-        skeleton={<SkeletonCards heights={[100, 74, 124, 70]} />}
-      >
+      <Loaded queries={[products, business, booking]} skeleton={<CheckoutSkeleton />}>
         {() => <EmptyState icon="ticket-outline" {...whyNot} />}
       </Loaded>
     </Screen>

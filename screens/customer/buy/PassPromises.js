@@ -1,22 +1,25 @@
 import { MAX_QTY } from '#domain/booking/inputs';
+import { describePace } from '#domain/booking/validity';
 import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 
-const PROMISES = {
-  'play-skip-forward-outline': 'Skip before the cutoff and keep the credit',
-  'people-outline': `Up to ${MAX_QTY} bowls a drop, to share at work`,
-  'bicycle-outline': 'To your desk, Monday to Saturday',
-};
+const listPromises = (product) =>
+  [
+    { icon: 'calendar-outline', text: describePace(product) },
+    { icon: 'play-skip-forward-outline', text: 'Skip before the cutoff and keep the credit' },
+    { icon: 'people-outline', text: `Up to ${MAX_QTY} bowls a drop, to share at work` },
+    { icon: 'bicycle-outline', text: 'To your desk, Monday to Saturday' },
+  ].filter(({ text }) => text);
 
-export default function PassPromises() {
+export default function PassPromises({ product }) {
   return (
     <Stack gap={8} style={{ padding: 4 }}>
-      {Object.entries(PROMISES).map(([icon, promise]) => (
+      {listPromises(product).map(({ icon, text }) => (
         <Row key={icon}>
           <Icon name={icon} size={18} color="link" />
-          <Text grow>{promise}</Text>
+          <Text grow>{text}</Text>
         </Row>
       ))}
     </Stack>

@@ -1,23 +1,26 @@
 import { scheduleOf } from '#domain/booking/book';
 import { dateOf } from '#domain/calendar';
+import { moment } from '#domain/wording';
 import EmptyState from '../../../components/EmptyState';
 import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';
 import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
-import SkeletonCards from '../../../components/SkeletonCards';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
+import { useNow } from '../../../hooks/useNow';
 import { usePayment } from '../../../hooks/usePayments';
 import { useSchedules } from '../../../hooks/useSchedules';
 import Celebration from './Celebration';
 import PassSummary from './PassSummary';
 import PriceLines from './PriceLines';
 import ReceiptActions from './ReceiptActions';
+import ReceiptSkeleton from './ReceiptSkeleton';
 
 export default function ReceiptScreen({ navigation, route }) {
   const order = usePayment(route.params.orderId);
   const schedules = useSchedules();
+  const now = useNow();
   const payment = schedules.data && order.data?.status === 'paid' ? order.data : null;
   const type = payment?.product.type;
   const scheduleRuns = payment && scheduleOf({ schedules: schedules.data }, type)?.active;
@@ -60,12 +63,10 @@ export default function ReceiptScreen({ navigation, route }) {
   return (
     <Screen
       title="Receipt"
+      subtitle={payment && moment(payment.paidAt, now)}
       footer={payment && <ReceiptActions type={type} scheduleRuns={scheduleRuns} />}
     >
-      <Loaded
-        queries={[order, schedules]}
-        skeleton={<SkeletonCards heights={[176, 100, 124, 70]} />}
-      >
+      <Loaded queries={[order, schedules]} skeleton={<ReceiptSkeleton />}>
         {payment ? renderPaid : renderUnpaid}
       </Loaded>
     </Screen>

@@ -1,4 +1,4 @@
-import { addDays, dateOf, endOfDate } from '../calendar.js';
+import { dateOf, endOfDate } from '../calendar.js';
 import { Refusal } from '../refusal.js';
 import { isUnfinished } from '../statuses.js';
 import { counted, shortDate } from '../wording.js';
@@ -19,6 +19,7 @@ import { cancelAndRepay } from './ourFault.js';
 import { addPass, issueCredits, requirePass } from './pass.js';
 import { cappedInWords, keptInWords, planWarnings } from './planWords.js';
 import { fullPurse } from './purse.js';
+import { getLastValidDate } from './validity.js';
 
 const NOTHING_BOOKED = {
   bookedDates: [],
@@ -34,8 +35,8 @@ export const grantPass = operation((draft, world, { passId, paymentId, product, 
   if (earlier) return { pass: earlier, ...NOTHING_BOOKED };
 
   const { now } = world;
-  const { id: productId, type, name, meals, validityDays, pricePaise } = product;
-  const expiresAt = endOfDate(addDays(dateOf(now), validityDays));
+  const { id: productId, type, name, meals, pricePaise } = product;
+  const expiresAt = endOfDate(getLastValidDate(product, dateOf(now)));
   const sold = { id: passId, productId, paymentId, type, name, pricePaise, expiresAt };
   const pass = addPass(draft, now, sold);
   issueCredits(draft, now, { pass, delta: meals, reason: 'bought' });
