@@ -18,11 +18,16 @@ test('the hub, passes and coupons', async ({ page, demo }) => {
   await field(page, 'Meals').fill('-4');
   await button(page, 'Save pass').click();
   await captureWhenVisible(page, 'Enter the price', 'kitchen-product-form-errors');
+  await button(page, 'Back').click();
+  await captureWhenVisible(page, 'Discard your changes?', 'kitchen-product-form-discard');
 
   await page.goto('/coupons');
   await captureWhenVisible(page, 'Running', 'kitchen-coupons');
   await press(page, /TEAM200/);
   await captureWhenVisible(page, 'Edit coupon', 'kitchen-coupon-form');
+  await button(page, 'End it now').click();
+  await captureWhenVisible(page, 'End TEAM200 now?', 'kitchen-coupon-end');
+  await button(page, 'Not now').click();
   await press(page, /^Last day/);
   await captureWhenVisible(page, 'January 2028', 'kitchen-coupon-last-day');
 });
@@ -57,7 +62,7 @@ test('the area, the business and the staff', async ({ page, demo: _seeded }) => 
   await field(page, 'Pincodes').fill('380 001, 382010\n380054');
   await captureWhenVisible(page, 'Add 2 pincodes', 'kitchen-service-area');
   await page.goto('/business');
-  await captureWhenVisible(page, 'CGST', 'kitchen-business');
+  await captureWhenVisible(page, /^GST in a/, 'kitchen-business');
 
   await page.goto('/staff');
   await button(page, 'Add someone').click();
@@ -70,6 +75,8 @@ test('the area, the business and the staff', async ({ page, demo: _seeded }) => 
   await captureWhenVisible(page, "Hasn't signed in yet", 'kitchen-staff');
   await press(page, /^Imran/);
   await captureWhenVisible(page, 'Remove from staff', 'kitchen-staff-member');
+  await button(page, 'Remove from staff').click();
+  await captureWhenVisible(page, /^Remove Imran/, 'kitchen-staff-remove');
   await page.goto('/activity');
   await captureWhenVisible(page, 'Added a rider', 'kitchen-staff-activity');
 });

@@ -1,6 +1,6 @@
 import { LOGINS } from '../../dev/logins.js';
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
-import { capture } from '../support/capture.js';
+import { capture, captureWhenVisible } from '../support/capture.js';
 import { getRadio } from '../support/locators.js';
 import { dishCard } from '../support/menu.js';
 import { choosePhoto, tablePhoto } from '../support/menuEditor.js';
@@ -23,13 +23,16 @@ test('the week planner', async ({ page, demo }) => {
   await capture(page, 'kitchen-menu-copy');
 });
 
-test('dishes and fruit facts', async ({ page, demo: _seeded }) => {
+test('dishes and fruit facts', async ({ page, demo }) => {
   await openAs(page, LOGINS.kitchen, '/menu');
   await getRadio(page, 'Fruit facts').click();
   await expect(button(page, /^Apple/)).toBeVisible();
   await capture(page, 'kitchen-menu-facts');
   await button(page, /^Apple/).click();
   await capture(page, 'kitchen-menu-fact');
+  await button(page, 'Delete fact').click();
+  await captureWhenVisible(page, /^Delete the fact/, 'kitchen-menu-fact-delete');
+  await button(page, 'Keep it').click();
   await button(page, 'Close').click();
 
   await getRadio(page, 'Dishes').click();
@@ -38,6 +41,14 @@ test('dishes and fruit facts', async ({ page, demo: _seeded }) => {
   await capture(page, 'kitchen-dish');
   await button(page, 'Delete dish').click();
   await capture(page, 'kitchen-dish-replace');
+
+  await demo.store.set('menuItems', 'spare', {
+    ...(await demo.store.get('menuItems', 'tofu-tikka')),
+    name: 'Smoky Tofu',
+  });
+  await page.goto('/dish/spare');
+  await button(page, 'Delete dish').click();
+  await captureWhenVisible(page, 'Delete Smoky Tofu?', 'kitchen-dish-delete');
 });
 
 test('a kitchen with no dishes', async ({ page, kitchen }) => {
@@ -59,6 +70,9 @@ test('closed days', async ({ page, demo }) => {
   await openAs(page, LOGINS.kitchen, '/closed-days');
   await expect(shown(page, 'Republic Day')).toBeVisible();
   await capture(page, 'kitchen-closed-days');
+  await button(page, 'Reopen Tue 26 Jan').click();
+  await captureWhenVisible(page, 'Keep it closed', 'kitchen-closed-days-reopen');
+  await button(page, 'Keep it closed').click();
   await getRadio(page, 'Thu 14 Jan').click();
   await getRadio(page, 'Uttarayan').click();
   await expect(button(page, 'Close and refund')).toBeVisible();

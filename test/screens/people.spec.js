@@ -4,6 +4,7 @@ import { addCustomer } from '../support/booking.js';
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
 import { capture, captureWhenVisible } from '../support/capture.js';
 import { addOperator, payTwice, payWrongly } from '../support/people.js';
+import { order } from '../support/shop.js';
 import { openShelf, passCard } from '../support/wallet.js';
 
 test('looking after a customer', async ({ page, demo: _demo }) => {
@@ -48,6 +49,9 @@ test('the books', async ({ page, demo }) => {
   await payWrongly(demo, await demo.addPerson({ name: 'Bina Vora' }), 300000);
   await openAs(page, LOGINS.kitchen, '/payment-reviews');
   await captureWhenVisible(page, 'Void it and refund', 'kitchen-payment-reviews');
+  await button(page, /^They keep the pass/).click();
+  await captureWhenVisible(page, 'Leave it with them?', 'kitchen-payment-reviews-confirm');
+  await button(page, 'Not now').click();
   await button(page, /^Void it/).click();
   await field(page, 'Refund reference').fill('UTR 700712345678');
   await capture(page, 'kitchen-void-pass');
@@ -61,8 +65,21 @@ test('the books', async ({ page, demo }) => {
   await capture(page, 'kitchen-credit-note');
   await button(page, 'Back').click();
   await button(page, 'Previous month').click();
+  await captureWhenVisible(page, 'Week by week', 'kitchen-sales-weeks');
   await button(page, 'Previous month').click();
   await captureWhenVisible(page, 'No sales in November 2026', 'kitchen-sales-empty');
+});
+
+test('a payment that arrived after a deletion request', async ({ page, kitchen }) => {
+  const asha = await addCustomer(kitchen);
+  const { orderId } = await order(asha);
+  await asha.call('requestDeletion');
+  await kitchen.providers.payments.settle(orderId, 'paid');
+  await kitchen.runJobs('settleOpenOrders');
+  await openAs(page, await addOperator(kitchen), '/payment-reviews');
+  await captureWhenVisible(page, 'Void it and refund', 'kitchen-payment-reviews-after-leaving');
+  await button(page, /^Asha Mehta/).click();
+  await captureWhenVisible(page, /to be deleted$/, 'kitchen-customer-leaving');
 });
 
 test('a refund in the wallet', async ({ page, kitchen }) => {
