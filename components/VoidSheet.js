@@ -73,6 +73,8 @@ export default function VoidSheet({ pass, contact, deliveries, reason = '', onCl
         autoCapitalize="none"
         autoCorrect={false}
         optional
+        // Voiding is irreversible, so the Done key only dismisses the keyboard.
+        onSubmitEditing={null}
       />
     </FormSheet>
   );

@@ -59,6 +59,8 @@ export default function AddStaffSheet({ onClose }) {
         autoComplete="off"
         readOnly={form.pending}
         onChangeText={changePhone}
+        // The role follows, so the Done key only dismisses the keyboard.
+        onSubmitEditing={null}
       />
       {evenIfCustomer && <Notice tone="warning" title="Is this who you mean?" message={warning} />}
       <RoleChoice value={role} onChange={(picked) => form.setValue('role', picked)} />
