@@ -60,9 +60,9 @@ export function createClient({ db, functions, functionsUrl }, connection, onServ
   const { doubt, expect, send } = connection;
   const matching = (name, constraints) => query(collection(db, name), ...constraints);
   return {
-    async call(name, data = {}) {
+    async call(name, data = {}, { timeoutMs } = {}) {
       const callable = httpsCallableFromURL(functions, `${functionsUrl}/${name}`);
-      const { serverNow, ...result } = (await send(() => callable(data))).data;
+      const { serverNow, ...result } = (await send(() => callable(data), timeoutMs)).data;
       onServerTime(serverNow);
       return result;
     },

@@ -4,7 +4,7 @@ import { withTimeout } from '../utils/timeout';
 
 const HEARTBEAT = 30 * SECOND;
 const REDIAL_AFTER = 3 * SECOND;
-const SUSPICIOUSLY_SLOW = 2 * SECOND;
+const SLOW_RESPONSE_MS = 2 * SECOND;
 const PING_TIMEOUT_MS = 10 * SECOND;
 
 const createOfflineError = () => Object.assign(new Error('Offline'), { code: 'offline' });
@@ -52,21 +52,22 @@ export function createConnection({ ping, redial }) {
     };
   }
 
-  /** Waits for an `answer`, but not for ever. */
-  async function expect(answer) {
-    const slow = setTimeout(doubt, SUSPICIOUSLY_SLOW);
+  /** Awaits `response` for up to `timeoutMs`. A slow or failed one triggers a connection check. */
+  async function expect(response, timeoutMs) {
+    const slowTimer = setTimeout(doubt, SLOW_RESPONSE_MS);
     try {
-      return await withTimeout(answer);
+      return await withTimeout(response, timeoutMs);
     } catch (error) {
       if (problemOf(error).canRetry) doubt();
       throw error;
     } finally {
-      clearTimeout(slow);
+      clearTimeout(slowTimer);
     }
   }
 
-  /** Offline, `write` isn't even started, so nothing is queued to happen later. */
-  const send = (write) => (online ? expect(write()) : Promise.reject(createOfflineError()));
+  /** Calls `write` only while online, so that nothing is queued to run later. */
+  const send = (write, timeoutMs) =>
+    online ? expect(write(), timeoutMs) : Promise.reject(createOfflineError());
 
   return { doubt, expect, send, watch };
 }

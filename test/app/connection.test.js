@@ -1,8 +1,12 @@
+import { httpsCallableFromURL } from 'firebase/functions';
 import { SECOND } from '#domain/calendar';
+import { createClient } from '../../apis/client';
 import { createConnection } from '../../apis/connection';
+import { menuEditorApi } from '../../apis/menuEditor';
 import { REQUEST_TIMEOUT_MS } from '../../utils/timeout';
 
 jest.useFakeTimers();
+jest.mock('firebase/functions', () => ({ httpsCallableFromURL: jest.fn() }));
 
 const answers = async () => {};
 const refuses = () => Promise.reject(new Error('unavailable'));
@@ -76,4 +80,15 @@ test('one lost call is not an outage', async () => {
   await pass(0);
   expect(line.ping).toHaveBeenCalledTimes(2);
   expect(phone.online).toBe(true);
+});
+
+test('a photo upload may take longer than the default timeout', async () => {
+  const { connection } = await connect();
+  const response = { data: { photoUrl: 'photo/new' } };
+  httpsCallableFromURL.mockReturnValue(
+    () => new Promise((resolve) => setTimeout(resolve, 45 * SECOND, response)),
+  );
+  const { uploadPhoto } = menuEditorApi(createClient({}, connection, () => {}));
+  const [result] = await Promise.all([uploadPhoto({ base64: '' }), pass(45)]);
+  expect(result).toEqual({ photoUrl: 'photo/new' });
 });
