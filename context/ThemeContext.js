@@ -19,7 +19,9 @@ export function ThemeProvider({ children }) {
   useEffect(() => {
     storage
       .getItem(STORAGE_KEY)
-      .then((saved) => setSetting(JSON.parse(saved) ?? { choice: 'system' }));
+      .then(JSON.parse)
+      .catch(() => null)
+      .then((savedSetting) => setSetting(savedSetting ?? { choice: 'system' }));
   }, [storage]);
 
   useEffect(() => {
