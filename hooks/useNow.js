@@ -1,17 +1,32 @@
 import { useCallback, useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 import { dateOf, MINUTE, SECOND } from '#domain/calendar';
 import { useApis } from '../context/PlatformContext';
+import { subscribeToForeground } from '../utils/appState';
 import { useOnline } from './useOnline';
+
+const tickListeners = new Set();
+let tickTimer;
+
+/** Calls `listener` every second. All listeners share one timer, so a new minute is one render. */
+function subscribeToTicks(listener) {
+  if (!tickListeners.size) {
+    tickTimer = setInterval(() => tickListeners.forEach((notify) => notify()), SECOND);
+  }
+  tickListeners.add(listener);
+  return () => {
+    tickListeners.delete(listener);
+    if (!tickListeners.size) clearInterval(tickTimer);
+  };
+}
 
 function useClock(clock, read) {
   const subscribe = useCallback(
     (onChange) => {
-      const timer = setInterval(onChange, SECOND);
-      const unsubscribe = clock.subscribe(onChange);
+      const unsubscribeFromTicks = subscribeToTicks(onChange);
+      const unsubscribeFromClock = clock.subscribe(onChange);
       return () => {
-        clearInterval(timer);
-        unsubscribe();
+        unsubscribeFromTicks();
+        unsubscribeFromClock();
       };
     },
     [clock],
@@ -37,10 +52,6 @@ export function useClockSync() {
     // On failure the last offset stands until any other call answers.
     const sync = () => clock.sync().catch(() => {});
     sync();
-    const subscription = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && sync(),
-    );
-    return () => subscription.remove();
+    return subscribeToForeground(sync);
   }, [clock, online]);
 }

@@ -1,5 +1,5 @@
 import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
+import { subscribeToForeground } from '../utils/appState';
 
 // By default NetInfo polls a Google address. The app asks its own server instead.
 configure({ reachabilityShouldRun: () => false });
@@ -7,12 +7,14 @@ configure({ reachabilityShouldRun: () => false });
 export const network = {
   /** Reports whether the phone has a network, now and on each change. */
   watch(onChange) {
-    const unsubscribe = addEventListener(({ isConnected }) => onChange(isConnected !== false));
+    const unsubscribeFromNetInfo = addEventListener(({ isConnected }) =>
+      onChange(isConnected !== false),
+    );
     // iOS doesn't tell an app in the background that the network changed.
-    const waking = AppState.addEventListener('change', (state) => state === 'active' && refresh());
+    const unsubscribeFromForeground = subscribeToForeground(refresh);
     return () => {
-      unsubscribe();
-      waking.remove();
+      unsubscribeFromNetInfo();
+      unsubscribeFromForeground();
     };
   },
 };

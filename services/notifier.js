@@ -1,4 +1,5 @@
-import { AppState, Linking } from 'react-native';
+import { Linking } from 'react-native';
+import { subscribeToForeground } from '../utils/appState';
 
 /** Stands where a push vendor goes. Until one is plugged in, messages reach only the inbox. */
 export const unpluggedPush = {
@@ -18,11 +19,5 @@ export const createNotifier = (push) => ({
   openSettings: () => Linking.openSettings(),
 
   /** The permission is changed outside the app, so any return to the app may bring a new one. */
-  watchSettings(onChange) {
-    const listener = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && onChange(),
-    );
-    return () => listener.remove();
-  },
+  watchSettings: subscribeToForeground,
 });

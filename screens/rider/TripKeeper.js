@@ -1,9 +1,9 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { isOut } from '#domain/fulfilment/drops';
 import { useServices } from '../../context/PlatformContext';
 import { useDrops } from '../../hooks/useDrops';
 import { useLocationObstacle } from '../../hooks/useTracking';
+import { subscribeToForeground } from '../../utils/appState';
 
 /** Shares the rider's position exactly while a drop is out, whoever sent it and across restarts. */
 export default function TripKeeper() {
@@ -16,11 +16,7 @@ export default function TripKeeper() {
     if (!onTrip || obstacle !== null) return;
     tripSharing.start();
     // Android starts its service only while the app is in front, and may have ended it since.
-    const subscription = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && tripSharing.start(),
-    );
-    return () => subscription.remove();
+    return subscribeToForeground(tripSharing.start);
   }, [obstacle, onTrip, tripSharing]);
 
   return null;
