@@ -1,20 +1,23 @@
+import { useAgeOfCopy, useStalled } from '../hooks/useCopyStatus';
 import { useLasting } from '../hooks/useLasting';
 import { useOnline } from '../hooks/useOnline';
-import { useAgeOfCopy, useStalled } from '../hooks/useSavedCopy';
 import Button from './Button';
 import OfflineStrip from './OfflineStrip';
 
-/** Says when the screen isn't live, and how old it is. A blip passes without it. */
-export default function OfflineBanner() {
-  const online = useOnline();
-  const { stalled, retry } = useStalled();
+// A separate component, so that the age is recomputed on cache events only while it is displayed.
+function VisibleBanner({ online, onRefresh }) {
   const age = useAgeOfCopy();
-  if (!useLasting(!online || stalled)) return null;
-
   if (!online) return <OfflineStrip age={age} />;
   return (
     <OfflineStrip icon="sync-circle" title="Not up to date" message={age && `Saved ${age}`}>
-      <Button compact kind="quiet" label="Refresh" onPress={retry} />
+      <Button compact kind="quiet" label="Refresh" onPress={onRefresh} />
     </OfflineStrip>
   );
+}
+
+/** Shows the age of the screen's data once the app is offline or a listener has failed for 2 s. */
+export default function OfflineBanner() {
+  const online = useOnline();
+  const { stalled, retry } = useStalled();
+  return useLasting(!online || stalled) && <VisibleBanner online={online} onRefresh={retry} />;
 }

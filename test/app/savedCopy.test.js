@@ -8,7 +8,7 @@ import { useAccount } from '../../context/AccountContext';
 import { AccountQueries } from '../../context/AccountQueries';
 import { useLiveQuery } from '../../hooks/useLiveQuery';
 import { useToday } from '../../hooks/useNow';
-import { useFilling } from '../../hooks/useSavedCopy';
+import { useFilling } from '../../screens/customer/savedCopy/useFilling';
 import { NOW, renderWithFakes } from './support/renderWithFakes';
 
 jest.useFakeTimers();

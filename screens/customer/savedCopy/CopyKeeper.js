@@ -1,9 +1,9 @@
 import { useCurrentDeliveries } from '../../../hooks/useDeliveries';
 import { useToday } from '../../../hooks/useNow';
 import { useCurrentPasses } from '../../../hooks/usePasses';
-import { useFilling } from '../../../hooks/useSavedCopy';
 import HistoryFiller from './HistoryFiller';
 import MenuFiller from './MenuFiller';
+import { useFilling } from './useFilling';
 
 /** Saves what Home doesn't read: once a day, and the history again after a purchase or a delivery. */
 export default function CopyKeeper() {

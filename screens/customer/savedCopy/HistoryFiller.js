@@ -4,7 +4,7 @@ import { useInvoices } from '../../../hooks/useInvoices';
 import { useLatestOrders } from '../../../hooks/useOrders';
 import { useAllPasses } from '../../../hooks/usePasses';
 import { usePayments } from '../../../hooks/usePayments';
-import { useWhenFresh } from '../../../hooks/useSavedCopy';
+import { useWhenFresh } from './useFilling';
 
 /** Reads the first page of Orders, Wallet and the inbox into the saved copy. */
 export default function HistoryFiller({ onFilled }) {

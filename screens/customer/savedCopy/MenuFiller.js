@@ -5,9 +5,9 @@ import { useApis } from '../../../context/PlatformContext';
 import { useFruitFacts, useMenuDays, useMenuItems } from '../../../hooks/useMenu';
 import { useToday } from '../../../hooks/useNow';
 import { useProducts } from '../../../hooks/useProducts';
-import { useWhenFresh } from '../../../hooks/useSavedCopy';
 import { useSettings } from '../../../hooks/useSettings';
 import { useSlotLoads } from '../../../hooks/useSlots';
+import { useWhenFresh } from './useFilling';
 
 /** Reads what the kitchen offers into the saved copy, and the menu's pictures onto the disk. */
 export default function MenuFiller({ onFilled }) {
