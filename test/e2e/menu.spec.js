@@ -13,14 +13,14 @@ test('the menu opens on today, marks booked and closed days, and chips pick out 
   await customer.extra('2027-01-08', { qty: 2 });
   await kitchen.store.set('closedDays', '2027-01-14', { date: '2027-01-14', reason: 'Uttarayan' });
   await openAs(page, customer, '/menu');
-  const days = page.getByRole('heading', { level: 2 });
+  const days = page.getByRole('heading', { name: /Jan$/ });
 
   await expect(getHeading(page, 'Today · Thu 7 Jan')).toBeInViewport();
   await expect(getHeading(page, 'Mon 4 Jan')).not.toBeInViewport();
-  await expect(days).toHaveCount(6);
-  await expect(dishCard(page, 'Tofu Tikka')).toContainText('348 kcal · 29 g protein');
+  await expect(days).toHaveText([/Thu 7/, /Fri 8/, /Sat 9/, /Mon 4/, /Tue 5/, /Wed 6/]);
+  await expect(dishCard(page, 'Tofu Tikka')).toContainText(/348 kcal.*29 g protein/);
   await expect(dishCard(page, 'Tofu Tikka').locator('img')).toHaveJSProperty('naturalWidth', 360);
-  await expect(shown(page, '2 salads booked')).toBeVisible();
+  await expect(dishCard(page, 'Chana Crunch')).toContainText('2 salads booked');
 
   await getCheckbox(page, 'High protein').click();
   await expect(days).toHaveText([/Thu 7/, /Fri 8/, /Sat 9/]);
@@ -31,7 +31,8 @@ test('the menu opens on today, marks booked and closed days, and chips pick out 
   await button(page, 'Clear filters').click();
   await expect(days).toHaveCount(6);
 
-  await getRadio(page, 'Next week', { exact: true }).click();
+  await button(page, /^See next week/).click();
+  await expect(getRadio(page, 'Next week')).toBeChecked();
   await expect(getHeading(page, 'Mon 11 Jan')).toBeInViewport();
   await expect(shown(page, 'Uttarayan', { exact: true })).toBeVisible();
   await expect(dishCard(page, 'Til Tofu Slaw')).toHaveCount(0);
@@ -90,6 +91,17 @@ test('a dish shows its facts, and leads to an extra or to a pass', async ({ page
   }
   await button(page, 'Add on Fri 8 Jan · 1 credit').click();
   await expect(page).toHaveURL('/extra?type=salad&date=2027-01-08');
+});
+
+test('a booked dish that is past its cutoff leads to its order', async ({ page, kitchen }) => {
+  const customer = await addDiner(kitchen);
+  const { deliveryId } = await customer.extra('2027-01-08');
+  await kitchen.setClock('2027-01-08', '09:00');
+  await openAs(page, customer, '/menu/chana-crunch');
+
+  await button(page, 'Track your order').click();
+
+  await expect(page).toHaveURL(`/orders/${deliveryId}`);
 });
 
 test('what I avoid is saved, and flags a booked dish until it is skipped', async ({

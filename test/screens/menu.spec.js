@@ -28,7 +28,7 @@ test('the menu and its dishes', async ({ page, demo }) => {
     ['Roasted Shakkariya', 'customer-dish-photo'],
   ]) {
     await dishCard(page, dish).click();
-    await expect(button(page, /^Add on|^See other/)).toBeVisible();
+    await expect(button(page, /^Add on|^Track your order/)).toBeVisible();
     await capture(page, name);
     await button(page, 'Back').click();
   }

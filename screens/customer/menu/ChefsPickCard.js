@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { BOWL_NAMES } from '#domain/bowls';
+import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import IconDisc from '../../../components/IconDisc';
 import Text from '../../../components/Text';
 
 /** Stands in the place of a day's bowl that the kitchen hasn't named. */
-export default function ChefsPickCard({ type }) {
+export default function ChefsPickCard({ type, booking }) {
   return (
     <Card gap={4} style={styles.card}>
       <IconDisc name="restaurant-outline" tone={type} />
@@ -15,6 +16,7 @@ export default function ChefsPickCard({ type }) {
       <Text type="small" color="soft" align="center">
         {BOWL_NAMES[type].title} of the day
       </Text>
+      {booking && <Badge tone={type} label={booking} />}
     </Card>
   );
 }

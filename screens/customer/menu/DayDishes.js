@@ -1,21 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { clashOf } from '#domain/menu/clashes';
+import { bookingMarks } from '#domain/menu/menu';
 import { mismatchOf } from '#domain/menu/menuFilters';
 import BowlPair from '../../../components/BowlPair';
-import { useProfile } from '../../../hooks/useProfile';
 import ChefsPickCard from './ChefsPickCard';
 import DishCard from './DishCard';
 
-export default function DayDishes({ date, dishes, filters }) {
+export default function DayDishes({ date, dishes, deliveries, profile, filters }) {
   const navigation = useNavigation();
-  const profile = useProfile();
+  const marks = bookingMarks(deliveries);
 
-  function cardOf(type) {
+  function renderCard(type) {
     const item = dishes.find((dish) => dish.type === type);
-    if (!item) return <ChefsPickCard type={type} />;
+    const booking = marks.find((mark) => mark.type === type)?.label;
+    if (!item) return <ChefsPickCard type={type} booking={booking} />;
     return (
       <DishCard
         item={item}
+        booking={booking}
         clash={clashOf(item, profile)}
         mismatch={mismatchOf(item, filters)}
         onPress={() => navigation.navigate('Dish', { itemId: item.id, date })}
@@ -23,5 +25,5 @@ export default function DayDishes({ date, dishes, filters }) {
     );
   }
 
-  return <BowlPair cardOf={cardOf} />;
+  return <BowlPair cardOf={renderCard} />;
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { bookingMarks, dateToBook, hasUsablePass } from '#domain/menu/menu';
+import { isUnfinished } from '#domain/statuses';
 import { shortDate } from '#domain/wording';
 import Button from '../../../components/Button';
 import Text from '../../../components/Text';
@@ -21,7 +22,18 @@ export default function DishAction({ type, dates, wanted }) {
       bookedOn(day)
         ? `You have ${bookedOn(day)} on ${shortDate(day)}.`
         : `${shortDate(day)} can no longer be booked.`;
+    const order = book.deliveries.find(
+      (delivery) => delivery.type === type && delivery.date === dates[0] && isUnfinished(delivery),
+    );
 
+    if (!date && order) {
+      return {
+        note: shutNote(order.date),
+        label: 'Track your order',
+        kind: 'soft',
+        onPress: () => navigation.navigate('Order', { deliveryId: order.id }),
+      };
+    }
     if (!date) {
       return {
         note: dates.length ? shutNote(dates[0]) : "It isn't on the menu for the coming days.",

@@ -1,5 +1,5 @@
-import { StyleSheet } from 'react-native';
-import { nutritionLine } from '#domain/menu/nutrition';
+import { StyleSheet, View } from 'react-native';
+import { grams, kcal } from '#domain/menu/nutrition';
 import Badge from '../../../components/Badge';
 import Card from '../../../components/Card';
 import DishPicture from '../../../components/DishPicture';
@@ -8,9 +8,11 @@ import Row from '../../../components/Row';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import VegMark from '../../../components/VegMark';
+import { useTheme } from '../../../context/ThemeContext';
 
 /** `clash` is why it doesn't suit the customer, and `mismatch` why it misses the chosen filters. */
-export default function DishCard({ item, clash, mismatch, onPress }) {
+export default function DishCard({ item, booking, clash, mismatch, onPress }) {
+  const { colors } = useTheme();
   const badge = mismatch ?? (item.seasonal && 'Seasonal');
   return (
     <Card flush onPress={onPress} style={styles.card}>
@@ -20,15 +22,17 @@ export default function DishCard({ item, clash, mismatch, onPress }) {
         plateStyle={styles.plate}
       />
       <Stack gap={2} style={styles.words}>
-        <Row gap={4} align="flex-start">
-          <Text type="heading" color={mismatch ? 'soft' : 'ink'} grow>
-            {item.name}
-          </Text>
-          {item.isVeg && <VegMark style={styles.mark} />}
-        </Row>
-        <Text type="small" color="soft">
-          {nutritionLine(item)}
+        <Text type="heading" color={mismatch ? 'soft' : 'ink'}>
+          {item.name}
         </Text>
+        <Row gap={0} justify="space-between" wrap style={styles.nutrition}>
+          <Text type="small" color="soft">
+            {kcal(item.calories)}
+          </Text>
+          <Text type="small" color="soft">
+            {grams(item.proteinG)} protein
+          </Text>
+        </Row>
         {clash && (
           <Row gap={4} align="flex-start">
             <Icon name="alert-circle" size={15} color="warning" />
@@ -38,6 +42,14 @@ export default function DishCard({ item, clash, mismatch, onPress }) {
           </Row>
         )}
       </Stack>
+      {booking && (
+        <View style={[styles.booking, { backgroundColor: colors[item.type] }]}>
+          <Text type="tag" color="card" align="center">
+            {booking}
+          </Text>
+        </View>
+      )}
+      {item.isVeg && <VegMark style={styles.vegMark} />}
       {badge && (
         <Badge
           raised={!mismatch}
@@ -56,6 +68,8 @@ const styles = StyleSheet.create({
   faded: { opacity: 0.25 },
   plate: { top: 10, width: '92%' },
   badge: { position: 'absolute', top: 8, left: 8 },
-  mark: { marginTop: 3 },
-  words: { paddingHorizontal: 11, paddingTop: 9, paddingBottom: 11 },
+  vegMark: { position: 'absolute', top: 10, right: 10 },
+  nutrition: { columnGap: 6 },
+  booking: { paddingHorizontal: 8, paddingTop: 4, paddingBottom: 5 },
+  words: { flexGrow: 1, paddingHorizontal: 11, paddingTop: 9, paddingBottom: 11 },
 });

@@ -2,11 +2,11 @@ import { servingDatesOf } from '#domain/menu/menu';
 import EmptyState from '../../../components/EmptyState';
 import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
-import SkeletonCards from '../../../components/SkeletonCards';
 import { useMenuDays, useMenuItems } from '../../../hooks/useMenu';
 import { useToday } from '../../../hooks/useNow';
 import { useClosedDays } from '../../../hooks/useSlots';
 import DishPage from './DishPage';
+import DishSkeleton from './DishSkeleton';
 
 export default function DishScreen({ navigation, route }) {
   const { itemId, date } = route.params;
@@ -21,7 +21,7 @@ export default function DishScreen({ navigation, route }) {
   }
   return (
     <Screen title="Dish">
-      <Loaded queries={queries} skeleton={<SkeletonCards heights={[260, 56, 150, 96]} />}>
+      <Loaded queries={queries} skeleton={<DishSkeleton />}>
         {() => (
           <EmptyState
             icon="restaurant-outline"

@@ -25,10 +25,9 @@ export default function MenuScreen() {
   const [{ weeksAhead, filters }, setView] = useState({ weeksAhead: 0, filters: [] });
   const dates = weekOf(addDays(today, 7 * weeksAhead));
   const scroller = useRef(null);
-  const scrollTo = (y) => scroller.current?.scrollTo({ y, animated: false });
 
-  function show(change) {
-    scrollTo(0);
+  function changeView(change) {
+    scroller.current.scrollTo({ y: 0, animated: false });
     setView((view) => ({ ...view, ...change }));
   }
 
@@ -44,20 +43,21 @@ export default function MenuScreen() {
             label="Week"
             options={WEEKS}
             value={weeksAhead}
-            onChange={(week) => week !== weeksAhead && show({ weeksAhead: week })}
+            onChange={(week) => week !== weeksAhead && changeView({ weeksAhead: week })}
           />
         </Row>
       }
-      pinned={<FilterBar chosen={filters} onChange={(chosen) => show({ filters: chosen })} />}
+      pinned={<FilterBar chosen={filters} onChange={(chosen) => changeView({ filters: chosen })} />}
     >
       <Loaded queries={queries} skeleton={<MenuSkeleton />}>
         {(menuDays, items, closedDays, deliveries) => (
           <MenuWeek
-            key={`${dates[0]} ${filters.length > 0}`}
+            key={dates[0]}
             days={dates.map((date) => menuOn(date, { menuDays, items, closedDays, deliveries }))}
+            today={today}
             filters={filters}
-            onClearFilters={() => show({ filters: [] })}
-            onTodayAt={scrollTo}
+            onClearFilters={() => changeView({ filters: [] })}
+            onNextWeek={weeksAhead === 0 ? () => changeView({ weeksAhead: 1 }) : null}
           />
         )}
       </Loaded>

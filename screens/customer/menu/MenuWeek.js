@@ -1,62 +1,33 @@
-import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
-import { View } from 'react-native';
-import { avoidedInWords } from '#domain/menu/clashes';
+import { StyleSheet } from 'react-native';
 import { daysWorthBooking } from '#domain/menu/menuFilters';
-import { counted, shortDate } from '#domain/wording';
+import { counted } from '#domain/wording';
 import Button from '../../../components/Button';
+import Deferred from '../../../components/Deferred';
 import EmptyState from '../../../components/EmptyState';
 import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';
-import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import Text from '../../../components/Text';
-import { useToday } from '../../../hooks/useNow';
-import { useProfile } from '../../../hooks/useProfile';
+import AvoidRow from './AvoidRow';
+import MenuComingSoon from './MenuComingSoon';
 import MenuDay from './MenuDay';
 
-/** A week's `days`. `onTodayAt(y)` says, once, how far down the page today begins. */
-export default function MenuWeek({ days, filters, onClearFilters, onTodayAt }) {
-  const navigation = useNavigation();
-  const today = useToday();
-  const profile = useProfile();
-  const opened = useRef(false);
-  const filtering = filters.length > 0;
-  const listed = filtering ? daysWorthBooking(days, filters, today) : days;
+const INITIAL_DAY_COUNT = 2;
 
-  function openOnToday({ nativeEvent }) {
-    if (!opened.current && !filtering) onTodayAt(nativeEvent.layout.y);
-    opened.current = true;
-  }
+/** A week's `days`, from `today` on, and then its past ones. Without `onNextWeek` it is the last week. */
+export default function MenuWeek({ days, today, filters, onClearFilters, onNextWeek }) {
+  const isPublished =
+    days.some(({ dishes }) => dishes.length > 0) || days.every(({ closed }) => closed);
+  if (!isPublished) return <MenuComingSoon days={days} />;
 
-  if (days.every(({ dishes }) => !dishes.length) && !days.every(({ closed }) => closed)) {
-    return (
-      <>
-        {days.map(
-          ({ date, closed }) =>
-            closed && (
-              <Notice
-                key={date}
-                icon="moon"
-                message={`Closed on ${shortDate(date)}: ${closed.reason}`}
-              />
-            ),
-        )}
-        <EmptyState
-          icon="restaurant-outline"
-          tone="salad"
-          title="Menu coming soon"
-          message="You can book already. Your bowls will follow the menu once it's out."
-          action={{
-            label: 'Open schedule',
-            kind: 'soft',
-            onPress: () => navigation.navigate('Schedule'),
-          }}
-        />
-      </>
-    );
-  }
-  if (!listed.length) {
+  const isFiltered = filters.length > 0;
+  const upcomingDays = isFiltered
+    ? daysWorthBooking(days, filters, today)
+    : days.filter(({ date }) => date >= today);
+  const pastDays = isFiltered ? [] : days.filter(({ date }) => date < today);
+  const renderDay = (day) => <MenuDay key={day.date} day={day} today={today} filters={filters} />;
+
+  if (!upcomingDays.length) {
     return (
       <EmptyState
         icon="funnel-outline"
@@ -68,27 +39,41 @@ export default function MenuWeek({ days, filters, onClearFilters, onTodayAt }) {
   }
   return (
     <>
-      {filtering && (
-        <Row style={{ marginVertical: -8 }}>
+      {isFiltered && (
+        <Row style={styles.matchCount}>
           <Text type="smallStrong" color="soft" aria-live="polite" grow>
-            {counted(listed.length, 'day has', 'days have')} a bowl that matches
+            {counted(upcomingDays.length, 'day has', 'days have')} a bowl that matches
           </Text>
           <Button label="Clear" kind="quiet" compact onPress={onClearFilters} />
         </Row>
       )}
-      {listed.map((day) => (
-        <View key={day.date} onLayout={day.date === today ? openOnToday : undefined}>
-          <MenuDay day={day} filters={filters} />
-        </View>
-      ))}
-      <ListCard>
-        <ListRow
-          icon="shield-checkmark-outline"
-          title="What I avoid"
-          detail={avoidedInWords(profile) ?? "Tell us, and we'll flag any dish that has it"}
-          onPress={() => navigation.navigate('Avoid')}
-        />
-      </ListCard>
+      {upcomingDays.slice(0, INITIAL_DAY_COUNT).map(renderDay)}
+      <Deferred>
+        {upcomingDays.slice(INITIAL_DAY_COUNT).map(renderDay)}
+        <ListCard>
+          {onNextWeek && (
+            <ListRow
+              icon="calendar-outline"
+              tone="salad"
+              title="See next week"
+              detail="Plan your bowls ahead"
+              onPress={onNextWeek}
+            />
+          )}
+          <AvoidRow />
+        </ListCard>
+        {pastDays.length > 0 && (
+          <Text type="title" role="heading" aria-level={2} style={styles.pastHeading}>
+            Earlier this week
+          </Text>
+        )}
+        {pastDays.map(renderDay)}
+      </Deferred>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  matchCount: { marginVertical: -8 },
+  pastHeading: { marginTop: 14, marginBottom: -6 },
+});
