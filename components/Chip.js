@@ -7,6 +7,7 @@ import Touchable from './Touchable';
 /** A choice that glows when chosen. `role` is 'checkbox', or 'radio' for one among several. */
 export default function Chip({
   label,
+  detail,
   icon,
   chosen,
   role = 'checkbox',
@@ -27,6 +28,7 @@ export default function Chip({
         styles.chip,
         fill && styles.fill,
         square && styles.square,
+        detail && styles.twoLines,
         lit && styles.lit,
         props.disabled && styles.off,
         style,
@@ -37,6 +39,11 @@ export default function Chip({
       <Text type="label" color={ink} align="center">
         {label}
       </Text>
+      {detail && (
+        <Text type="tag" color={lit ? ink : 'soft'} align="center">
+          {detail}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -58,6 +65,7 @@ const useStyles = themedStyles(({ colors, shadows }) => ({
   },
   fill: { flexGrow: 1, paddingHorizontal: 8 },
   square: { minHeight: 48, flexGrow: 1, paddingHorizontal: 0, borderRadius: RADIUS.control },
+  twoLines: { flexDirection: 'column', gap: 0, paddingVertical: 6, borderRadius: RADIUS.control },
   lit: { backgroundColor: colors.action, borderColor: colors.action, boxShadow: shadows.glow },
   off: {
     backgroundColor: 'transparent',

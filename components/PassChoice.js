@@ -44,11 +44,11 @@ export default function PassChoice({ book, previewed = book, now, value, onChang
         onPress={() => onChange(type)}
         style={styles.card}
       >
-        <Row gap={6} wrap>
-          <BowlPicture type={type} size={40} />
+        <Row gap={5} wrap>
+          <BowlPicture type={type} size={32} />
           <View style={styles.words}>
             <Text type="heading">{name}</Text>
-            <Text type="smallStrong" color={type}>
+            <Text type="tag" color={type}>
               {rhythm}
             </Text>
           </View>
@@ -74,7 +74,7 @@ export default function PassChoice({ book, previewed = book, now, value, onChang
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexBasis: 120 * getFontScale(), padding: 11 },
+  card: { flexGrow: 1, flexBasis: 120 * getFontScale(), padding: 10 },
   credits: { marginRight: 8 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 78 },
 });

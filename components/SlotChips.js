@@ -5,21 +5,22 @@ import Section from './Section';
 export const PLACE_PROBLEMS = { full: 'Full', closed: 'Closed', 'too-late': 'Too late' };
 
 /** The slots on offer. One for which `problemWith(slot)` gives a place problem is greyed out. */
-export default function SlotChips({ slots, problemWith, value, onChange }) {
+export default function SlotChips({ slots, problemWith, aside, value, onChange }) {
   const options = slots
     .filter(({ active }) => active)
     .map((slot) => {
-      const why = PLACE_PROBLEMS[problemWith(slot)];
-      const parts = [timeRange(slot), why].filter(Boolean);
+      const problem = PLACE_PROBLEMS[problemWith(slot)];
+      const label = problem ?? slot.label;
       return {
         value: slot.id,
-        label: parts.join('\n'),
-        'aria-label': parts.join(' · '),
-        disabled: Boolean(why),
+        label,
+        detail: timeRange(slot),
+        'aria-label': `${timeRange(slot)} · ${label}`,
+        disabled: Boolean(problem),
       };
     });
   return (
-    <Section title="Time slot">
+    <Section title="Time slot" aside={aside}>
       <ChipGroup fill label="Time slot" options={options} value={value} onChange={onChange} />
     </Section>
   );

@@ -151,6 +151,17 @@ test('a full slot is greyed out, and a full date is named and not charged', asyn
   await expect.poll(() => booked(asha)).toEqual(['13 x2', '15 x2', '18 x1']);
 });
 
+test('a draft that would let meals lapse is flagged beside Save', async ({ page, kitchen }) => {
+  await openAs(page, await addCustomer(kitchen, ['salad-20']), '/schedule');
+
+  await getCheckbox(page, 'Monday').click();
+  await getCheckbox(page, 'Wednesday').click();
+  await expect(shown(page, 'Leaves 3 meals unused')).toBeInViewport();
+  await button(page, 'See why').click();
+
+  await expect(button(page, 'Add Tuesday')).toBeInViewport();
+});
+
 test('a skip, a pause and a stop each say what would lapse', async ({ page, kitchen }) => {
   const asha = await addCustomer(kitchen);
   await asha.grant('salad-5', { meals: 7 });
@@ -164,7 +175,7 @@ test('a skip, a pause and a stop each say what would lapse', async ({ page, kitc
   await expect(shown(page, '2 meals would lapse by Fri 22 Jan')).toBeVisible();
   await button(page, 'Pause Mon 11 Jan to Thu 14 Jan').click();
   await expect(plan(page)).toContainText('4 deliveries now, 3 credits left');
-  await button(page, 'Resume now').click();
+  await button(page, 'Cancel pause').click();
   await expect(getToast(page)).toContainText('Resumed: 6 deliveries now, 1 credit left');
 
   await button(page, 'Skip Fri 8 Jan').click();

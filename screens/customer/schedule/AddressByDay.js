@@ -1,20 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { listed, weekdayName, weekdayShort } from '#domain/wording';
+import { weekdayName, weekdayShort } from '#domain/wording';
 import ChipGroup from '../../../components/ChipGroup';
 import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import Section from '../../../components/Section';
 import Text from '../../../components/Text';
-
-/** "Office, but Home on Wed and Sat", or null when every day has the same address. */
-export function addressesInWords(addresses, { days, addressId, addressByDay }) {
-  const others = addresses.flatMap(({ id, label }) => {
-    const own = days.filter((day) => addressByDay[day] === id);
-    return own.length ? [`${label} on ${listed(own.map(weekdayShort))}`] : [];
-  });
-  const usual = addresses.find(({ id }) => id === addressId);
-  return others.length ? `${usual.label}, but ${others.join(', ')}` : null;
-}
 
 export default function AddressByDay({ addresses, settings, onEdit }) {
   const { days, addressId, addressByDay } = settings;
@@ -26,6 +16,8 @@ export default function AddressByDay({ addresses, settings, onEdit }) {
       />
     );
   }
+  if (!days.length) return null;
+
   const options = addresses.map(({ id, label }) => ({ value: id, label }));
   return (
     <Section title="Somewhere else on some days?">

@@ -8,7 +8,8 @@ import { useResumeSchedule } from '../../../hooks/useSchedules';
 
 /** Says that a schedule is stopped, or has a pause that can be ended. */
 export default function BreakNotice({ schedule }) {
-  const pause = pauseOf(schedule, useToday());
+  const today = useToday();
+  const pause = pauseOf(schedule, today);
   const resume = useResumeSchedule();
   const showReport = useReportToast();
   const onDone = (report) => showReport({ ...report, message: `Resumed: ${report.message}` });
@@ -31,7 +32,7 @@ export default function BreakNotice({ schedule }) {
         needsConnection
         kind="outline"
         icon="play"
-        label="Resume now"
+        label={pause.from > today ? 'Cancel pause' : 'Resume now'}
         busy={resume.pending}
         onPress={() => resume.run(schedule.type, { onDone })}
       />

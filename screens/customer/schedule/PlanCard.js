@@ -24,7 +24,9 @@ export default function PlanCard({ book, world, settings, outcome, isSaved, buyP
   if (!days.length) {
     return <Notice icon="calendar" message="Pick your days to see what gets booked." />;
   }
-  if (!settings.addressId) return null;
+  if (!settings.addressId) {
+    return <Notice icon="location" message="Add an address to see what gets booked." />;
+  }
   if (outcome.refusal) return <Notice tone="warning" message={outcome.refusal.message} />;
 
   const { report } = outcome;

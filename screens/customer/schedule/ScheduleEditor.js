@@ -5,6 +5,7 @@ import { livePasses, scheduleOf } from '#domain/booking/book';
 import { likelyType } from '#domain/booking/suggestions';
 import { BOWL_NAMES, BOWL_TYPES } from '#domain/bowls';
 import Button from '../../../components/Button';
+import Deferred from '../../../components/Deferred';
 import EmptyState from '../../../components/EmptyState';
 import PassChoice from '../../../components/PassChoice';
 import Screen from '../../../components/Screen';
@@ -14,6 +15,7 @@ import { useReportToast } from '../../../hooks/useReportToast';
 import { useSaveSchedule } from '../../../hooks/useSchedules';
 import BreakActions from './BreakActions';
 import BreakNotice from './BreakNotice';
+import LapseWarning from './LapseWarning';
 import PlanCard from './PlanCard';
 import ScheduleFields from './ScheduleFields';
 import UpcomingList from './UpcomingList';
@@ -44,11 +46,15 @@ export default function ScheduleEditor({ title, book, world }) {
     scroller.current?.scrollTo({ y: 0, animated });
   }
 
+  function scrollToPlan() {
+    scroller.current?.scrollTo({ y: formHeight.current + 8, animated });
+  }
+
   function submit() {
     save.run(settings, {
       onDone(report) {
         showReport({ ...report, message: `Schedule saved: ${report.message}` });
-        scroller.current?.scrollTo({ y: formHeight.current + 8, animated });
+        scrollToPlan();
       },
     });
   }
@@ -66,14 +72,25 @@ export default function ScheduleEditor({ title, book, world }) {
       }
       return save.input && <Button label="Done" onPress={() => navigation.goBack()} />;
     }
+    const canSave = settings.days.length > 0 && !outcome.refusal;
     return (
-      <Button
-        needsConnection
-        label="Save schedule"
-        busy={save.pending}
-        disabled={!settings.days.length || Boolean(outcome.refusal)}
-        onPress={submit}
-      />
+      <>
+        {canSave && (
+          <LapseWarning
+            book={outcome.book}
+            world={outcome.world}
+            type={type}
+            onReview={scrollToPlan}
+          />
+        )}
+        <Button
+          needsConnection
+          label="Save schedule"
+          busy={save.pending}
+          disabled={!canSave}
+          onPress={submit}
+        />
+      </>
     );
   }
 
@@ -104,7 +121,9 @@ export default function ScheduleEditor({ title, book, world }) {
         <PlanCard {...{ book, world, settings, outcome, isSaved, buyPass }} onFix={edit} />
       )}
       {schedule?.active && <BreakActions book={book} world={world} schedule={schedule} />}
-      <UpcomingList deliveries={book.deliveries} type={type} />
+      <Deferred>
+        <UpcomingList deliveries={book.deliveries} type={type} />
+      </Deferred>
     </Screen>
   );
 }

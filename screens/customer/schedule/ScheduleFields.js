@@ -1,11 +1,14 @@
 import { scheduleOf } from '#domain/booking/book';
+import { slotOf } from '#domain/booking/places';
 import { isSlotFull } from '#domain/booking/scheduleChanges';
+import { describeAddresses } from '#domain/booking/scheduleWords';
+import { slotCutoffInWords } from '#domain/catalog/slots';
 import AddressRow from '../../../components/AddressRow';
 import BowlsRow from '../../../components/BowlsRow';
 import ListCard from '../../../components/ListCard';
 import RiderNoteRow from '../../../components/RiderNoteRow';
 import SlotChips from '../../../components/SlotChips';
-import AddressByDay, { addressesInWords } from './AddressByDay';
+import AddressByDay from './AddressByDay';
 import DayToggles from './DayToggles';
 import StartRow from './StartRow';
 
@@ -13,6 +16,7 @@ export default function ScheduleFields({ book, world, settings, onEdit }) {
   const { slots, addresses } = world;
   const schedule = scheduleOf(book, settings.type);
   const running = schedule?.active ? schedule : null;
+  const slot = slotOf(world, settings.slotId);
   const bind = (name) => ({
     value: settings[name],
     onChange: (value) => onEdit({ [name]: value }),
@@ -23,12 +27,17 @@ export default function ScheduleFields({ book, world, settings, onEdit }) {
   return (
     <>
       <DayToggles qty={settings.qty} {...bind('days')} />
-      <SlotChips slots={slots} problemWith={(slot) => isFull(slot) && 'full'} {...bind('slotId')} />
+      <SlotChips
+        slots={slots}
+        aside={slot && `Skip by ${slotCutoffInWords(slot)}`}
+        problemWith={(slot) => isFull(slot) && 'full'}
+        {...bind('slotId')}
+      />
       <ListCard>
         <BowlsRow title="Bowls each time" {...bind('qty')} />
         <AddressRow
           addresses={addresses}
-          summary={addressesInWords(addresses, settings)}
+          summary={describeAddresses(addresses, settings)}
           {...bind('addressId')}
         >
           <AddressByDay addresses={addresses} settings={settings} onEdit={onEdit} />

@@ -1,8 +1,8 @@
 import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
-import SkeletonCards from '../../../components/SkeletonCards';
 import { useBookWithPlaces } from '../../../hooks/useBook';
 import ScheduleEditor from './ScheduleEditor';
+import ScheduleSkeleton from './ScheduleSkeleton';
 
 const TITLE = 'Your schedule';
 
@@ -11,7 +11,7 @@ export default function ScheduleScreen() {
   if (query.data) return <ScheduleEditor title={TITLE} {...query.data} />;
   return (
     <Screen title={TITLE}>
-      <Loaded queries={[query]} skeleton={<SkeletonCards heights={[108, 80, 76, 220, 130]} />} />
+      <Loaded queries={[query]} skeleton={<ScheduleSkeleton />} />
     </Screen>
   );
 }

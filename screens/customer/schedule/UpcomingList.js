@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { isUnfinished } from '#domain/statuses';
+import { isPast } from '#domain/fulfilment/orders';
 import Button from '../../../components/Button';
 import DeliveryCard from '../../../components/DeliveryCard';
 import Section from '../../../components/Section';
-import { useToday } from '../../../hooks/useNow';
+import { useNow } from '../../../hooks/useNow';
 
 function UpcomingList({ deliveries, type }) {
   const navigation = useNavigation();
-  const today = useToday();
+  const now = useNow();
   const upcoming = deliveries.filter(
-    (one) =>
-      one.type === type && one.date >= today && (isUnfinished(one) || one.status === 'skipped'),
+    (delivery) =>
+      delivery.type === type && delivery.status !== 'cancelled' && !isPast(delivery, now),
   );
   if (!upcoming.length) return null;
 

@@ -12,6 +12,16 @@ export function rhythmInWords(schedule, today) {
   return days.length > 3 ? `${days.length} days a week` : days.map(weekdayShort).join(', ');
 }
 
+/** "Office, but Home on Wed and Sat", or null when every day has the same address. */
+export function describeAddresses(addresses, { days, addressId, addressByDay }) {
+  const exceptions = addresses.flatMap(({ id, label }) => {
+    const addressDays = days.filter((day) => addressByDay[day] === id);
+    return addressDays.length ? [`${label} on ${listed(addressDays.map(weekdayShort))}`] : [];
+  });
+  const mainAddress = addresses.find(({ id }) => id === addressId);
+  return exceptions.length ? `${mainAddress.label}, but ${exceptions.join(', ')}` : null;
+}
+
 /** "Mon 11 Jan to Fri 15 Jan" */
 export const spanInWords = ({ from, to }) => [...new Set([from, to])].map(shortDate).join(' to ');
 
