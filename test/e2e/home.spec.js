@@ -46,8 +46,8 @@ test('Skip is one tap with Undo, before and after the next cutoff', async ({ pag
   await kitchen.setClock('2027-01-08', '12:20');
   await expect(next(page)).toContainText('Too late to skip');
   await expect(button(page, 'Skip Fri 8 Jan')).toBeDisabled();
-  await button(page, 'Skip Mon 11 Jan').click();
-  await expect(button(page, 'Skip Wed 13 Jan')).toBeEnabled();
+  await button(page, 'Skip salad on Mon 11 Jan').click();
+  await expect(button(page, 'Skip salad on Wed 13 Jan')).toBeEnabled();
   expect(await asha.deliveries({ status: 'skipped' })).toMatchObject([{ date: '2027-01-11' }]);
 
   const friday = await asha.on('2027-01-08');

@@ -83,7 +83,7 @@ test('orders that did not arrive', async ({ page, kitchen }) => {
   const [failed, skipped] = await asha.deliveries();
   await asha.act('skipDelivery', skipped.date);
   await page.goto(`/orders/${skipped.id}`);
-  await captureWhenVisible(page, 'Salad 20', 'customer-order-skipped');
+  await captureWhenVisible(page, 'went back to your pass', 'customer-order-skipped');
 
   await kitchen.setClock(failed.date, '13:00');
   const { statusTimes, ...out } = progressTo('out_for_delivery', failed);

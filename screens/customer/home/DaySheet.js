@@ -1,4 +1,4 @@
-import { counted, namedDate } from '#domain/wording';
+import { counted, namedDate, timeRange } from '#domain/wording';
 import ListCard from '../../../components/ListCard';
 import Sheet from '../../../components/Sheet';
 import { useToday } from '../../../hooks/useNow';
@@ -14,7 +14,12 @@ export default function DaySheet({ day: { date, deliveries }, onChoose, onClose 
     >
       <ListCard>
         {deliveries.map((delivery) => (
-          <DeliveryLine key={delivery.id} delivery={delivery} onPress={() => onChoose(delivery)} />
+          <DeliveryLine
+            key={delivery.id}
+            delivery={delivery}
+            title={timeRange(delivery.slot)}
+            onPress={() => onChoose(delivery)}
+          />
         ))}
       </ListCard>
     </Sheet>

@@ -1,10 +1,11 @@
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { bowlsInWords } from '#domain/booking/planWords';
 import { STATUS_NAMES } from '#domain/statuses';
 import { listed, shortDate, weekdayAndDay } from '#domain/wording';
 import Card from '../../../components/Card';
 import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
+import { getFontScale } from '../../../utils/fontScale';
 import { RADIUS } from '../../../utils/theme';
 import DayBowls from './DayBowls';
 
@@ -15,6 +16,7 @@ const EMPTY_DAYS = {
   free: { icon: 'add-circle-outline', size: 28, color: 'link', spoken: 'add an extra' },
   gone: { icon: 'remove-outline', spoken: 'no delivery', inert: true },
 };
+const SINGLE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 const inWords = ({ qty, type, status }) =>
   `${bowlsInWords(qty, type)} ${STATUS_NAMES[status].toLowerCase()}`;
@@ -29,7 +31,12 @@ export default function DayTile({ day: { date, kind, deliveries }, isToday, isNe
       style={[styles.tile, inert && styles.inert]}
       {...(inert ? { accessible: true, role: 'img' } : { onPress })}
     >
-      <Text type="tag" color={isToday ? 'action' : inert ? 'soft' : 'ink'}>
+      <Text
+        type="tag"
+        color={isToday ? 'action' : inert ? 'soft' : 'ink'}
+        {...SINGLE_LINE}
+        style={styles.date}
+      >
         {isToday ? 'Today' : weekdayAndDay(date)}
       </Text>
       <View style={styles.face}>
@@ -39,7 +46,7 @@ export default function DayTile({ day: { date, kind, deliveries }, isToday, isNe
           <DayBowls deliveries={deliveries} />
         )}
         {word && (
-          <Text type="small" color="soft" style={styles.word}>
+          <Text type="small" color="soft" {...SINGLE_LINE} style={styles.word}>
             {word}
           </Text>
         )}
@@ -51,7 +58,7 @@ export default function DayTile({ day: { date, kind, deliveries }, isToday, isNe
 const styles = StyleSheet.create({
   // Six fit across the smallest phone at 44 each. With larger text they take two rows.
   tile: {
-    width: PixelRatio.getFontScale() > 1.15 ? '32%' : '15.3%',
+    width: getFontScale() > 1.15 ? '32%' : '15.3%',
     paddingHorizontal: 0,
     paddingTop: 8,
     paddingBottom: 6,
@@ -59,6 +66,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   inert: { boxShadow: 'none', borderStyle: 'dashed' },
+  date: { fontSize: 11.5, letterSpacing: -0.3 },
   face: { minHeight: 44, alignItems: 'center', justifyContent: 'center' },
   word: { fontSize: 11, lineHeight: 16, letterSpacing: -0.2 },
 });

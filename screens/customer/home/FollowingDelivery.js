@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { BOWL_NAMES } from '#domain/bowls';
+import { dateOf } from '#domain/calendar';
 import { isOpen } from '#domain/statuses';
-import { cutoffInWords, shortDate } from '#domain/wording';
+import { cutoffInWords, relativeDate, shortDate, timeRange } from '#domain/wording';
 import Button from '../../../components/Button';
 import { useDeliveryActions } from '../../../hooks/useDeliveryActions';
 import { useNow } from '../../../hooks/useNow';
@@ -15,6 +17,7 @@ export default function FollowingDelivery({ delivery }) {
   return (
     <DeliveryLine
       delivery={delivery}
+      title={`${relativeDate(delivery.date, dateOf(now))}, ${timeRange(delivery.slot)}`}
       note={open && `Skip by ${cutoffInWords(delivery.cutoffAt, now)}`}
       onPress={() => navigation.navigate('Order', { deliveryId: delivery.id })}
       action={
@@ -24,7 +27,7 @@ export default function FollowingDelivery({ delivery }) {
             needsConnection
             kind="soft"
             label="Skip"
-            aria-label={`Skip ${shortDate(delivery.date)}`}
+            aria-label={`Skip ${BOWL_NAMES[delivery.type].one} on ${shortDate(delivery.date)}`}
             {...skip}
           />
         )

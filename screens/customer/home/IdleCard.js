@@ -19,7 +19,13 @@ export default function IdleCard({ book, prompt = waitingPrompt(book) }) {
     <Card flush>
       <BowlBanner type={prompt.type}>
         <Badge raised tone={prompt.type} label="Nothing booked" />
-        <Text type="title" role="heading" aria-level={2} maxFontSizeMultiplier={1.4}>
+        <Text
+          type="title"
+          role="heading"
+          aria-level={2}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
           {prompt.title}
         </Text>
         <Text type="small" color="soft">
@@ -32,5 +38,6 @@ export default function IdleCard({ book, prompt = waitingPrompt(book) }) {
 }
 
 const styles = StyleSheet.create({
+  title: { marginRight: 10 },
   buttons: { padding: 12 },
 });

@@ -15,7 +15,7 @@ export default function PassTiles({ book, now }) {
     <Section title={['Your last pass', 'Your pass'][running.length] ?? 'Your passes'}>
       <Row align="stretch" wrap>
         {tiles.map((tile) => (
-          <PassTile key={tile.pass.id} now={now} {...tile} />
+          <PassTile key={tile.pass.id} now={now} isFullWidth={tiles.length === 1} {...tile} />
         ))}
       </Row>
     </Section>
