@@ -5,18 +5,21 @@ import DeliveryCard from '../../../components/DeliveryCard';
 import EmptyState from '../../../components/EmptyState';
 import ListScreen from '../../../components/ListScreen';
 import Section from '../../../components/Section';
-import SkeletonCards from '../../../components/SkeletonCards';
 import { useCurrentDeliveries } from '../../../hooks/useDeliveries';
 import { useNow } from '../../../hooks/useNow';
 import { useLatestOrders } from '../../../hooks/useOrders';
 import EarlierOrders from './EarlierOrders';
 import NothingUpcoming from './NothingUpcoming';
 import { pastRows, upcomingRows } from './orderRows';
+import OrdersSkeleton from './OrdersSkeleton';
 
 const VIEWS = [
   { value: 'upcoming', label: 'Upcoming' },
   { value: 'past', label: 'Past' },
 ];
+
+// A card is costly to mount, so the list renders only about one beyond the viewport.
+const DRAW_DISTANCE = 120;
 
 const kindOf = ({ heading }) => (heading ? 'heading' : 'order');
 const renderRow = ({ item }) =>
@@ -62,13 +65,14 @@ export default function OrdersScreen({ navigation }) {
       }
       pinned={<ChipGroup fill label="Orders" options={VIEWS} value={view} onChange={show} />}
       queries={[inPast ? latest : current]}
-      skeleton={<SkeletonCards heights={[184, 184, 184]} />}
+      skeleton={<OrdersSkeleton />}
       empty={inPast ? nothingPast : <NothingUpcoming />}
       list={{
         ref: list,
         data: rows,
         renderItem: renderRow,
         getItemType: kindOf,
+        drawDistance: DRAW_DISTANCE,
         ...(inPast &&
           rows.length > 0 && { onEndReached: latest.loadMore, ListFooterComponent: earlier }),
       }}
