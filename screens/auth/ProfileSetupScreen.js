@@ -3,12 +3,19 @@ import Button from '../../components/Button';
 import Loaded from '../../components/Loaded';
 import Row from '../../components/Row';
 import Screen from '../../components/Screen';
-import SkeletonCards from '../../components/SkeletonCards';
+import SkeletonSection from '../../components/SkeletonSection';
 import Text from '../../components/Text';
 import { useIdentity, useSignOut } from '../../hooks/useSession';
 import BowlsHero from './BowlsHero';
 import ProfileSetupForm from './ProfileSetupForm';
 import Wordmark from './Wordmark';
+
+const SKELETON = (
+  <>
+    <SkeletonSection />
+    <SkeletonSection />
+  </>
+);
 
 export default function ProfileSetupScreen() {
   const signOut = useSignOut();
@@ -18,7 +25,7 @@ export default function ProfileSetupScreen() {
       <Text type="display" role="heading" aria-level={2} maxFontSizeMultiplier={1.4}>
         Set up your profile
       </Text>
-      <Loaded queries={[useIdentity()]} skeleton={<SkeletonCards heights={[98, 98, 50, 74]} />}>
+      <Loaded queries={[useIdentity()]} skeleton={SKELETON}>
         {({ phone, google }) => (
           <>
             <ProfileSetupForm known={google} />

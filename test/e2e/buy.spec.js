@@ -1,9 +1,10 @@
 import { addCustomer } from '../support/booking.js';
-import { button, expect, openAs, shown, test } from '../support/browser.js';
+import { button, expect, field, openAs, shown, test } from '../support/browser.js';
 import { applyCoupon, openSheet, payWith } from '../support/checkout.js';
 import { getHeading } from '../support/locators.js';
 import { dropNextResponse } from '../support/pageActions.js';
 import { payWrongly } from '../support/people.js';
+import { codeSentTo } from '../support/signIn.js';
 
 const READY = 'Your pass is ready';
 const statusesIn = async (kitchen) =>
@@ -44,6 +45,21 @@ test('acceptance 4: a 10% coupon lowers the total, and paying gives a pass and a
   await expect(page).toHaveURL(/schedule\?type=salad/);
   await page.goBack();
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
+test('Pay continues to the payment sheet once a mobile number is added', async ({
+  page,
+  kitchen,
+}) => {
+  await openAs(page, await kitchen.addPerson({ phone: null }), '/checkout/salad-5');
+
+  await button(page, 'Pay ₹995').click();
+  await field(page, 'Mobile number').fill('98250 12345');
+  await button(page, 'Send code').click();
+  await expect(field(page, '6-digit code')).toBeVisible();
+  await field(page, '6-digit code').fill(await codeSentTo(kitchen, '+919825012345'));
+
+  await expect(page.getByRole('dialog', { name: 'Secure payment' })).toBeVisible();
 });
 
 test('acceptance 5: cancelling at the payment sheet fails the payment and makes no pass', async ({

@@ -67,8 +67,23 @@ test('saved addresses', async ({ page, kitchen }) => {
   await expect(shown(page, 'B-302')).toBeVisible();
   await capture(page, 'customer-addresses');
 
+  await button(page, 'Edit').first().click();
+  await field(page, 'Floor and desk').fill('8th floor, desk 2');
+  await capture(page, 'customer-address-edit');
+  await button(page, 'Back').click();
+  await capture(page, 'customer-address-discard-question');
+  await button(page, 'Discard').click();
+
   await button(page, 'Delete').first().click();
+  await capture(page, 'customer-addresses-delete-question');
   await button(page, 'Delete address').click();
   await expect(button(page, 'Move and delete')).toBeVisible();
   await capture(page, 'customer-addresses-replacement');
+
+  await button(page, 'Move and delete').click();
+  await expect(button(page, 'Delete')).toHaveCount(1);
+  await button(page, 'Delete').click();
+  await button(page, 'Delete address').click();
+  await expect(button(page, 'Add another address')).toBeVisible();
+  await capture(page, 'customer-addresses-no-replacement');
 });

@@ -1,6 +1,6 @@
 import { LOGINS } from '../../dev/logins.js';
 import { button, expect, openAs, shown, test } from '../support/browser.js';
-import { capture } from '../support/capture.js';
+import { capture, captureWhenVisible } from '../support/capture.js';
 import { applyCoupon, openSheet, payWith } from '../support/checkout.js';
 import { getHeading } from '../support/locators.js';
 
@@ -55,7 +55,7 @@ test('Checkout with everything against it', async ({ page, context, kitchen }) =
   await button(page, 'Pay ₹995').click();
   await button(page.getByRole('dialog', { name: 'Add your mobile number' }), 'Close').click();
   await context.setOffline(true);
-  await capture(page, 'customer-checkout-warnings');
+  await captureWhenVisible(page, "You're offline", 'customer-checkout-warnings');
 });
 
 test('nothing on sale', async ({ page, kitchen }) => {

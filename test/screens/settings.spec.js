@@ -11,6 +11,10 @@ test("a customer's settings", async ({ page, demo: _seeded }) => {
   await expect(row(page, 'Addresses')).toContainText('Office');
   await capture(page, 'customer-settings');
 
+  await button(page, 'Sign out').click();
+  await capture(page, 'customer-sign-out-question');
+  await button(page, 'Not now').click();
+
   await button(page, 'Edit profile').click();
   await field(page, 'E-mail').fill('hetal@');
   await button(page, 'Save').click();
@@ -20,6 +24,7 @@ test("a customer's settings", async ({ page, demo: _seeded }) => {
   await page.reload();
   await expect(button(page, 'Open system settings')).toBeVisible();
   await page.context().setOffline(true);
+  await expect(shown(page, "You're offline")).toBeVisible();
   await getHeading(page, 'Theme').evaluate((title) => title.scrollIntoView());
   await capture(page, 'customer-settings-denied-offline');
   await page.context().setOffline(false);

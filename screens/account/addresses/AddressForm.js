@@ -1,13 +1,10 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { addressInput } from '#domain/accounts/address';
 import Button from '../../../components/Button';
+import EditorScreen from '../../../components/EditorScreen';
 import FormField from '../../../components/FormField';
-import Screen from '../../../components/Screen';
-import { useToast } from '../../../context/OverlayContext';
 import { useSaveAddress } from '../../../hooks/useAddresses';
-import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
-import { useRequestId } from '../../../hooks/useRequestId';
-import { useServerForm } from '../../../hooks/useServerForm';
+import { useEditor } from '../../../hooks/useEditor';
 import { useSettings } from '../../../hooks/useSettings';
 import AreaFields from './AreaFields';
 import LabelField from './LabelField';
@@ -20,35 +17,27 @@ const unusedLabel = (saved) =>
   USUAL_LABELS.find(({ value }) => !saved.some(({ label }) => label === value))?.value ?? '';
 
 /** Edits `address`, or adds one to those already `saved`. */
-export default function AddressForm({ title, address, saved, onLeave }) {
-  const toast = useToast();
+export default function AddressForm({ title, address, saved }) {
+  const navigation = useNavigation();
   const serviceArea = useSettings('serviceArea').data;
-  const [requestId] = useRequestId();
-  const [defaultValues] = useState({ ...BLANK, label: unusedLabel(saved), ...address, requestId });
-  const form = useServerForm({
+  const form = useEditor({
     schema: addressInput,
-    defaultValues,
+    initial: { ...BLANK, label: unusedLabel(saved), ...address },
     action: useSaveAddress(),
-    onDone: finish,
+    savedMessage: 'Address saved',
   });
-  const markSaved = useLeaveGuard(form.formState.isDirty);
-
-  function finish() {
-    markSaved();
-    toast({ tone: 'good', message: 'Address saved' });
-    onLeave();
-  }
 
   return (
-    <Screen
+    <EditorScreen
+      form={form}
       title={title}
       subtitle={address ? 'Orders past their cutoff keep the old one.' : 'Where do we deliver?'}
-      aside={!saved.length && <Button compact kind="quiet" label="Later" onPress={onLeave} />}
-      footer={
-        <Button label="Save address" needsConnection busy={form.pending} onPress={form.submit} />
+      aside={
+        !saved.length && <Button compact kind="quiet" label="Later" onPress={navigation.goBack} />
       }
+      saveLabel="Save address"
     >
-      <LabelField form={form} initial={defaultValues.label} />
+      <LabelField form={form} />
       <FormField
         form={form}
         name="line1"
@@ -68,6 +57,6 @@ export default function AddressForm({ title, address, saved, onLeave }) {
       />
       <AreaFields form={form} serviceArea={serviceArea} />
       <PinField form={form} serviceArea={serviceArea} />
-    </Screen>
+    </EditorScreen>
   );
 }

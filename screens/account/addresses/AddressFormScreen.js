@@ -1,9 +1,19 @@
 import EmptyState from '../../../components/EmptyState';
 import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
-import SkeletonCards from '../../../components/SkeletonCards';
+import SkeletonSection from '../../../components/SkeletonSection';
 import { useAddresses } from '../../../hooks/useAddresses';
 import AddressForm from './AddressForm';
+
+const SKELETON = (
+  <>
+    <SkeletonSection />
+    <SkeletonSection />
+    <SkeletonSection />
+    <SkeletonSection />
+    <SkeletonSection height={132} />
+  </>
+);
 
 export default function AddressFormScreen({ navigation, route }) {
   const addressId = route.params?.addressId;
@@ -12,13 +22,11 @@ export default function AddressFormScreen({ navigation, route }) {
   const title = addressId ? 'Edit address' : 'Add address';
 
   if (address || (query.data && !addressId)) {
-    return (
-      <AddressForm title={title} address={address} saved={query.data} onLeave={navigation.goBack} />
-    );
+    return <AddressForm title={title} address={address} saved={query.data} />;
   }
   return (
     <Screen title={title}>
-      <Loaded queries={[query]} skeleton={<SkeletonCards heights={[44, 72, 72, 72, 200]} />}>
+      <Loaded queries={[query]} skeleton={SKELETON}>
         {() => (
           <EmptyState
             icon="location-outline"

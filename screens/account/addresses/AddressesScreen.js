@@ -5,9 +5,18 @@ import Loaded from '../../../components/Loaded';
 import Notice from '../../../components/Notice';
 import PinMap from '../../../components/PinMap';
 import Screen from '../../../components/Screen';
+import Skeleton from '../../../components/Skeleton';
 import SkeletonCards from '../../../components/SkeletonCards';
 import { useAddresses } from '../../../hooks/useAddresses';
 import AddressCard from './AddressCard';
+
+const MAP_HEIGHT = 160;
+const SKELETON = (
+  <>
+    <Skeleton height={MAP_HEIGHT} />
+    <SkeletonCards heights={[150, 150]} />
+  </>
+);
 
 export default function AddressesScreen({ navigation }) {
   const query = useAddresses();
@@ -29,8 +38,8 @@ export default function AddressesScreen({ navigation }) {
 
   return (
     <Screen title="Addresses" footer={addresses.length > 0 && footer}>
-      {pins.length > 0 && <PinMap still height={160} pins={pins} />}
-      <Loaded queries={[query]} skeleton={<SkeletonCards heights={[160, 150, 150]} />}>
+      {pins.length > 0 && <PinMap still height={MAP_HEIGHT} pins={pins} />}
+      <Loaded queries={[query]} skeleton={SKELETON}>
         {() =>
           addresses.length ? (
             addresses.map((address) => (

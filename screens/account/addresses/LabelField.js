@@ -5,8 +5,8 @@ import { labelChoiceOf, OWN_LABEL, USUAL_LABELS } from './labels';
 
 const CHOICES = [...USUAL_LABELS, OWN_LABEL];
 
-export default function LabelField({ form, initial }) {
-  const [choice, setChoice] = useState(labelChoiceOf(initial).value);
+export default function LabelField({ form }) {
+  const [choice, setChoice] = useState(labelChoiceOf(form.values.label).value);
 
   function choose(label) {
     if (label === choice) return;

@@ -7,12 +7,23 @@ import Loaded from '../../../components/Loaded';
 import Notice from '../../../components/Notice';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
+import SkeletonBanner from '../../../components/SkeletonBanner';
 import SkeletonCards from '../../../components/SkeletonCards';
+import SkeletonRow from '../../../components/SkeletonRow';
 import { useConfirm } from '../../../context/OverlayContext';
 import { useDeletionPreview, useRequestDeletion } from '../../../hooks/usePrivacy';
 import { useRole } from '../../../hooks/useProfile';
 import PassesAtStake from './PassesAtStake';
 import WhatHappens from './WhatHappens';
+
+const SKELETON = (
+  <>
+    <SkeletonBanner>
+      <SkeletonRow />
+    </SkeletonBanner>
+    <SkeletonCards heights={[280]} />
+  </>
+);
 
 const questionOf = ({ credits }) => ({
   danger: true,
@@ -46,7 +57,7 @@ export default function DeleteAccountScreen({ navigation: { navigate } }) {
 
   return (
     <Screen title="Delete account" footer={button}>
-      <Loaded queries={[query]} skeleton={<SkeletonCards heights={[246, 280]} />}>
+      <Loaded queries={[query]} skeleton={SKELETON}>
         {(preview) => (
           <>
             {Boolean(preview.obstacle) && (

@@ -5,7 +5,8 @@ import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import IconLine from '../../../components/IconLine';
 import Screen from '../../../components/Screen';
-import SkeletonCards from '../../../components/SkeletonCards';
+import SkeletonBanner from '../../../components/SkeletonBanner';
+import SkeletonRow from '../../../components/SkeletonRow';
 import Text from '../../../components/Text';
 import { useToast } from '../../../context/OverlayContext';
 import { useNow } from '../../../hooks/useNow';
@@ -65,7 +66,11 @@ export default function KeepAccountScreen() {
         On {shortDate(dateOf(askedAt))} you asked us to delete it. You can change your mind until{' '}
         <Text type="strong">{deadline(keepUntil(askedAt), now)}</Text>.
       </Text>
-      {isLoading && <SkeletonCards heights={[246]} />}
+      {isLoading && (
+        <SkeletonBanner>
+          <SkeletonRow />
+        </SkeletonBanner>
+      )}
       {!isLoading && !preview?.credits && <BowlsHero />}
       {preview?.credits > 0 && (
         <>

@@ -4,19 +4,27 @@ import BowlBanner from '../../../components/BowlBanner';
 import Card from '../../../components/Card';
 import Divider from '../../../components/Divider';
 import ListRow from '../../../components/ListRow';
-import SkeletonCards from '../../../components/SkeletonCards';
+import SkeletonBanner from '../../../components/SkeletonBanner';
+import SkeletonRow from '../../../components/SkeletonRow';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import { useReach } from '../../../hooks/useReach';
 import { useSettings } from '../../../hooks/useSettings';
 import { GUTTER } from '../../../utils/theme';
 
+const SKELETON = (
+  <SkeletonBanner>
+    <SkeletonRow />
+    <SkeletonRow />
+  </SkeletonBanner>
+);
+
 /** Left out while the kitchen has given no way to reach it. */
 export default function SupportCard() {
   const { data, isLoading } = useSettings('business');
   const { supportPhone: phone, supportEmail: email } = data ?? {};
   const { call, mail } = useReach();
-  if (isLoading) return <SkeletonCards heights={[306]} />;
+  if (isLoading) return SKELETON;
   if (!phone && !email) return null;
 
   return (

@@ -35,7 +35,7 @@ export default function MyDataScreen() {
 
   return (
     <Screen title="Download my data" footer={button}>
-      <Loaded queries={[latest]} skeleton={<SkeletonCards heights={[112]} />}>
+      <Loaded queries={[latest]} skeleton={<SkeletonCards heights={[150]} />}>
         {(request) => <ExportCard request={request} state={state} />}
       </Loaded>
       <Section title="What's in the file">

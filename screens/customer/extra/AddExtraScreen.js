@@ -1,8 +1,8 @@
 import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
-import SkeletonCards from '../../../components/SkeletonCards';
 import { useBookWithPlaces } from '../../../hooks/useBook';
 import ExtraForm from './ExtraForm';
+import ExtraSkeleton from './ExtraSkeleton';
 
 const TITLE = 'Add extra delivery';
 
@@ -12,7 +12,7 @@ export default function AddExtraScreen({ route }) {
     <ExtraForm title={TITLE} asked={route.params ?? {}} known={query.data} />
   ) : (
     <Screen title={TITLE}>
-      <Loaded queries={[query]} skeleton={<SkeletonCards heights={[108, 104, 104, 76, 170]} />} />
+      <Loaded queries={[query]} skeleton={<ExtraSkeleton />} />
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { WINDOW_DAYS } from '#domain/booking/planner';
 import { comingDates, dateProblem } from '#domain/booking/suggestions';
 import { dateOf, datesFrom } from '#domain/calendar';
 import { namedDate, shortDate, weekdayAndDay } from '#domain/wording';
@@ -10,18 +11,29 @@ import Row from '../../../components/Row';
 import Section from '../../../components/Section';
 import { PLACE_PROBLEMS } from '../../../components/SlotChips';
 
-const SHOWN = 5;
+const CHIP_COUNT = 5;
+
+const listFreeDates = (world, firstDate) =>
+  datesFrom(firstDate, WINDOW_DAYS)
+    .filter((date) => !dateProblem(world, date))
+    .slice(0, CHIP_COUNT);
 
 /** The next few free days at one tap, and a calendar for the rest. */
 export default function DayStrip({ world, value, onChange }) {
   const [open, setOpen] = useState(false);
-  const firstFree = (dates) => dates.filter((date) => !dateProblem(world, date)).slice(0, SHOWN);
-  const coming = comingDates(world);
-  const soonest = firstFree(coming);
-  const dates = value > soonest.at(-1) ? firstFree(datesFrom(value, 2 * SHOWN)) : soonest;
+  const today = dateOf(world.now);
+  const getFirstDate = (date) => (date > listFreeDates(world, today).at(-1) ? date : today);
+  // Only a calendar pick changes `firstDate`, so a tapped chip keeps its position.
+  const [firstDate, setFirstDate] = useState(() => getFirstDate(value));
+  const dates = listFreeDates(world, firstDate);
+
+  function pickFromCalendar(date) {
+    setFirstDate(getFirstDate(date));
+    onChange(date);
+  }
 
   return (
-    <Section title="Day" aside={namedDate(value, dateOf(world.now))}>
+    <Section title="Day" aside={namedDate(value, today)}>
       <Row gap={4}>
         <Row role="radiogroup" aria-label="Day" gap={5} align="stretch" grow>
           {dates.map((date) => (
@@ -49,9 +61,9 @@ export default function DayStrip({ world, value, onChange }) {
         <DateSheet
           title="Pick a day"
           value={value}
-          min={coming[0]}
+          min={comingDates(world)[0]}
           whyNot={(date) => PLACE_PROBLEMS[dateProblem(world, date)]}
-          onChange={onChange}
+          onChange={pickFromCalendar}
           onClose={() => setOpen(false)}
         />
       )}

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { dishNameOf } from '#domain/bowls';
 import { nutritionLine } from '#domain/menu/nutrition';
+import { dishesOn } from '#domain/menuEditing/changes';
 import BowlPicture from '../../../components/BowlPicture';
 import Card from '../../../components/Card';
 import ClashBadge from '../../../components/ClashBadge';
@@ -15,9 +16,8 @@ const PICTURE = 88;
 export default function DishOfDay({ type, date }) {
   const queries = [useMenuDays(), useMenuItems()];
 
-  function renderDish(days, items) {
-    const itemIds = days.find((day) => day.date === date)?.itemIds ?? [];
-    const dish = items.find((item) => item.type === type && itemIds.includes(item.id));
+  function renderDish(menuDays, items) {
+    const dish = dishesOn({ menuDays, items }, date).find((item) => item.type === type);
     return (
       <Card tone={type} style={styles.card}>
         <Stack gap={4} align="flex-start" grow>

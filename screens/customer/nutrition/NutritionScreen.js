@@ -3,14 +3,12 @@ import { addDays } from '#domain/calendar';
 import { eatenInWeek, recentMondays } from '#domain/menu/nutrition';
 import { dayAndMonth } from '#domain/wording';
 import EmptyState from '../../../components/EmptyState';
-import IconButton from '../../../components/IconButton';
 import Loaded from '../../../components/Loaded';
-import Row from '../../../components/Row';
+import PeriodStepper from '../../../components/PeriodStepper';
 import Screen from '../../../components/Screen';
-import SkeletonCards from '../../../components/SkeletonCards';
-import Text from '../../../components/Text';
 import { useDeliveriesBetween } from '../../../hooks/useDeliveries';
 import { useToday } from '../../../hooks/useNow';
+import NutritionSkeleton from './NutritionSkeleton';
 import WeekBowls from './WeekBowls';
 import WeeksChart from './WeeksChart';
 
@@ -25,22 +23,15 @@ export default function NutritionScreen({ navigation }) {
   const query = useDeliveriesBetween(first, last);
 
   const pager = (
-    <Row>
-      <IconButton
-        icon="arrow-back"
-        label="Earlier weeks"
-        onPress={() => setPagesBack(pagesBack + 1)}
-      />
-      <Text type="heading" align="center" grow>
-        {dayAndMonth(first)} – {dayAndMonth(last)}
-      </Text>
-      <IconButton
-        icon="arrow-forward"
-        label="Later weeks"
-        disabled={pagesBack === 0}
-        onPress={() => setPagesBack(pagesBack - 1)}
-      />
-    </Row>
+    <PeriodStepper
+      title={`${dayAndMonth(first)} – ${dayAndMonth(last)}`}
+      back={{ label: 'Earlier weeks', onPress: () => setPagesBack(pagesBack + 1) }}
+      forward={{
+        label: 'Later weeks',
+        disabled: pagesBack === 0,
+        onPress: () => setPagesBack(pagesBack - 1),
+      }}
+    />
   );
 
   function report(deliveries) {
@@ -77,7 +68,7 @@ export default function NutritionScreen({ navigation }) {
 
   return (
     <Screen title="Your nutrition" footer={pager}>
-      <Loaded queries={[query]} skeleton={<SkeletonCards heights={[44, 280, 76, 200]} />}>
+      <Loaded queries={[query]} skeleton={<NutritionSkeleton />}>
         {report}
       </Loaded>
     </Screen>

@@ -3,7 +3,6 @@ import { namedDate, timeRange } from '#domain/wording';
 import EmptyState from '../../../components/EmptyState';
 import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
-import SkeletonCards from '../../../components/SkeletonCards';
 import { useToday } from '../../../hooks/useNow';
 import { useOrder } from '../../../hooks/useOrders';
 import AfterDelivery from './AfterDelivery';
@@ -11,6 +10,7 @@ import CreditFate from './CreditFate';
 import LiveTracking from './LiveTracking';
 import OrderDetails from './OrderDetails';
 import OrderDish from './OrderDish';
+import OrderSkeleton from './OrderSkeleton';
 import Timeline from './Timeline';
 
 export default function OrderScreen({ navigation, route }) {
@@ -21,7 +21,7 @@ export default function OrderScreen({ navigation, route }) {
 
   return (
     <Screen title="Track order" subtitle={when}>
-      <Loaded queries={[order]} skeleton={<SkeletonCards heights={[240, 260, 180]} />}>
+      <Loaded queries={[order]} skeleton={<OrderSkeleton />}>
         {(delivery) =>
           delivery ? (
             <>

@@ -29,7 +29,7 @@ export default function ProblemReport({ delivery }) {
             </Text>
             <ReportBadge status={report.status} />
           </Row>
-          <ReportThread report={report} author="You" />
+          <ReportThread report={report} />
           {report.status === 'open' && (
             <IconLine
               icon="time-outline"

@@ -10,6 +10,7 @@ import { useStatement } from '../../../hooks/useLedger';
 import { useToday } from '../../../hooks/useNow';
 import { usePass } from '../../../hooks/usePasses';
 import { originInWords } from '../../../utils/passWords';
+import PassCardSkeleton from './PassCardSkeleton';
 import PassOverview from './PassOverview';
 import RenewButton from './RenewButton';
 
@@ -31,7 +32,12 @@ export default function PassScreen({ navigation, route }) {
       subtitle={pass && originInWords(pass)}
       footer={pass && !pass.isMakeGood && <RenewButton pass={pass} />}
       queries={[record, deliveries, statement]}
-      skeleton={<SkeletonCards heights={pass ? [70, 190] : [204, 120, 70, 190]} />}
+      skeleton={
+        <>
+          {!pass && <PassCardSkeleton />}
+          <SkeletonCards heights={[76, 228]} />
+        </>
+      }
       list={{
         ...groupedList(pass ? statement : {}, dayOf, StatementLine, { onOpenDelivery }),
         ListHeaderComponent: pass && <PassOverview pass={pass} deliveries={deliveries.data} />,

@@ -3,7 +3,6 @@ import Button from '../../../components/Button';
 import ChipGroup from '../../../components/ChipGroup';
 import EmptyState from '../../../components/EmptyState';
 import ListScreen from '../../../components/ListScreen';
-import SkeletonCards from '../../../components/SkeletonCards';
 import { useInvoiceShelf } from './useInvoiceShelf';
 import { usePassShelf } from './usePassShelf';
 import { usePurchaseShelf } from './usePurchaseShelf';
@@ -39,7 +38,7 @@ export default function WalletScreen({ navigation }) {
         />
       }
       queries={queries}
-      skeleton={<SkeletonCards heights={skeleton} />}
+      skeleton={skeleton}
       empty={empty && <EmptyState {...empty} action={buy} />}
       list={{ ...list, ref: scroller }}
     />

@@ -1,6 +1,7 @@
 import { dateOf } from '#domain/calendar';
 import { monthAndYear } from '#domain/wording';
 import { groupedList } from '../../../components/groupedList';
+import SkeletonCards from '../../../components/SkeletonCards';
 import { useCreditNotes } from '../../../hooks/useCreditNotes';
 import { useInvoices } from '../../../hooks/useInvoices';
 import InvoiceLine from './InvoiceLine';
@@ -10,6 +11,7 @@ export function useInvoiceShelf() {
   const creditNotes = useCreditNotes().data;
   return {
     queries: [invoices],
+    skeleton: <SkeletonCards heights={[152, 228]} />,
     list: groupedList(invoices, ({ issuedAt }) => monthAndYear(dateOf(issuedAt)), InvoiceLine, {
       creditNotes,
     }),

@@ -12,6 +12,7 @@ import { useCurrentDeliveries } from '../../../hooks/useDeliveries';
 import { useNow } from '../../../hooks/useNow';
 import { useAllPasses, useCurrentPasses } from '../../../hooks/usePasses';
 import EndedPassLine from './EndedPassLine';
+import PassCardSkeleton from './PassCardSkeleton';
 
 const yearOf = ({ expiresAt }) => dateOf(expiresAt).slice(0, 4);
 
@@ -61,7 +62,7 @@ export function usePassShelf() {
   const hasAny = live.length + ended.length > 0;
   return {
     queries,
-    skeleton: [204, 204],
+    skeleton: BOWL_TYPES.map((type) => <PassCardSkeleton key={type} />),
     list: {
       ...groupedList(showsEnded ? { ...all, data: ended } : {}, yearOf, EndedPassLine),
       ListHeaderComponent: hasAny ? cards : null,

@@ -1,0 +1,108 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, screen, userEvent } from '@testing-library/react-native';
+import { useState } from 'react';
+import AddressFormScreen from '../../screens/account/addresses/AddressFormScreen';
+import OpeningScreen from '../../screens/auth/OpeningScreen';
+import BuyPassScreen from '../../screens/customer/buy/BuyPassScreen';
+import DayStrip from '../../screens/customer/extra/DayStrip';
+import { answering, NOW, renderWithFakes } from './support/renderWithFakes';
+
+jest.useFakeTimers();
+jest.mock('expo-crypto', () => ({ randomUUID: () => 'request-id' }));
+
+const Stack = createNativeStackNavigator();
+const Blank = () => null;
+
+/** Renders `component` on top of the routes 'Root' and 'Previous', and returns the navigation ref. */
+async function renderScreen(component, { params, apis }) {
+  const navigation = createNavigationContainerRef();
+  const routes = [{ name: 'Root' }, { name: 'Previous' }, { name: 'Tested', params }];
+  await renderWithFakes(
+    <NavigationContainer ref={navigation} initialState={{ routes }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Root" component={Blank} />
+        <Stack.Screen name="Previous" component={Blank} />
+        <Stack.Screen name="Tested" component={component} />
+      </Stack.Navigator>
+    </NavigationContainer>,
+    { apis },
+  );
+  return navigation;
+}
+
+test('an address save that resolves after Back closes no other screen', async () => {
+  const address = {
+    id: 'office',
+    label: 'Office',
+    line1: 'Shivalik Shilp',
+    area: 'Bodakdev',
+    pincode: '380054',
+  };
+  let resolveSave;
+  const apis = {
+    addresses: {
+      watch: () => answering([address]),
+      save: () => new Promise((resolve) => (resolveSave = resolve)),
+    },
+    settings: { watch: () => answering(null) },
+  };
+  const navigation = await renderScreen(AddressFormScreen, {
+    params: { addressId: address.id },
+    apis,
+  });
+
+  await userEvent.press(await screen.findByText('Save address'));
+  await userEvent.press(screen.getByLabelText('Back'));
+  await act(async () => resolveSave({}));
+
+  await screen.findByText('Address saved');
+  expect(navigation.getCurrentRoute().name).toBe('Previous');
+});
+
+test('Buy a pass opens on fruit when no salad pass is on sale', async () => {
+  const product = {
+    id: 'fruit-5',
+    type: 'fruit',
+    name: 'Fruit 5',
+    meals: 5,
+    validityDays: 15,
+    pricePaise: 745_00,
+    active: true,
+  };
+  const apis = {
+    products: { watch: () => answering([product]) },
+    menu: { watchItems: () => answering([]) },
+  };
+  await renderScreen(BuyPassScreen, { apis });
+
+  expect(await screen.findByText('Continue · ₹745')).toBeOnTheScreen();
+});
+
+test("an extra's day chips keep their positions when one is tapped", async () => {
+  const slot = { id: 'lunch', start: '12:30', cutoffHoursBefore: 12, capacity: 9, active: true };
+  function StatefulDayStrip() {
+    const [date, setDate] = useState('2027-01-20');
+    return <DayStrip world={{ now: NOW, slots: [slot] }} value={date} onChange={setDate} />;
+  }
+  await renderWithFakes(<StatefulDayStrip />);
+
+  await userEvent.press(screen.getByLabelText('Fri 22 Jan'));
+
+  const [first, , third] = screen.getAllByRole('radio');
+  expect(first).toHaveAccessibleName('Wed 20 Jan');
+  expect(third).toBeChecked();
+});
+
+test('a user whose profile fails to load can sign out', async () => {
+  const signOut = jest.fn();
+  const apis = {
+    profile: { watch: () => (onData, onError) => onError({ code: 'permission-denied' }) },
+    session: { watch: answering({ uid: 'asha', claimedRole: 'customer' }), signOut },
+  };
+  await renderWithFakes(<OpeningScreen />, { apis });
+
+  await userEvent.press(await screen.findByText('Sign out'));
+
+  expect(signOut).toHaveBeenCalledTimes(1);
+});
