@@ -86,6 +86,15 @@ test('free credits with no running schedule ask for days', () => {
   ]);
 });
 
+test('the prompt for unscheduled credits on two passes names the earlier expiry', () => {
+  const paper = openPaperBook();
+  paper.buy('long', 10, 30);
+  paper.buy('short', 5, 15);
+  assert.deepEqual(told(paper), [
+    '15 salads to book: Pick your days before your first pass ends on Fri 22 Jan.',
+  ]);
+});
+
 test('a pause is told before and while it runs, with the meals it would cost', () => {
   const paper = scheduledPaperBook(10, 30);
   paper.run(pauseSchedule, { type: 'salad', from: jan(11), to: jan(20) });

@@ -6,6 +6,7 @@ import {
   isPausedOn,
   KITCHEN_CANCEL_REASONS,
   lastDateOf,
+  livePasses,
   mealsToGo,
   pauseOf,
   scheduleOf,
@@ -121,19 +122,28 @@ function lastDayPrompt(book, type, { lapsing, lapsesOn, endsOn }) {
   };
 }
 
+/** Names the earliest expiry that a booking can still beat, since `lapsesOn` is the latest. */
+function getUnscheduledPrompt(book, world, type, { lapsing, lapsesOn }) {
+  const [expiryDate = lapsesOn] = livePasses(book, type, world.now)
+    .filter(({ creditsLeft }) => creditsLeft > 0)
+    .map(lastDateOf)
+    .filter((date) => canBookBy(world, date));
+  const passLabel = expiryDate < lapsesOn ? 'first pass' : 'pass';
+  return {
+    kind: 'unscheduled',
+    title: `${bowlsInWords(lapsing, type)} to book`,
+    message: `Pick your days before your ${passLabel} ends on ${shortDate(expiryDate)}.`,
+  };
+}
+
 function creditsPrompt(book, world, type) {
   const schedule = scheduleOf(book, type);
   const forecast = forecastOf(book, world, type);
   if (forecast.lapsing && !canBookBy(world, forecast.lapsesOn)) {
     return lastDayPrompt(book, type, forecast);
   }
-  if (forecast.lapsing && !schedule?.active) {
-    return {
-      kind: 'unscheduled',
-      title: `${bowlsInWords(forecast.lapsing, type)} to book`,
-      message: `Pick your days before your pass ends on ${shortDate(forecast.lapsesOn)}.`,
-    };
-  }
+  if (forecast.lapsing && !schedule?.active)
+    return getUnscheduledPrompt(book, world, type, forecast);
   if (forecast.lapsing) {
     const title = `Don't lose your ${BOWL_NAMES[type].many}`;
     return { kind: 'lapsing', title, message: forecastInWords(forecast) };
