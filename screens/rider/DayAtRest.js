@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { isSunday } from '#domain/calendar';
+import { getClosedMessage } from '#domain/catalog/closedDays';
 import { counted, firstNameOf } from '#domain/wording';
 import Badge from '../../components/Badge';
 import BowlBanner from '../../components/BowlBanner';
@@ -9,6 +9,7 @@ import Stack from '../../components/Stack';
 import Text from '../../components/Text';
 import { useToday } from '../../hooks/useNow';
 import { useProfile } from '../../hooks/useProfile';
+import { useClosedDays } from '../../hooks/useSlots';
 import { GUTTER } from '../../utils/theme';
 
 const WAITING = {
@@ -17,12 +18,7 @@ const WAITING = {
   title: 'No drops yet',
   line: 'They appear here as the kitchen gives them to you.',
 };
-const SUNDAY = {
-  icon: 'sunny',
-  greeting: 'Hello',
-  title: 'No drops',
-  line: "We don't deliver on Sundays.",
-};
+const CLOSED = { icon: 'sunny', greeting: 'Hello', title: 'No drops' };
 const FINISHED = {
   icon: 'checkmark-done',
   greeting: 'Thanks',
@@ -35,7 +31,8 @@ export default function DayAtRest({ tally }) {
   const name = firstNameOf(useProfile().name);
   const { delivered = 0, failed = 0 } = tally ?? {};
   const ended = delivered + failed;
-  const emptyState = isSunday(useToday()) ? SUNDAY : WAITING;
+  const closedMessage = getClosedMessage(useToday(), useClosedDays().data);
+  const emptyState = closedMessage ? { ...CLOSED, line: closedMessage } : WAITING;
   const { icon, greeting, title, line } = ended ? FINISHED : emptyState;
   return (
     <Card flush>

@@ -5,6 +5,7 @@ import { businessInput } from '#domain/catalog/business';
 import { instantOf } from '#domain/calendar';
 import { isInCity } from '#domain/city';
 import { couponInput, couponStateOf } from '#domain/billing/couponTerms';
+import { getClosedMessage } from '#domain/catalog/closedDays';
 import { areaOf, CITY_PINCODES } from '#domain/catalog/pincodeDirectory';
 import { productInput } from '#domain/catalog/products';
 import { pincodesInput } from '#domain/catalog/serviceArea';
@@ -182,4 +183,11 @@ test("what is retired, off sale or emptied doesn't make a kitchen ready", () => 
     riders: [],
   });
   assert.deepEqual(Object.values(readiness), Array(6).fill(false));
+});
+
+test('only a closed day or a Sunday has a closed message', () => {
+  const closedDays = [{ date: '2027-01-14', reason: 'Uttarayan' }];
+  assert.equal(getClosedMessage('2027-01-14', closedDays), 'The kitchen is closed (Uttarayan).');
+  assert.equal(getClosedMessage('2027-01-17', closedDays), "We don't deliver on Sundays.");
+  assert.equal(getClosedMessage('2027-01-15', closedDays), null);
 });

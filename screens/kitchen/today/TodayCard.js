@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { isSunday } from '#domain/calendar';
+import { getClosedMessage } from '#domain/catalog/closedDays';
 import { countOf, dishesOf } from '#domain/fulfilment/prep';
 import { counted } from '#domain/wording';
 import Badge from '../../../components/Badge';
@@ -12,12 +12,6 @@ import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import { useClosedDays } from '../../../hooks/useSlots';
 import { GUTTER } from '../../../utils/theme';
-
-function whyQuiet(date, closedDays = []) {
-  const closure = closedDays.find((day) => day.date === date);
-  if (closure) return `The kitchen is closed (${closure.reason}).`;
-  return isSunday(date) ? "We don't deliver on Sundays." : 'Nothing is booked for today.';
-}
 
 export default function TodayCard({ date, orders }) {
   const navigation = useNavigation();
@@ -41,7 +35,11 @@ export default function TodayCard({ date, orders }) {
             {dish.name}
           </Text>
         ))}
-        {!drops && <Text type="small">{whyQuiet(date, closedDays)}</Text>}
+        {!drops && (
+          <Text type="small">
+            {getClosedMessage(date, closedDays) ?? 'Nothing is booked for today.'}
+          </Text>
+        )}
       </BowlBanner>
       {drops > 0 && (
         <Row justify="space-between" wrap style={styles.foot}>

@@ -11,6 +11,13 @@ export const reopenDayInput = form({ date: date('Pick a day') });
 
 export const closureOn = ({ closedDays = [] }, date) => closedDays.find((day) => day.date === date);
 
+/** Says why `date` has no deliveries, or returns null if the kitchen is open on it. */
+export function getClosedMessage(date, closedDays) {
+  const closure = closureOn({ closedDays }, date);
+  if (closure) return `The kitchen is closed (${closure.reason}).`;
+  return isSunday(date) ? "We don't deliver on Sundays." : null;
+}
+
 /** The kitchen can plan or close any delivery day from today up to this one. */
 export const lastDayToPlan = (today) => addDays(today, 366);
 
