@@ -4,7 +4,7 @@ import { creditsOf, lastDateOf, mealsToGo } from '#domain/booking/book';
 import { skipDelivery } from '#domain/booking/deliveryChanges';
 import { cancelAsOurFault, makeDeliveryGood } from '#domain/booking/ourFault';
 import { expirePasses, extendPass, voidPass } from '#domain/booking/passChanges';
-import { entryInWords, getMadeGoodNote } from '#domain/booking/words';
+import { creditFateInWords, entryInWords, getMadeGoodNote } from '#domain/booking/words';
 import { jan, openPaperBook, scheduledPaperBook } from '../support/paperBook.js';
 
 const credits = (paper, passId) =>
@@ -160,6 +160,12 @@ test('voiding a pass moves what another can pay for and cancels the rest', () =>
 
   paper.goTo(jan(8), '00:30');
   assert.throws(() => paper.run(voidPass, { passId: 'long' }), /has spent 1 credit/);
+});
+
+test('a delivery cancelled by a void says that its credit was refunded', () => {
+  const paper = scheduledPaperBook();
+  paper.run(voidPass, { passId: 'first' });
+  assert.equal(creditFateInWords(paper.on(jan(11))), '1 credit was part of that refund');
 });
 
 test('voiding a used pass refunds only its unspent credits', () => {

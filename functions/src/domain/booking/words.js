@@ -66,12 +66,12 @@ export const cancelReasonInWords = ({ cancelReason, cancelNote }) =>
 
 /** What became of a delivery's credits, or null when they simply paid for its bowls. */
 export function creditFateInWords(delivery) {
-  const { status, qty, madeGoodAt } = delivery;
+  const { status, qty, madeGoodAt, cancelReason } = delivery;
   const credits = counted(qty, 'credit');
   if (madeGoodAt) return `${credits} came back on a make-good pass`;
-  if (status === 'failed' || isForfeited(delivery)) {
-    return `${counted(qty, 'credit was', 'credits were')} used`;
-  }
+  const creditsWere = counted(qty, 'credit was', 'credits were');
+  if (status === 'failed' || isForfeited(delivery)) return `${creditsWere} used`;
+  if (cancelReason === 'pass_refunded') return `${creditsWere} part of that refund`;
   return holdsPlace(delivery) ? null : `${credits} went back to your pass`;
 }
 
