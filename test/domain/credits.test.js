@@ -165,7 +165,7 @@ test('voiding a pass moves what another can pay for and cancels the rest', () =>
 test('a delivery cancelled by a void says that its credit was refunded', () => {
   const paper = scheduledPaperBook();
   paper.run(voidPass, { passId: 'first' });
-  assert.equal(creditFateInWords(paper.on(jan(11))), '1 credit was part of that refund');
+  assert.equal(creditFateInWords(paper.on(jan(11))), '1 credit was part of the refund');
 });
 
 test('voiding a used pass refunds only its unspent credits', () => {

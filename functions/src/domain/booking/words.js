@@ -71,7 +71,7 @@ export function creditFateInWords(delivery) {
   if (madeGoodAt) return `${credits} came back on a make-good pass`;
   const creditsWere = counted(qty, 'credit was', 'credits were');
   if (status === 'failed' || isForfeited(delivery)) return `${creditsWere} used`;
-  if (cancelReason === 'pass_refunded') return `${creditsWere} part of that refund`;
+  if (cancelReason === 'pass_refunded') return `${creditsWere} part of the refund`;
   return holdsPlace(delivery) ? null : `${credits} went back to your pass`;
 }
 
