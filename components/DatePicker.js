@@ -47,7 +47,8 @@ export default function DatePicker({ value, onChange, min, max, whyNot, rangeFro
         onPress={() => onChange(date)}
         style={[
           styles.day,
-          off ? styles.off : styles.free,
+          outOfRange ? styles.off : styles.free,
+          reason && styles.blocked,
           (date === rangeFrom || (date > rangeFrom && date < value)) && styles.inRange,
           chosen && styles.chosen,
         ]}
@@ -121,6 +122,12 @@ const useStyles = themedStyles(({ colors, shadows }) => ({
   },
   free: { backgroundColor: colors.card, borderColor: colors.line },
   off: { opacity: 0.45 },
+  blocked: {
+    backgroundColor: 'transparent',
+    borderColor: colors.hint,
+    borderStyle: 'dashed',
+    opacity: 0.75,
+  },
   inRange: { backgroundColor: colors.fruitTint, borderColor: colors.fruitTint },
   chosen: { backgroundColor: colors.action, borderColor: colors.action, boxShadow: shadows.glow },
   caption: { fontSize: 10, lineHeight: 12, marginTop: -2 },

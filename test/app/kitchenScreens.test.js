@@ -2,10 +2,12 @@ import { createNavigationContainerRef, NavigationContainer } from '@react-naviga
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { addDays } from '#domain/calendar';
+import VoidSheet from '../../components/VoidSheet';
 import CustomerScreen from '../../screens/kitchen/customers/CustomerScreen';
 import MakeGoodSheet from '../../screens/kitchen/customers/MakeGoodSheet';
 import DishFormScreen from '../../screens/kitchen/menu/DishFormScreen';
 import PrepListScreen from '../../screens/kitchen/prep/PrepListScreen';
+import AddStaffSheet from '../../screens/kitchen/staff/AddStaffSheet';
 import { answering, renderWithFakes } from './support/renderWithFakes';
 import { recordsIn } from './support/snapshotFirebase';
 
@@ -62,6 +64,43 @@ test("the keyboard's Done key does not make a delivery good", async () => {
   await userEvent.type(screen.getByLabelText('Note'), 'Lid was open', { submitEditing: true });
 
   expect(makeGood).not.toHaveBeenCalled();
+});
+
+test("the keyboard's Done key does not void a pass", async () => {
+  const voidPass = jest.fn();
+  const pass = {
+    id: 'pass-1',
+    name: 'Salad 5',
+    paidPaise: 995_00,
+    creditsTotal: 5,
+    creditsLeft: 5,
+    creditsLapsed: 0,
+  };
+  await renderWithFakes(
+    <VoidSheet
+      pass={pass}
+      contact={{ name: 'Asha' }}
+      deliveries={[]}
+      reason="Paid twice"
+      onClose={jest.fn()}
+    />,
+    { apis: { sales: { voidPass } } },
+  );
+
+  await userEvent.type(screen.getByLabelText('Refund reference'), 'UTR 7', { submitEditing: true });
+
+  expect(voidPass).not.toHaveBeenCalled();
+});
+
+test("the keyboard's Done key does not add staff before a role is chosen", async () => {
+  const grant = jest.fn();
+  await renderWithFakes(<AddStaffSheet onClose={jest.fn()} />, { apis: { staff: { grant } } });
+
+  await userEvent.type(screen.getByLabelText('Mobile number'), '9825012345', {
+    submitEditing: true,
+  });
+
+  expect(grant).not.toHaveBeenCalled();
 });
 
 test('selected overdue orders can be marked not delivered', async () => {

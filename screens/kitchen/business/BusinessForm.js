@@ -30,7 +30,7 @@ export default function BusinessForm({ title, business }) {
       form={form}
       title={title}
       subtitle={
-        business ? 'Invoices already issued stay as they are' : 'Nothing is sold until these are in'
+        business ? 'Issued invoices stay as they are' : 'Nothing is sold until these are in'
       }
       saveLabel="Save details"
     >
@@ -50,7 +50,6 @@ export default function BusinessForm({ title, business }) {
         label="Address"
         placeholder="Street, area, city and pincode"
         autoCapitalize="words"
-        style={{ minHeight: 72 }}
       />
       <FormField
         form={form}

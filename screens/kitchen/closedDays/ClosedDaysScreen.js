@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { lastDayToPlan } from '#domain/catalog/closedDays';
 import Card from '../../../components/Card';
 import DatePicker from '../../../components/DatePicker';
 import ListCard from '../../../components/ListCard';
-import ListRow from '../../../components/ListRow';
 import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
@@ -12,6 +12,7 @@ import { useToday } from '../../../hooks/useNow';
 import { useClosedDays } from '../../../hooks/useSlots';
 import CloseDaySheet from './CloseDaySheet';
 import ClosureRow from './ClosureRow';
+import NextClosure from './NextClosure';
 
 export default function ClosedDaysScreen() {
   const today = useToday();
@@ -20,34 +21,31 @@ export default function ClosedDaysScreen() {
   const coming = query.data?.filter(({ date }) => date >= today);
 
   return (
-    <Screen title="Closed days" subtitle="Pick a day to close the kitchen.">
+    <Screen title="Closed days" subtitle="Pick a day to close the kitchen">
       <Loaded queries={[query]} skeleton={<SkeletonCards heights={[350, 130]} />}>
         {() => (
           <>
-            <Card style={{ padding: 10 }}>
-              <DatePicker
-                value={closing}
-                min={today}
-                max={lastDayToPlan(today)}
-                whyNot={(date) => coming.some((closure) => closure.date === date) && 'Closed'}
-                onChange={setClosing}
-              />
+            <Card flush>
+              <NextClosure closure={coming[0]} today={today} />
+              <View style={{ padding: 10 }}>
+                <DatePicker
+                  value={closing}
+                  min={today}
+                  max={lastDayToPlan(today)}
+                  whyNot={(date) => coming.some((closure) => closure.date === date) && 'Closed'}
+                  onChange={setClosing}
+                />
+              </View>
             </Card>
-            <Section title="Coming closures">
-              <ListCard>
-                {coming.map((closure) => (
-                  <ClosureRow key={closure.date} closure={closure} />
-                ))}
-                {!coming.length && (
-                  <ListRow
-                    icon="sunny-outline"
-                    tone="good"
-                    title="Open every Monday to Saturday"
-                    detail="Close festivals early, and nobody books them."
-                  />
-                )}
-              </ListCard>
-            </Section>
+            {coming.length > 0 && (
+              <Section title="Coming closures">
+                <ListCard>
+                  {coming.map((closure) => (
+                    <ClosureRow key={closure.date} closure={closure} />
+                  ))}
+                </ListCard>
+              </Section>
+            )}
           </>
         )}
       </Loaded>

@@ -15,7 +15,7 @@ export default function ClosureRow({ closure: { date, reason } }) {
       icon: 'sunny',
       title: `Reopen ${shortDate(date)}?`,
       message:
-        'Customers can book it at once. Cancelled deliveries stay cancelled, but schedules book the day again each morning until a day before its cutoff.',
+        'Customers can book it at once, and keep their make-good passes. Schedules book it again at 6 am, if its cutoff is still over a day away.',
       yes: 'Reopen',
       no: 'Keep it closed',
     });

@@ -3,6 +3,7 @@ import { couponStateOf, discountInWords } from '#domain/billing/couponTerms';
 import { fullDate, rupees } from '#domain/wording';
 import Card from '../../../components/Card';
 import Meter from '../../../components/Meter';
+import Perforation from '../../../components/Perforation';
 import Row from '../../../components/Row';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
@@ -14,7 +15,7 @@ const TONES = { live: 'good', claimed: 'warning', ended: 'neutral' };
 const termsOf = ({ perUserLimit, minPaise }) =>
   [
     minPaise > 0 ? `Passes from ${rupees(minPaise)}` : 'Any pass',
-    perUserLimit === 1 ? 'once each' : `${perUserLimit} times each`,
+    perUserLimit === 1 ? 'once each' : `${perUserLimit}\u00a0times\u00a0each`,
   ].join(' · ');
 
 export default function CouponCard({ coupon, ...card }) {
@@ -37,6 +38,7 @@ export default function CouponCard({ coupon, ...card }) {
         <Text type="label" color={ink}>
           off
         </Text>
+        <Perforation edge="right" />
       </View>
       <Stack gap={3} grow style={styles.face}>
         <Text type="title" maxFontSizeMultiplier={1.4}>
@@ -48,7 +50,7 @@ export default function CouponCard({ coupon, ...card }) {
         <Meter share={(used + held) / maxUses} color={ink} height={8} style={styles.uses} />
         <Row gap={0} justify="space-between" wrap>
           <Text type="smallStrong" style={styles.count}>
-            {used} of {maxUses} used{held > 0 && `, ${held} at checkout`}
+            {used} of {maxUses} used{held > 0 && `, ${held}\u00a0at\u00a0checkout`}
           </Text>
           <Text type="small" color="soft">
             {state === 'ended' ? 'Ended' : 'Till'} {fullDate(validTo)}

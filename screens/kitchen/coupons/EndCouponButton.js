@@ -11,6 +11,7 @@ export default function EndCouponButton({ code, onDone }) {
       title: `End ${code} now?`,
       message: 'Anyone already paying keeps the discount. A new last day brings it back.',
       yes: 'End coupon',
+      icon: 'pricetag',
       danger: true,
     });
     if (agreed) end.run(code, { onDone });

@@ -83,7 +83,7 @@ export default function CustomerScreen({ navigation, route }) {
           compact
           kind="quiet"
           icon={showsComing ? 'chevron-up' : 'chevron-down'}
-          label={`${coming} on later days`}
+          label={`${showsComing ? 'Hide' : 'Show'} ${coming} coming up`}
           aria-expanded={showsComing}
           onPress={() => setShowsComing(!showsComing)}
           style={styles.fold}

@@ -1,6 +1,7 @@
 import { bowlsInWords } from '#domain/booking/planWords';
 import { FAIL_REASONS } from '#domain/fulfilment/failReasons';
 import { STATUS_NAMES } from '#domain/statuses';
+import Icon from '../../../components/Icon';
 import Row from '../../../components/Row';
 import StatusBadge from '../../../components/StatusBadge';
 import Text from '../../../components/Text';
@@ -39,6 +40,9 @@ export default function OrderRow({ row: { orders, isLast }, view, work }) {
           <Text type="small" color="soft" numberOfLines={1} grow>
             {desk}
           </Text>
+          {note === riderName && (
+            <Icon name="bicycle" size={15} color="soft" style={styles.riderIcon} />
+          )}
           <Text type="smallStrong" color={isHeldUp ? 'danger' : 'soft'} style={styles.aside}>
             {note}
           </Text>
@@ -61,5 +65,6 @@ const useStyles = themedStyles(({ colors }) => ({
     borderBottomRightRadius: RADIUS.card,
   },
   order: { flex: 1, gap: 2, paddingVertical: 10, paddingRight: 14 },
+  riderIcon: { marginRight: -3 },
   aside: { maxWidth: '50%' },
 }));

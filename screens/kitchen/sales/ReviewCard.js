@@ -1,12 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { spentFrom } from '#domain/booking/book';
-import { phoneInWords } from '#domain/accounts/phone';
 import { counted, moment, rupees } from '#domain/wording';
-import Avatar from '../../../components/Avatar';
 import Card from '../../../components/Card';
-import CardStrip from '../../../components/CardStrip';
 import Divider from '../../../components/Divider';
+import EmblemBanner from '../../../components/EmblemBanner';
 import ListRow from '../../../components/ListRow';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
@@ -17,11 +14,12 @@ import { useNow } from '../../../hooks/useNow';
 import { useOnline } from '../../../hooks/useOnline';
 import { useSettleReview } from '../../../hooks/useSales';
 import { problemOf } from '../../../utils/problem';
+import { GUTTER } from '../../../utils/theme';
+import PayerRow from './PayerRow';
 import { reviewInWords } from './reviewWords';
 
 export default function ReviewCard({ payment, onVoid }) {
   const { id: paymentId, userId: customerId, passId, gatewayOrderId, createdAt } = payment;
-  const navigation = useNavigation();
   const { colors } = useTheme();
   const now = useNow();
   const confirm = useConfirm();
@@ -31,8 +29,7 @@ export default function ReviewCard({ payment, onVoid }) {
   const { contact, passes, unfinished: deliveries } = customer.data ?? {};
   const pass = passes?.find(({ id }) => id === passId);
   const spent = pass && spentFrom(pass, deliveries, now);
-  const problem = customer.isError ? problemOf(customer.error) : null;
-  const isRemoved = problem?.reason === 'not-found';
+  const isRemoved = customer.isError && problemOf(customer.error).reason === 'not-found';
   const { title, story, ways } = reviewInWords(payment, isRemoved);
 
   async function settleAs({ settledAs, row, question }) {
@@ -41,28 +38,15 @@ export default function ReviewCard({ payment, onVoid }) {
 
   return (
     <Card flush testID="payment-review">
-      <CardStrip tone="warning">
-        <Text type="label" color="warning" role="heading" aria-level={2}>
-          {title}
-        </Text>
-        <Text type="tag">{moment(createdAt, now)}</Text>
-      </CardStrip>
+      <EmblemBanner
+        tone="warning"
+        icon="card"
+        label={title}
+        value={rupees(payment.receivedPaise ?? payment.amountPaise)}
+        detail={moment(createdAt, now)}
+      />
       <Stack gap={0} style={styles.body}>
-        {contact ? (
-          <ListRow
-            leading={<Avatar name={contact.name} size={36} />}
-            title={contact.name}
-            detail={contact.phone && phoneInWords(contact.phone)}
-            onPress={() => navigation.navigate('Customer', { customerId })}
-          />
-        ) : (
-          <ListRow
-            icon="person-outline"
-            title={isRemoved ? 'A deleted account' : 'Customer'}
-            detail={!isRemoved && (problem?.message ?? 'Looking them up…')}
-            onPress={isRemoved ? undefined : customer.refetch}
-          />
-        )}
+        <PayerRow customerId={customerId} customer={customer} isRemoved={isRemoved} />
         <Text>{story}</Text>
         <Text type="small" color="soft" selectable style={styles.reference}>
           At your provider: {gatewayOrderId}
@@ -100,6 +84,6 @@ export default function ReviewCard({ payment, onVoid }) {
 }
 
 const styles = StyleSheet.create({
-  body: { paddingHorizontal: 14, paddingVertical: 4 },
+  body: { paddingHorizontal: GUTTER, paddingVertical: 4 },
   reference: { marginTop: 4, marginBottom: 12 },
 });

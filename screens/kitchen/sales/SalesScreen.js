@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { firstDayOf, monthAfter, monthBefore, monthOf } from '#domain/billing/sales';
 import { monthAndYear } from '#domain/wording';
-import Card from '../../../components/Card';
 import CreditNoteLine from '../../../components/CreditNoteLine';
 import EmptyState from '../../../components/EmptyState';
 import FileButtons from '../../../components/FileButtons';
+import IconButton from '../../../components/IconButton';
 import ListCard from '../../../components/ListCard';
 import Loaded from '../../../components/Loaded';
-import PeriodStepper from '../../../components/PeriodStepper';
+import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
 import SkeletonCards from '../../../components/SkeletonCards';
@@ -40,18 +40,23 @@ export default function SalesScreen() {
   return (
     <Screen
       title="Sales"
-      pinned={
-        <Card style={{ padding: 6 }}>
-          <PeriodStepper
-            title={name}
-            back={{ label: 'Previous month', onPress: () => setPicked(monthBefore(month)) }}
-            forward={{
-              label: 'Next month',
-              disabled: month >= thisMonth,
-              onPress: () => setPicked(monthAfter(month)),
-            }}
+      subtitle={name}
+      aside={
+        <Row gap={8}>
+          <IconButton
+            icon="caret-back"
+            color="link"
+            label="Previous month"
+            onPress={() => setPicked(monthBefore(month))}
           />
-        </Card>
+          <IconButton
+            icon="caret-forward"
+            color="link"
+            label="Next month"
+            disabled={month >= thisMonth}
+            onPress={() => setPicked(monthAfter(month))}
+          />
+        </Row>
       }
       footer={footer}
     >

@@ -2,11 +2,10 @@ import { StyleSheet } from 'react-native';
 import { counted, rupees } from '#domain/wording';
 import Card from '../../../components/Card';
 import Divider from '../../../components/Divider';
-import Icon from '../../../components/Icon';
+import EmblemBanner from '../../../components/EmblemBanner';
 import Row from '../../../components/Row';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
-import { useTheme } from '../../../context/ThemeContext';
 import { GUTTER } from '../../../utils/theme';
 
 const line = (label, paise) => (
@@ -17,17 +16,16 @@ const line = (label, paise) => (
 );
 
 export default function SalesTotals({ sales: { sold, refunded, net } }) {
-  const { ground } = useTheme().tones.good;
   const split = { Taxable: net.taxablePaise, CGST: net.cgstPaise, SGST: net.sgstPaise };
   return (
     <Card flush testID="sales-totals">
-      <Stack gap={0} style={[styles.part, styles.face, { backgroundColor: ground }]}>
-        <Icon name="wallet" size={84} color="salad" style={styles.emblem} />
-        <Text type="label" color="salad">
-          Net sales, with GST
-        </Text>
-        <Text type="display">{rupees(net.totalPaise)}</Text>
-      </Stack>
+      <EmblemBanner
+        tone="good"
+        icon="wallet"
+        label="Net sales"
+        value={rupees(net.totalPaise)}
+        detail="With GST, after refunds"
+      />
       <Stack gap={8} style={styles.part}>
         {line(`${counted(sold.count, 'pass', 'passes')} sold`, sold.totalPaise)}
         {refunded.count > 0 && line(counted(refunded.count, 'refund'), -refunded.totalPaise)}
@@ -49,12 +47,4 @@ export default function SalesTotals({ sales: { sold, refunded, net } }) {
 
 const styles = StyleSheet.create({
   part: { paddingHorizontal: GUTTER, paddingVertical: 14 },
-  face: { overflow: 'hidden' },
-  emblem: {
-    position: 'absolute',
-    right: 12,
-    bottom: -14,
-    opacity: 0.22,
-    transform: [{ rotate: '-12deg' }],
-  },
 });

@@ -11,6 +11,7 @@ import Row from '../../../components/Row';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useServerForm } from '../../../hooks/useServerForm';
 import { useAddPincodes } from '../../../hooks/useSettings';
+import { getFontScale } from '../../../utils/fontScale';
 
 const BLANK = { pincodes: '' };
 const readSoFar = v.fallback(pincodeList, []);
@@ -42,7 +43,7 @@ export default function PincodeForm({ served, onAdded }) {
         placeholder="Type or paste, with commas, spaces or line breaks"
         keyboardType="numbers-and-punctuation"
         autoCorrect={false}
-        style={{ minHeight: 72 }}
+        style={{ minHeight: 72 * getFontScale() }}
       />
       {read.length > 0 && (
         <Row gap={6} wrap>

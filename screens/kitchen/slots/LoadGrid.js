@@ -4,7 +4,7 @@ import DayLoad from './DayLoad';
 /** Two weeks of `loads`, one over the other. */
 export default function LoadGrid({ loads, capacity }) {
   return (
-    <Row gap={4} align="stretch" wrap>
+    <Row gap={3} align="stretch" wrap>
       {loads.map((load) => (
         <DayLoad key={load.date} capacity={capacity} {...load} />
       ))}

@@ -1,5 +1,4 @@
 import Button from '../../../components/Button';
-import Card from '../../../components/Card';
 import Row from '../../../components/Row';
 import { useToast } from '../../../context/OverlayContext';
 import { useRestoreSlot, useRetireSlot } from '../../../hooks/useSlots';
@@ -20,8 +19,7 @@ export default function SlotCard({ slot, onEdit, onInUse }) {
   };
 
   return (
-    <Card gap={12} testID="slot-card">
-      <SlotSummary slot={slot} />
+    <SlotSummary slot={slot} testID="slot-card">
       <Row gap={8}>
         <Button
           compact
@@ -44,6 +42,6 @@ export default function SlotCard({ slot, onEdit, onInUse }) {
           onPress={() => retire.run({ slotId: slot.id }, outcomes)}
         />
       </Row>
-    </Card>
+    </SlotSummary>
   );
 }

@@ -1,6 +1,5 @@
 import { endAfterMove, slotFields, slotInput } from '#domain/catalog/slots';
 import { clockTime, counted } from '#domain/wording';
-import Card from '../../../components/Card';
 import EditorScreen from '../../../components/EditorScreen';
 import FieldPair from '../../../components/FieldPair';
 import FormField from '../../../components/FormField';
@@ -53,9 +52,7 @@ export default function SlotForm({ title, slot = USUAL }) {
 
   return (
     <EditorScreen form={form} title={title} saveLabel="Save slot">
-      <Card gap={12} testID="preview">
-        <SlotSummary slot={draft} />
-      </Card>
+      <SlotSummary slot={draft} testID="preview" />
       <FormField
         form={form}
         name="label"

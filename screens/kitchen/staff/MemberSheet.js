@@ -44,6 +44,7 @@ export default function MemberSheet({ member, onClose }) {
         ? LOCKED_OUT
         : 'They lose the staff screens at once, and can still use Katori as a customer.',
       yes: 'Remove',
+      icon: 'person-remove',
       danger: true,
     });
     if (agreed) remove.run(member.id, { onDone });

@@ -9,6 +9,7 @@ import { useStaff } from '../../../hooks/useStaff';
 import AddStaffSheet from './AddStaffSheet';
 import MemberRow from './MemberRow';
 import MemberSheet from './MemberSheet';
+import TeamSummary from './TeamSummary';
 
 export default function StaffScreen({ navigation }) {
   const [adding, setAdding] = useState(false);
@@ -53,7 +54,12 @@ export default function StaffScreen({ navigation }) {
         cardHeight={72}
         add={{ label: 'Add someone', icon: 'person-add', onPress: () => setAdding(true) }}
       >
-        {renderRoles}
+        {(staff) => (
+          <>
+            <TeamSummary staff={staff} />
+            {renderRoles(staff)}
+          </>
+        )}
       </ShelfScreen>
       {adding && <AddStaffSheet onClose={() => setAdding(false)} />}
       {opened && <MemberSheet member={opened} onClose={() => setOpened(null)} />}

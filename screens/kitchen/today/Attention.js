@@ -14,7 +14,7 @@ import { useOpenReports } from '../../../hooks/useReports';
 import { usePaymentReviews } from '../../../hooks/useSales';
 import { concernsOf } from './concerns';
 
-export default function Attention({ orders }) {
+export default function Attention({ orders, isSetupIncomplete }) {
   const navigation = useNavigation();
   const now = useNow();
   // A slow count must not hold back the lines about today.
@@ -31,7 +31,10 @@ export default function Attention({ orders }) {
     const menuGaps = menuGapsOf(ahead ?? [], { menuDays, items });
     const concerns = concernsOf({ orders, overdue, menuGaps, reports, payments }, now);
     if (!concerns.length) {
-      return ahead && <Notice tone="good" message="Nothing needs your attention." />;
+      return (
+        ahead &&
+        !isSetupIncomplete && <Notice tone="good" message="Nothing needs your attention." />
+      );
     }
     return (
       <Section title="Needs attention">

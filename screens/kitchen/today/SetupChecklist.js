@@ -1,16 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { readinessOf } from '#domain/catalog/setup';
 import Badge from '../../../components/Badge';
 import BowlBanner from '../../../components/BowlBanner';
 import Card from '../../../components/Card';
 import ListRow from '../../../components/ListRow';
 import Text from '../../../components/Text';
-import { useMenuDays } from '../../../hooks/useMenu';
-import { useProducts } from '../../../hooks/useProducts';
-import { useSettings } from '../../../hooks/useSettings';
-import { useSlots } from '../../../hooks/useSlots';
-import { useRiders } from '../../../hooks/useStaff';
 import { GUTTER } from '../../../utils/theme';
 
 const STEPS = [
@@ -58,21 +52,10 @@ const STEPS = [
   },
 ];
 
-/** What a new kitchen still has to do. It shows nothing once the kitchen can sell and deliver. */
-export default function SetupChecklist() {
+/** What a new kitchen still has to do. */
+export default function SetupChecklist({ readiness }) {
   const navigation = useNavigation();
-  const kitchen = {
-    business: useSettings('business').data,
-    serviceArea: useSettings('serviceArea').data,
-    slots: useSlots().data,
-    products: useProducts().data,
-    menuDays: useMenuDays().data,
-    riders: useRiders().data,
-  };
-  if (Object.values(kitchen).includes(undefined)) return null;
-  const has = readinessOf(kitchen);
-  const done = STEPS.filter(({ need }) => has[need]).length;
-  if (done === STEPS.length) return null;
+  const done = STEPS.filter(({ need }) => readiness[need]).length;
 
   return (
     <Card flush testID="setup-checklist">
@@ -89,7 +72,7 @@ export default function SetupChecklist() {
             key={need}
             title={title}
             onPress={() => navigation.navigate(route)}
-            {...(has[need]
+            {...(readiness[need]
               ? { icon: 'checkmark', tone: 'good', 'aria-label': `${title}, done` }
               : toDo)}
           />

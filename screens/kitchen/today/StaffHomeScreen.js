@@ -11,24 +11,28 @@ import BowlsAhead from './BowlsAhead';
 import SetupChecklist from './SetupChecklist';
 import SlotProgress from './SlotProgress';
 import TodayCard from './TodayCard';
+import { useSetupStatus } from './useSetupStatus';
 
 export default function StaffHomeScreen() {
   const today = useToday();
   const { name } = useProfile();
+  const setup = useSetupStatus();
   return (
     <Screen
       title={`Hello, ${firstNameOf(name)}`}
       subtitle={`${weekdayName(weekdayOf(today))} ${dayAndMonth(today)} in the kitchen`}
     >
-      <SetupChecklist />
+      {setup.isIncomplete && <SetupChecklist readiness={setup.readiness} />}
       <Loaded
         queries={[useDayOrders(today)]}
         skeleton={<SkeletonCards heights={[244, 120, 220]} />}
       >
         {(orders) => (
           <>
-            <TodayCard date={today} orders={orders} />
-            <Attention orders={orders} />
+            {(orders.length > 0 || !setup.isIncomplete) && (
+              <TodayCard date={today} orders={orders} />
+            )}
+            <Attention orders={orders} isSetupIncomplete={setup.isIncomplete} />
             {orders.length > 0 && <SlotProgress orders={orders} />}
             <BowlsAhead />
           </>

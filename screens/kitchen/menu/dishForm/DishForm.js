@@ -47,7 +47,7 @@ export default function DishForm({ menu, item, start }) {
     <EditorScreen
       form={form}
       title={item ? 'Edit dish' : 'New dish'}
-      subtitle={item ? 'Past orders stay as they were.' : 'Every dish is vegetarian.'}
+      subtitle={item ? 'Past orders stay as they were' : 'Every dish is vegetarian'}
       saveLabel="Save dish"
       saveDisabled={upload.pending}
     >

@@ -76,7 +76,7 @@ export default function PhotoField({ form: { control, setError, clearErrors }, u
       </Stack>
       {field.value ? (
         <IconButton
-          icon="close"
+          icon="trash-outline"
           label="Remove photo"
           style={styles.corner}
           onPress={() => field.onChange(null)}

@@ -11,11 +11,7 @@ function whereShown([first, ...others]) {
 /** A fact, pictured by the first of the `dishes` that show it. */
 export default function FactCard({ fact, dishes, onPress }) {
   return (
-    <PictureCard
-      item={dishes[0] ?? { type: 'fruit' }}
-
-      onPress={onPress}
-    >
+    <PictureCard item={dishes[0] ?? { type: 'fruit' }} onPress={onPress}>
       <FruitFact fact={fact} />
       <Text type="smallStrong" color={dishes.length ? 'ink' : 'warning'} style={styles.where}>
         {whereShown(dishes)}

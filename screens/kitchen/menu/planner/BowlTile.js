@@ -8,6 +8,7 @@ import IconDisc from '../../../../components/IconDisc';
 import Row from '../../../../components/Row';
 import Text from '../../../../components/Text';
 import { themedStyles } from '../../../../context/ThemeContext';
+import { getFontScale } from '../../../../utils/fontScale';
 
 /** One bowl of one day: its dish, or the gap where one should go. */
 export default function BowlTile({ bowl: { date, type, item, booked }, onPress }) {
@@ -24,7 +25,9 @@ export default function BowlTile({ bowl: { date, type, item, booked }, onPress }
         <Text type="label" align="center">
           {words}
         </Text>
-        {bookings && <Badge tone="warning" icon="alert-circle" label={bookings} />}
+        {bookings && (
+          <Badge tone="warning" icon="alert-circle" label={bookings} style={styles.badge} />
+        )}
       </Card>
     );
   }
@@ -46,6 +49,9 @@ const useStyles = themedStyles(({ colors }) => ({
   tile: { flexGrow: 1 },
   gap: {
     paddingHorizontal: 8,
+    // Clears the badge.
+    paddingTop: 20 + 16 * getFontScale(),
+    paddingBottom: 24,
     alignItems: 'center',
     justifyContent: 'center',
     borderStyle: 'dashed',
