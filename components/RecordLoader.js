@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import EmptyState from './EmptyState';
 import Loaded from './Loaded';
 import Screen from './Screen';
-import SkeletonCards from './SkeletonCards';
+import SkeletonForm from './SkeletonForm';
 
 /** Calls `children(record, title)` with the record `id` of `query`, or with none for a new `thing`. */
 export default function RecordLoader({ query, id, thing, children }) {
@@ -13,7 +13,7 @@ export default function RecordLoader({ query, id, thing, children }) {
 
   return (
     <Screen title={title}>
-      <Loaded queries={[query]} skeleton={<SkeletonCards heights={[132, 72, 72, 72]} />}>
+      <Loaded queries={[query]} skeleton={<SkeletonForm />}>
         {() => (
           <EmptyState
             icon="help-circle-outline"

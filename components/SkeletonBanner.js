@@ -17,8 +17,8 @@ export default function SkeletonBanner({ height = 176, children }) {
           <SkeletonShape width="46%" height={22} />
           <SkeletonShape width="36%" />
         </Stack>
-        <Divider />
-        <Stack style={styles.body}>{children}</Stack>
+        {children && <Divider />}
+        {children && <Stack style={styles.body}>{children}</Stack>}
       </View>
     </Skeleton>
   );

@@ -5,11 +5,11 @@ import EmptyState from '../../components/EmptyState';
 import Loaded from '../../components/Loaded';
 import Screen from '../../components/Screen';
 import Section from '../../components/Section';
-import SkeletonCards from '../../components/SkeletonCards';
 import { useDrops } from '../../hooks/useDrops';
 import BuildingCard from './BuildingCard';
 import DropActions from './DropActions';
 import DropDetails from './DropDetails';
+import DropSkeleton from './DropSkeleton';
 import EndDropSheet from './EndDropSheet';
 import SharingStatus from './SharingStatus';
 
@@ -28,7 +28,7 @@ export default function DropScreen({ navigation, route }) {
       pinned={<SharingStatus />}
       footer={drop && <DropActions drop={drop} onEnd={(to) => setEnding({ drop, to })} />}
     >
-      <Loaded queries={[drops]} skeleton={<SkeletonCards heights={[190, 104, 180]} />}>
+      <Loaded queries={[drops]} skeleton={<DropSkeleton />}>
         {() =>
           drop ? (
             <DropDetails drop={drop} />

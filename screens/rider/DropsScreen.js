@@ -3,11 +3,11 @@ import Badge from '../../components/Badge';
 import CallCard from '../../components/CallCard';
 import Loaded from '../../components/Loaded';
 import Screen from '../../components/Screen';
-import SkeletonCards from '../../components/SkeletonCards';
 import { useDrops } from '../../hooks/useDrops';
 import { useToday } from '../../hooks/useNow';
 import { useSettings } from '../../hooks/useSettings';
 import DropList from './DropList';
+import DropsSkeleton from './DropsSkeleton';
 import SharingStatus from './SharingStatus';
 
 export default function DropsScreen() {
@@ -20,7 +20,7 @@ export default function DropsScreen() {
       aside={<Badge raised icon="calendar-outline" label={shortDate(today)} />}
       pinned={<SharingStatus />}
     >
-      <Loaded queries={[drops]} skeleton={<SkeletonCards heights={[132, 60, 250, 150]} />}>
+      <Loaded queries={[drops]} skeleton={<DropsSkeleton />}>
         {(todays) => <DropList drops={todays} />}
       </Loaded>
       <CallCard who="the kitchen" phone={business?.supportPhone} />

@@ -18,8 +18,8 @@ test("the demo kitchen's day", async ({ page, demo: _seeded }) => {
   await button(page, /^Start preparing/).click();
   await captureWhenVisible(page, 'Start preparing?', 'kitchen-prep-confirm');
   await button(page, 'Not yet').click();
-  await button(page, /^Date:/).click();
-  await captureWhenVisible(page, 'Pick a day', 'kitchen-prep-date');
+  await button(page, 'Pick a day').click();
+  await captureWhenVisible(page, 'January 2027', 'kitchen-prep-date');
   await button(page, 'Close').click();
 
   await button(page, /^Rohan,/).click();

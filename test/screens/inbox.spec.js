@@ -32,10 +32,13 @@ test('announcements', async ({ page, demo: _ }) => {
   await field(page, 'Headline').fill('Ponk is back');
   await field(page, 'Message').fill('Tender green jowar from Surat, in a salad all next week.');
   await capture(page, 'kitchen-announcement-form');
+  await button(page, /^Send to/).click();
+  await expect(button(page, 'Send now')).toBeVisible();
+  await capture(page, 'kitchen-announcement-confirm');
 });
 
 test('announcements with nobody to hear them', async ({ page, kitchen }) => {
   await openAs(page, await kitchen.addPerson({ role: 'kitchen' }), '/announcements');
-  await expect(shown(page, 'Nobody takes offers')).toBeVisible();
+  await expect(shown(page, 'Nobody yet')).toBeVisible();
   await capture(page, 'kitchen-announcements-empty');
 });

@@ -6,7 +6,8 @@ import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import { groupedList } from '../../../components/groupedList';
 import ListScreen from '../../../components/ListScreen';
-import SkeletonCards from '../../../components/SkeletonCards';
+import SkeletonBanner from '../../../components/SkeletonBanner';
+import SkeletonList from '../../../components/SkeletonList';
 import { useAnnouncements, useAudience } from '../../../hooks/useAnnouncements';
 import { useToday } from '../../../hooks/useNow';
 import AudienceCard from './AudienceCard';
@@ -30,7 +31,12 @@ export default function AnnouncementsScreen() {
       <ListScreen
         title="Announcements"
         queries={[sent, audience]}
-        skeleton={<SkeletonCards heights={[96, 120, 120]} />}
+        skeleton={
+          <>
+            <SkeletonBanner height={99} />
+            <SkeletonList rowCount={2} pictureSize={46} />
+          </>
+        }
         empty={
           <EmptyState
             icon="megaphone-outline"

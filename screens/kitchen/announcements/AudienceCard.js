@@ -1,10 +1,7 @@
 import { ANNOUNCEMENTS_A_DAY } from '#domain/messaging/announcements';
 import { counted } from '#domain/wording';
 import Card from '../../../components/Card';
-import IconDisc from '../../../components/IconDisc';
-import Row from '../../../components/Row';
-import Stack from '../../../components/Stack';
-import Text from '../../../components/Text';
+import EmblemBanner from '../../../components/EmblemBanner';
 import { GUTTER } from '../../../utils/theme';
 
 function allowanceInWords(readers, leftToday) {
@@ -16,18 +13,14 @@ function allowanceInWords(readers, leftToday) {
 
 export default function AudienceCard({ readers, leftToday }) {
   return (
-    <Card style={{ marginBottom: GUTTER }}>
-      <Row gap={12}>
-        <IconDisc name="people" tone={readers ? 'good' : 'neutral'} size={46} />
-        <Stack gap={2} grow>
-          <Text type="heading">
-            {readers ? counted(readers, 'customer takes', 'customers take') : 'Nobody takes'} offers
-          </Text>
-          <Text type="small" color="soft">
-            {allowanceInWords(readers, leftToday)}
-          </Text>
-        </Stack>
-      </Row>
+    <Card flush style={{ marginBottom: GUTTER }}>
+      <EmblemBanner
+        tone="fruit"
+        icon="megaphone"
+        label="Taking offers"
+        value={readers ? counted(readers, 'customer') : 'Nobody yet'}
+        detail={allowanceInWords(readers, leftToday)}
+      />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
-import SkeletonCards from '../../../components/SkeletonCards';
+import SkeletonForm from '../../../components/SkeletonForm';
 import { useSettings } from '../../../hooks/useSettings';
 import BusinessForm from './BusinessForm';
 
@@ -11,7 +11,7 @@ export default function BusinessScreen() {
   if (query.data !== undefined) return <BusinessForm title={TITLE} business={query.data} />;
   return (
     <Screen title={TITLE}>
-      <Loaded queries={[query]} skeleton={<SkeletonCards heights={[200, 72, 120, 72]} />} />
+      <Loaded queries={[query]} skeleton={<SkeletonForm previewHeight={226} />} />
     </Screen>
   );
 }

@@ -7,10 +7,10 @@ import ListCard from '../../../components/ListCard';
 import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
-import SkeletonCards from '../../../components/SkeletonCards';
 import { useToday } from '../../../hooks/useNow';
 import { useClosedDays } from '../../../hooks/useSlots';
 import CloseDaySheet from './CloseDaySheet';
+import ClosedDaysSkeleton from './ClosedDaysSkeleton';
 import ClosureRow from './ClosureRow';
 import NextClosure from './NextClosure';
 
@@ -22,7 +22,7 @@ export default function ClosedDaysScreen() {
 
   return (
     <Screen title="Closed days" subtitle="Pick a day to close the kitchen">
-      <Loaded queries={[query]} skeleton={<SkeletonCards heights={[350, 130]} />}>
+      <Loaded queries={[query]} skeleton={<ClosedDaysSkeleton />}>
         {() => (
           <>
             <Card flush>

@@ -1,6 +1,7 @@
 import { couponStateOf } from '#domain/billing/couponTerms';
 import Section from '../../../components/Section';
 import ShelfScreen from '../../../components/ShelfScreen';
+import SkeletonCards from '../../../components/SkeletonCards';
 import { useCoupons } from '../../../hooks/useCoupons';
 import { useToday } from '../../../hooks/useNow';
 import CouponCard from './CouponCard';
@@ -35,7 +36,7 @@ export default function CouponsScreen({ navigation }) {
       title="Coupons"
       subtitle="Tap a coupon to edit it"
       query={useCoupons()}
-      cardHeight={124}
+      skeleton={<SkeletonCards heights={[118, 118, 118]} />}
       add={{ label: 'Add coupon', onPress: open }}
       empty={EMPTY}
     >

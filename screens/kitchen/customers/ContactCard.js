@@ -3,6 +3,7 @@ import { phoneInWords } from '#domain/accounts/phone';
 import { firstNameOf, fullDate } from '#domain/wording';
 import Avatar from '../../../components/Avatar';
 import Card from '../../../components/Card';
+import Divider from '../../../components/Divider';
 import IconButton from '../../../components/IconButton';
 import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
@@ -22,7 +23,15 @@ export default function ContactCard({ contact }) {
           <Text type="title" role="heading" aria-level={2}>
             {name}
           </Text>
-          <Text type="smallStrong" selectable>
+          <Text type="small" color="soft">
+            Joined {fullDate(dateOf(createdAt))}
+          </Text>
+        </Stack>
+      </Row>
+      <Divider />
+      <Row gap={12}>
+        <Stack gap={0} grow>
+          <Text type="strong" selectable>
             {phone ? phoneInWords(phone) : 'No mobile number'}
           </Text>
           {Boolean(email) && (
@@ -30,9 +39,6 @@ export default function ContactCard({ contact }) {
               {email}
             </Text>
           )}
-          <Text type="small" color="soft">
-            Joined {fullDate(dateOf(createdAt))}
-          </Text>
         </Stack>
         {Boolean(phone) && (
           <IconButton

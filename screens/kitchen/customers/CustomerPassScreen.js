@@ -4,7 +4,9 @@ import { namedDate } from '#domain/wording';
 import EmptyState from '../../../components/EmptyState';
 import { groupedList } from '../../../components/groupedList';
 import ListScreen from '../../../components/ListScreen';
-import SkeletonCards from '../../../components/SkeletonCards';
+import SkeletonBanner from '../../../components/SkeletonBanner';
+import SkeletonGrid from '../../../components/SkeletonGrid';
+import SkeletonList from '../../../components/SkeletonList';
 import StatementLine from '../../../components/StatementLine';
 import VoidSheet from '../../../components/VoidSheet';
 import { useCustomer, useCustomerStatement } from '../../../hooks/useCustomers';
@@ -29,7 +31,16 @@ export default function CustomerPassScreen({ route }) {
         title="Pass"
         subtitle={contact?.name}
         queries={[customer, statement]}
-        skeleton={<SkeletonCards heights={pass ? [70, 190] : [204, 130, 190]} />}
+        skeleton={
+          <>
+            {!pass && (
+              <SkeletonBanner height={108}>
+                <SkeletonGrid columnCount={3} cellHeight={70} />
+              </SkeletonBanner>
+            )}
+            <SkeletonList rowCount={4} />
+          </>
+        }
         empty={
           <EmptyState
             icon="search-outline"

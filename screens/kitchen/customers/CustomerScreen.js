@@ -10,12 +10,13 @@ import EmptyState from '../../../components/EmptyState';
 import { groupedList } from '../../../components/groupedList';
 import ListScreen from '../../../components/ListScreen';
 import PassCard from '../../../components/PassCard';
-import SkeletonCards from '../../../components/SkeletonCards';
+import SkeletonList from '../../../components/SkeletonList';
 import Stack from '../../../components/Stack';
 import { useCustomer, useCustomerDeliveries } from '../../../hooks/useCustomers';
 import { useNow } from '../../../hooks/useNow';
 import { GAP } from '../../../utils/theme';
 import ContactCard from './ContactCard';
+import CustomerSkeleton from './CustomerSkeleton';
 import DeliveryLine from './DeliveryLine';
 import MakeGoodSheet from './MakeGoodSheet';
 
@@ -97,7 +98,7 @@ export default function CustomerScreen({ navigation, route }) {
       <ListScreen
         title="Customer"
         queries={shown === 'Deliveries' ? [deliveries] : [customer]}
-        skeleton={<SkeletonCards heights={contact ? [204, 204] : [110, 44, 204, 204]} />}
+        skeleton={contact ? <SkeletonList rowCount={4} pictureSize={52} /> : <CustomerSkeleton />}
         empty={<EmptyState {...EMPTY[shown]} />}
         list={{ ...lists[shown], ListHeaderComponent: header }}
       />

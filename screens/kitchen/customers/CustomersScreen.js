@@ -1,20 +1,24 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { searchInput } from '#domain/support/support';
+import { counted } from '#domain/wording';
 import Button from '../../../components/Button';
 import Card from '../../../components/Card';
+import EmblemBanner from '../../../components/EmblemBanner';
 import FormField from '../../../components/FormField';
 import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
 import SkeletonCards from '../../../components/SkeletonCards';
+import Stack from '../../../components/Stack';
 import { useFindCustomer, useRecentBuyers } from '../../../hooks/useCustomers';
 import { useServerForm } from '../../../hooks/useServerForm';
+import { useKitchenFigures } from '../../../hooks/useSettings';
 import { GUTTER } from '../../../utils/theme';
-import Crowd from './Crowd';
 import RecentBuyers from './RecentBuyers';
 
 export default function CustomersScreen({ navigation }) {
   const recent = useRecentBuyers();
+  const figures = useKitchenFigures().data;
   const open = ({ customerId }) => navigation.navigate('Customer', { customerId });
   const form = useServerForm({
     schema: searchInput,
@@ -26,8 +30,14 @@ export default function CustomersScreen({ navigation }) {
   return (
     <Screen title="Customers" buttonUnderField>
       <Card flush>
-        <Crowd buyers={recent.data} />
-        <View style={styles.search}>
+        <EmblemBanner
+          tone="good"
+          icon="people"
+          label="Look someone up"
+          value={figures ? counted(figures.customers, 'customer') : 'Your customers'}
+          detail="Passes, deliveries and refunds"
+        />
+        <Stack style={styles.search}>
           <FormField
             form={form}
             name="phone"
@@ -36,19 +46,16 @@ export default function CustomersScreen({ navigation }) {
             placeholder="Type or paste"
             inputMode="tel"
             autoComplete="off"
-            trailing={
-              <Button
-                compact
-                needsConnection
-                label="Find"
-                aria-label="Find customer"
-                busy={form.pending}
-                onPress={form.submit}
-                style={styles.find}
-              />
-            }
           />
-        </View>
+          <Button
+            compact
+            needsConnection
+            icon="search"
+            label="Find customer"
+            busy={form.pending}
+            onPress={form.submit}
+          />
+        </Stack>
       </Card>
       <Section title="Recent buyers">
         <Loaded queries={[recent]} skeleton={<SkeletonCards heights={[320]} />}>
@@ -61,5 +68,4 @@ export default function CustomersScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   search: { padding: GUTTER, paddingTop: 12 },
-  find: { alignSelf: 'stretch' },
 });

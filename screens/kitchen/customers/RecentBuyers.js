@@ -1,14 +1,12 @@
 import { dateOf } from '#domain/calendar';
 import { phoneInWords } from '#domain/accounts/phone';
-import { relativeDate } from '#domain/wording';
-import AmountRow from '../../../components/AmountRow';
+import { dayAndMonth } from '#domain/wording';
 import Avatar from '../../../components/Avatar';
 import EmptyState from '../../../components/EmptyState';
 import ListCard from '../../../components/ListCard';
-import { useToday } from '../../../hooks/useNow';
+import ListRow from '../../../components/ListRow';
 
 export default function RecentBuyers({ buyers, onOpen }) {
-  const today = useToday();
   if (!buyers.length) {
     return (
       <EmptyState
@@ -21,14 +19,14 @@ export default function RecentBuyers({ buyers, onOpen }) {
   return (
     <ListCard>
       {buyers.map(({ id, name, phone, passName, passType, boughtAt }) => (
-        <AmountRow
+        <ListRow
           key={id}
           leading={<Avatar name={name} tone={passType} size={42} />}
           title={name}
-          detail={phone && phoneInWords(phone)}
-          amount={passName}
-          amountColor={passType}
-          caption={relativeDate(dateOf(boughtAt), today)}
+          badge={{ tone: passType, label: passName }}
+          detail={[phone && phoneInWords(phone), dayAndMonth(dateOf(boughtAt))]
+            .filter(Boolean)
+            .join(' · ')}
           onPress={() => onOpen({ customerId: id })}
         />
       ))}

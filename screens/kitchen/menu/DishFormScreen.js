@@ -2,7 +2,7 @@ import { useState } from 'react';
 import EmptyState from '../../../components/EmptyState';
 import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
-import SkeletonCards from '../../../components/SkeletonCards';
+import SkeletonForm from '../../../components/SkeletonForm';
 import { useMenuDays, useMenuItems } from '../../../hooks/useMenu';
 import { useToday } from '../../../hooks/useNow';
 import { useClosedDays } from '../../../hooks/useSlots';
@@ -26,7 +26,7 @@ export default function DishFormScreen({ navigation, route }) {
   }
   return (
     <Screen title={itemId ? 'Edit dish' : 'New dish'}>
-      <Loaded queries={queries} skeleton={<SkeletonCards heights={[260, 44, 72, 120]} />}>
+      <Loaded queries={queries} skeleton={<SkeletonForm previewHeight={292} />}>
         {() => (
           <EmptyState
             icon="restaurant-outline"

@@ -10,6 +10,7 @@ import { useToday } from '../../../hooks/useNow';
 import { useClosedDays } from '../../../hooks/useSlots';
 import DishList from './dishes/DishList';
 import FactList from './facts/FactList';
+import PlannerSkeleton from './planner/PlannerSkeleton';
 import WeekPlanner from './planner/WeekPlanner';
 
 const PARTS = [
@@ -62,7 +63,10 @@ export default function MenuEditorScreen({ navigation, route }) {
         />
       }
     >
-      <Loaded queries={queries} skeleton={<SkeletonCards heights={[130, 150, 150, 150]} />}>
+      <Loaded
+        queries={queries}
+        skeleton={part === 'planner' ? <PlannerSkeleton /> : <SkeletonCards />}
+      >
         {renderPart}
       </Loaded>
     </Screen>

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { workingDayFrom } from '#domain/fulfilment/prep';
-import { dayAndMonth, namedDate } from '#domain/wording';
-import Button from '../../../components/Button';
 import DateSheet from '../../../components/DateSheet';
 import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
@@ -23,14 +21,7 @@ export default function DayControls({ date, slotId, canPrint }) {
 
   return (
     <Row gap={8}>
-      <Button
-        compact
-        kind="outline"
-        icon="calendar-outline"
-        label={date === today ? 'Today' : dayAndMonth(date)}
-        aria-label={`Date: ${namedDate(date, today)}`}
-        onPress={() => setPicking(true)}
-      />
+      <IconButton icon="calendar-outline" label="Pick a day" onPress={() => setPicking(true)} />
       <IconButton
         icon="print-outline"
         label="Prep sheet and labels"

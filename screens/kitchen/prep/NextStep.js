@@ -4,6 +4,7 @@ import { isOverdue } from '#domain/fulfilment/statusPath';
 import { deadline } from '#domain/wording';
 import Button from '../../../components/Button';
 import Text from '../../../components/Text';
+import { getFontScale } from '../../../utils/fontScale';
 import { STEPS } from './steps';
 
 function whyWait(orders, step, now) {
@@ -19,26 +20,26 @@ export default function NextStep({ orders, byHand, work, now, onNoRider }) {
   // Ending a drop spends its credits for good, so it is never offered for a whole list unasked.
   if (!step || (step.to === 'delivered' && !byHand)) {
     return (
-      <Text type="smallStrong" color="soft" align="center" grow style={styles.wait}>
+      <Text type="smallStrong" color="soft" align="center" grow>
         {whyWait(orders, step, now)}
       </Text>
     );
   }
   if (step.to === 'out_for_delivery' && step.orders.every(needsRider)) {
-    return <Button compact grow label="Assign riders first" onPress={onNoRider} />;
+    return <Button compact label="Assign riders first" onPress={onNoRider} style={styles.button} />;
   }
   return (
     <Button
       compact
-      grow
       needsConnection
       busy={work.moving}
       label={`${STEPS[step.to].label} · ${step.orders.length}`}
       onPress={() => work.askToMove(step)}
+      style={styles.button}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  wait: { alignSelf: 'center' },
+  button: { flexGrow: 1, flexBasis: 105 * getFontScale() },
 });

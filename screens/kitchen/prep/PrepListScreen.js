@@ -1,10 +1,9 @@
 import { useEffect, useRef } from 'react';
-import { addDays, weekdayOf } from '#domain/calendar';
+import { addDays, dateOf } from '#domain/calendar';
 import { workingDayFrom } from '#domain/fulfilment/prep';
-import { dayAndMonth, shortDate, weekdayName } from '#domain/wording';
+import { namedDate, shortDate } from '#domain/wording';
 import EmptyState from '../../../components/EmptyState';
 import ListScreen from '../../../components/ListScreen';
-import SkeletonCards from '../../../components/SkeletonCards';
 import { useNow } from '../../../hooks/useNow';
 import AreaRow from './AreaRow';
 import BuildingRow from './BuildingRow';
@@ -15,6 +14,7 @@ import EndSheet from './EndSheet';
 import OrderRow from './OrderRow';
 import OrderSheet from './OrderSheet';
 import OutcomeSheet from './OutcomeSheet';
+import PrepListSkeleton from './PrepListSkeleton';
 import RiderSheet from './RiderSheet';
 import SlotRow from './SlotRow';
 import { useOrderWork } from './useOrderWork';
@@ -75,10 +75,10 @@ export default function PrepListScreen({ route, navigation }) {
     <>
       <ListScreen
         title="Prep list"
-        subtitle={`${weekdayName(weekdayOf(date))} ${dayAndMonth(date)}`}
+        subtitle={namedDate(date, dateOf(now))}
         aside={<DayControls date={date} slotId={slotId} canPrint={hasOrders} />}
         queries={[day]}
-        skeleton={<SkeletonCards heights={[300, 44, 170]} />}
+        skeleton={<PrepListSkeleton />}
         empty={empty}
         list={{
           ref: list,

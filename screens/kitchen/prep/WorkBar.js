@@ -10,6 +10,7 @@ import { themedStyles, useTheme } from '../../../context/ThemeContext';
 import { getFontScale } from '../../../utils/fontScale';
 import { COLUMN, GUTTER, RADIUS, TAB_BAR, TOUCH } from '../../../utils/theme';
 import NextStep from './NextStep';
+import RidersButton from './RidersButton';
 
 const TALLEST = 120;
 
@@ -50,10 +51,8 @@ export default function WorkBar({ view, work, now }) {
             <Button compact kind="quiet" label="Clear" onPress={view.clearTicks} />
           </Row>
         )}
-        <Row gap={8} align="stretch" style={styles.actions}>
-          {!areOverdue && (
-            <Button compact kind="soft" icon="bicycle" label="Riders" onPress={chooseRiders} />
-          )}
+        <Row gap={8} wrap style={styles.actions}>
+          {!areOverdue && <RidersButton onPress={chooseRiders} />}
           {areOverdue && byHand && (
             <Button compact kind="soft" label="Not delivered" onPress={askFailReason} />
           )}

@@ -3,6 +3,7 @@ import { savingPercent } from '#domain/billing/pricing';
 import ProductTicket from '../../../components/ProductTicket';
 import Section from '../../../components/Section';
 import ShelfScreen from '../../../components/ShelfScreen';
+import SkeletonBanner from '../../../components/SkeletonBanner';
 import { useAllProducts } from '../../../hooks/useProducts';
 
 const EMPTY = {
@@ -32,7 +33,9 @@ export default function ProductsScreen({ navigation }) {
       title="Pass products"
       subtitle="Tap a pass to edit it"
       query={useAllProducts()}
-      cardHeight={132}
+      skeleton={[1, 2, 3].map((key) => (
+        <SkeletonBanner key={key} height={134} />
+      ))}
       add={{ label: 'Add pass', onPress: open }}
       empty={EMPTY}
     >

@@ -3,10 +3,10 @@ import ChipGroup from '../../../components/ChipGroup';
 import EmptyState from '../../../components/EmptyState';
 import ListScreen from '../../../components/ListScreen';
 import MoreToCome from '../../../components/MoreToCome';
-import SkeletonCards from '../../../components/SkeletonCards';
 import { useAnsweredReports, useOpenReports } from '../../../hooks/useReports';
 import AnswerSheet from './AnswerSheet';
 import ReportCard from './ReportCard';
+import ReportSkeleton from './ReportSkeleton';
 
 const EMPTY = {
   open: {
@@ -39,7 +39,7 @@ export default function ReportsScreen() {
         title="Problem reports"
         pinned={<ChipGroup fill label="Show" options={options} value={shown} onChange={setShown} />}
         queries={[lists[shown]]}
-        skeleton={<SkeletonCards heights={[270, 270]} />}
+        skeleton={<ReportSkeleton />}
         empty={<EmptyState {...EMPTY[shown]} />}
         list={{
           data,

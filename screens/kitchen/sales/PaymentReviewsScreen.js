@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import EmptyState from '../../../components/EmptyState';
 import ListScreen from '../../../components/ListScreen';
-import SkeletonCards from '../../../components/SkeletonCards';
 import VoidSheet from '../../../components/VoidSheet';
 import { usePaymentReviews } from '../../../hooks/useSales';
 import ReviewCard from './ReviewCard';
+import ReviewSkeleton from './ReviewSkeleton';
 
 export default function PaymentReviewsScreen() {
   const reviews = usePaymentReviews();
@@ -14,7 +14,7 @@ export default function PaymentReviewsScreen() {
       <ListScreen
         title="Payments to review"
         queries={[reviews]}
-        skeleton={<SkeletonCards heights={[300, 300]} />}
+        skeleton={<ReviewSkeleton />}
         empty={
           <EmptyState
             icon="checkmark-done"

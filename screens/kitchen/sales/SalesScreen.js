@@ -10,13 +10,13 @@ import Loaded from '../../../components/Loaded';
 import Row from '../../../components/Row';
 import Screen from '../../../components/Screen';
 import Section from '../../../components/Section';
-import SkeletonCards from '../../../components/SkeletonCards';
 import Text from '../../../components/Text';
 import { useApis } from '../../../context/PlatformContext';
 import { useToday } from '../../../hooks/useNow';
 import { useSales } from '../../../hooks/useSales';
 import PassesSold from './PassesSold';
 import SalesChart from './SalesChart';
+import SalesSkeleton from './SalesSkeleton';
 import SalesTotals from './SalesTotals';
 
 export default function SalesScreen() {
@@ -30,7 +30,7 @@ export default function SalesScreen() {
 
   const footer = hasEntries && (
     <>
-      <Text type="small" color="soft" align="center">
+      <Text type="small" color="soft" align="center" maxFontSizeMultiplier={1.4}>
         The accountant&apos;s register, as CSV
       </Text>
       <FileButtons needsConnection getFile={() => register(month)} />
@@ -60,7 +60,7 @@ export default function SalesScreen() {
       }
       footer={footer}
     >
-      <Loaded queries={[query]} skeleton={<SkeletonCards heights={[250, 210, 160]} />}>
+      <Loaded queries={[query]} skeleton={<SalesSkeleton />}>
         {(sales) =>
           hasEntries ? (
             <>

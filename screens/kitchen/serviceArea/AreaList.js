@@ -5,7 +5,7 @@ import Section from '../../../components/Section';
 import { useOnline } from '../../../hooks/useOnline';
 
 /** Each of `areas` with a button, named by `verb`, that calls `onPress([pincode])`. */
-export default function AreaList({ areas, verb, icon, color, onPress, ...heading }) {
+export default function AreaList({ areas, tone, verb, icon, color, onPress, ...heading }) {
   const online = useOnline();
   if (!areas.length) return null;
   return (
@@ -14,6 +14,8 @@ export default function AreaList({ areas, verb, icon, color, onPress, ...heading
         {areas.map(({ pincode, names }) => (
           <ListRow
             key={pincode}
+            icon="location"
+            tone={tone}
             title={pincode}
             detail={names.join(', ') || 'Customers type the area'}
           >

@@ -5,6 +5,7 @@ import Card from '../../../components/Card';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import { useTheme } from '../../../context/ThemeContext';
+import { getFontScale } from '../../../utils/fontScale';
 
 const UNITS_PER_DEGREE = 1000;
 const HALO = 22;
@@ -41,7 +42,7 @@ export default function Coverage({ served }) {
   const lit = DOTS.filter(({ pincode }) => served.includes(pincode));
   return (
     <Card tone="salad" style={styles.card}>
-      <Stack gap={0} grow>
+      <Stack gap={0} style={styles.summary}>
         <Text type="display">{served.length}</Text>
         <Text type="heading">{served.length === 1 ? 'pincode' : 'pincodes'} served</Text>
         <Text type="small" color="soft" style={styles.note}>
@@ -79,7 +80,8 @@ export default function Coverage({ served }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center' },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
+  summary: { flexGrow: 1, flexBasis: 110 * getFontScale() },
   note: { marginTop: 4 },
   city: { width: '50%', maxWidth: 220, aspectRatio: X.length / Y.length },
 });

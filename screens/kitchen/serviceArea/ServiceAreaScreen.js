@@ -3,12 +3,12 @@ import { pincodesInWords } from '#domain/catalog/serviceArea';
 import Button from '../../../components/Button';
 import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
-import SkeletonCards from '../../../components/SkeletonCards';
 import { useToast } from '../../../context/OverlayContext';
 import { useAddPincodes, useRemovePincodes, useSettings } from '../../../hooks/useSettings';
 import AreaList from './AreaList';
 import Coverage from './Coverage';
 import PincodeForm from './PincodeForm';
+import ServiceAreaSkeleton from './ServiceAreaSkeleton';
 
 export default function ServiceAreaScreen() {
   const toast = useToast();
@@ -46,6 +46,7 @@ export default function ServiceAreaScreen() {
         <AreaList
           title="You deliver to"
           areas={areas}
+          tone="good"
           verb="Remove"
           icon="remove"
           color="danger"
@@ -55,6 +56,7 @@ export default function ServiceAreaScreen() {
           title="Not served yet"
           aside={rest.length > 1 && addAll}
           areas={rest.map(areaOf)}
+          tone="neutral"
           verb="Add"
           icon="add"
           color="link"
@@ -66,10 +68,7 @@ export default function ServiceAreaScreen() {
 
   return (
     <Screen title="Service area" buttonUnderField>
-      <Loaded
-        queries={[useSettings('serviceArea')]}
-        skeleton={<SkeletonCards heights={[140, 180, 320]} />}
-      >
+      <Loaded queries={[useSettings('serviceArea')]} skeleton={<ServiceAreaSkeleton />}>
         {renderArea}
       </Loaded>
     </Screen>

@@ -1,6 +1,9 @@
 import { useState } from 'react';
 import Section from '../../../components/Section';
 import ShelfScreen from '../../../components/ShelfScreen';
+import SkeletonBanner from '../../../components/SkeletonBanner';
+import SkeletonGrid from '../../../components/SkeletonGrid';
+import SkeletonShape from '../../../components/SkeletonShape';
 import { useSlots } from '../../../hooks/useSlots';
 import RetiredSlotCard from './RetiredSlotCard';
 import RetireSheet from './RetireSheet';
@@ -53,7 +56,13 @@ export default function SlotsScreen({ navigation }) {
       title="Time slots"
       subtitle="Drops booked for the next two weeks"
       query={useSlots()}
-      cardHeight={270}
+      skeleton={[1, 2].map((key) => (
+        <SkeletonBanner key={key} height={99}>
+          <SkeletonGrid rowCount={2} columnCount={6} cellHeight={58} />
+          <SkeletonShape width="70%" />
+          <SkeletonGrid columnCount={2} />
+        </SkeletonBanner>
+      ))}
       add={{ label: 'Add slot', onPress: open }}
       empty={EMPTY}
     >

@@ -4,6 +4,7 @@ import ActionLine from '../../../components/ActionLine';
 import EmptyState from '../../../components/EmptyState';
 import { groupedList } from '../../../components/groupedList';
 import ListScreen from '../../../components/ListScreen';
+import SkeletonList from '../../../components/SkeletonList';
 import { useToday } from '../../../hooks/useNow';
 import { useStaffActions } from '../../../hooks/useStaff';
 
@@ -21,6 +22,12 @@ export default function StaffActivityScreen() {
       title="Staff activity"
       subtitle="Who did what, and when"
       queries={[actions]}
+      skeleton={
+        <>
+          <SkeletonList rowCount={3} />
+          <SkeletonList rowCount={4} />
+        </>
+      }
       list={groupedList(actions, dayOf, ActionLine)}
       empty={
         <EmptyState

@@ -9,6 +9,7 @@ import { useStaff } from '../../../hooks/useStaff';
 import AddStaffSheet from './AddStaffSheet';
 import MemberRow from './MemberRow';
 import MemberSheet from './MemberSheet';
+import StaffSkeleton from './StaffSkeleton';
 import TeamSummary from './TeamSummary';
 
 export default function StaffScreen({ navigation }) {
@@ -51,7 +52,7 @@ export default function StaffScreen({ navigation }) {
           />
         }
         query={useStaff()}
-        cardHeight={72}
+        skeleton={<StaffSkeleton />}
         add={{ label: 'Add someone', icon: 'person-add', onPress: () => setAdding(true) }}
       >
         {(staff) => (

@@ -2,7 +2,6 @@ import { weekdayOf } from '#domain/calendar';
 import { dayAndMonth, firstNameOf, weekdayName } from '#domain/wording';
 import Loaded from '../../../components/Loaded';
 import Screen from '../../../components/Screen';
-import SkeletonCards from '../../../components/SkeletonCards';
 import { useToday } from '../../../hooks/useNow';
 import { useDayOrders } from '../../../hooks/usePrep';
 import { useProfile } from '../../../hooks/useProfile';
@@ -11,6 +10,7 @@ import BowlsAhead from './BowlsAhead';
 import SetupChecklist from './SetupChecklist';
 import SlotProgress from './SlotProgress';
 import TodayCard from './TodayCard';
+import TodaySkeleton from './TodaySkeleton';
 import { useSetupStatus } from './useSetupStatus';
 
 export default function StaffHomeScreen() {
@@ -23,10 +23,7 @@ export default function StaffHomeScreen() {
       subtitle={`${weekdayName(weekdayOf(today))} ${dayAndMonth(today)} in the kitchen`}
     >
       {setup.isIncomplete && <SetupChecklist readiness={setup.readiness} />}
-      <Loaded
-        queries={[useDayOrders(today)]}
-        skeleton={<SkeletonCards heights={[244, 120, 220]} />}
-      >
+      <Loaded queries={[useDayOrders(today)]} skeleton={<TodaySkeleton />}>
         {(orders) => (
           <>
             {(orders.length > 0 || !setup.isIncomplete) && (

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { BOWL_NAMES } from '#domain/bowls';
 import { shortDate } from '#domain/wording';
 import Badge from '../../../../components/Badge';
@@ -5,10 +6,10 @@ import Card from '../../../../components/Card';
 import DishPicture from '../../../../components/DishPicture';
 import Icon from '../../../../components/Icon';
 import IconDisc from '../../../../components/IconDisc';
-import Row from '../../../../components/Row';
 import Text from '../../../../components/Text';
 import { themedStyles } from '../../../../context/ThemeContext';
 import { getFontScale } from '../../../../utils/fontScale';
+import { RADIUS } from '../../../../utils/theme';
 
 /** One bowl of one day: its dish, or the gap where one should go. */
 export default function BowlTile({ bowl: { date, type, item, booked }, onPress }) {
@@ -34,12 +35,12 @@ export default function BowlTile({ bowl: { date, type, item, booked }, onPress }
   return (
     <Card flush aria-label={label} onPress={onPress} style={styles.tile}>
       <DishPicture item={item} style={styles.picture} plateStyle={styles.plate} />
-      <Row gap={4} style={styles.name}>
-        <Text type="label" grow>
-          {words}
-        </Text>
-        <Icon name="swap-horizontal" size={16} color="link" />
-      </Row>
+      <Text type="label" style={styles.name}>
+        {words}
+      </Text>
+      <View style={styles.swap}>
+        <Icon name="swap-horizontal" size={15} color="link" />
+      </View>
       {bookings && <Badge raised tone={type} label={bookings} style={styles.badge} />}
     </Card>
   );
@@ -60,6 +61,14 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   picture: { width: '100%', aspectRatio: 1.7 },
   plate: { top: 10, width: '88%' },
-  name: { flexGrow: 1, paddingHorizontal: 11, paddingVertical: 10 },
+  name: { paddingHorizontal: 11, paddingVertical: 10 },
+  swap: {
+    position: 'absolute',
+    top: 8,
+    right: 8,
+    padding: 4,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.card,
+  },
   badge: { position: 'absolute', top: 8, left: 8 },
 }));
