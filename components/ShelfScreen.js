@@ -14,11 +14,11 @@ export default function ShelfScreen({
   ...heading
 }) {
   const button = { icon: 'add', ...add };
-  const isEmpty = query.data?.length === 0;
+  const hasRecords = query.data?.length > 0;
   return (
     <Screen
-      subtitle={!isEmpty && subtitle}
-      footer={query.data?.length > 0 && <Button {...button} />}
+      subtitle={hasRecords && subtitle}
+      footer={hasRecords && <Button {...button} />}
       {...heading}
     >
       <Loaded queries={[query]} skeleton={skeleton}>

@@ -35,7 +35,7 @@ export default function CustomersScreen({ navigation }) {
           icon="people"
           label="Look someone up"
           value={figures ? counted(figures.customers, 'customer') : 'Your customers'}
-          detail="Passes, deliveries and refunds"
+          detail="Passes, deliveries, refunds"
         />
         <Stack style={styles.search}>
           <FormField
@@ -50,6 +50,8 @@ export default function CustomersScreen({ navigation }) {
           <Button
             compact
             needsConnection
+            // A failed list shows the screen's one orange button, Try again.
+            kind={recent.isLoadingError ? 'soft' : 'action'}
             icon="search"
             label="Find customer"
             busy={form.pending}

@@ -76,10 +76,15 @@ export function useSummaries() {
     return isError ? calm("This didn't load") : undefined;
   }
 
+  // The sales summary is a headline, where an error message would be out of proportion.
+  const areFiguresUnavailable = !figures.data && (figures.isError || !online);
+
   return {
-    Sales: told(figures, ({ soldThisMonth }) =>
-      calm(soldThisMonth ? `${counted(soldThisMonth, 'pass', 'passes')} sold` : 'No sales yet'),
-    ),
+    Sales: areFiguresUnavailable
+      ? calm('Your sales')
+      : told(figures, ({ soldThisMonth }) =>
+          calm(soldThisMonth ? `${counted(soldThisMonth, 'pass', 'passes')} sold` : 'No sales yet'),
+        ),
     Products: told(useProducts(), productsLine),
     Slots: told(useSlots(), slotsLine),
     Coupons: told(useCoupons(), couponsLine),

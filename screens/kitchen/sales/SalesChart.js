@@ -20,7 +20,7 @@ function barOf({ from, to, count, totalPaise }) {
   return {
     key: from,
     value: totalPaise,
-    caption: from === to ? dayAndMonth(from) : ends.map((date) => Number(date.slice(8))).join('–'),
+    caption: ends.map((date) => Number(date.slice(8))).join('–'),
     figure: count ? roughly(totalPaise) : '',
     spoken: `${ends.map(dayAndMonth).join(' to ')}: ${counted(count, 'pass', 'passes')}, ${rupees(totalPaise)}`,
   };

@@ -18,7 +18,7 @@ import { useToday } from '../../../hooks/useNow';
 import { useBowlsAhead } from '../../../hooks/usePrep';
 import { GUTTER } from '../../../utils/theme';
 
-const COLUMN_WIDTH = 53;
+const COLUMN_WIDTH = 51;
 
 const bowlsOn = (day) => sumOf(BOWL_TYPES, (type) => day[type]);
 
