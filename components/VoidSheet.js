@@ -33,7 +33,7 @@ export default function VoidSheet({ pass, contact, deliveries, reason = '', onCl
   const bookings = booked
     ? ` Its ${counted(booked, 'booked meal')} will move to another pass, or be cancelled.`
     : '';
-  const usageHint = `${spentCredits} of ${counted(pass.creditsTotal, 'meal')} used. Unused meals come to ${rupees(getUnusedPaise(pass, spentCredits))}.`;
+  const usageHint = `${counted(spentCredits, 'meal is', 'meals are')} past the cutoff. The rest come to ${rupees(getUnusedPaise(pass, spentCredits))}.`;
 
   return (
     <FormSheet

@@ -54,7 +54,8 @@ test('a refund sent before a cutoff is recorded after it, with evenIfUsed', asyn
   await asha.schedule();
   await kitchen.setClock('2027-01-08', '00:31');
 
-  const expected = 'Voided, with 1 meal used. Credit note CN/26-27/000001 records ₹3,380 returned.';
+  const expected =
+    'Voided, except 1 meal past the cutoff. Credit note CN/26-27/000001 records ₹3,380 returned.';
   assert.equal((await refund(passId, { evenIfUsed: true })).message, expected);
   assert.equal((await refund(passId, { evenIfUsed: true })).message, expected);
   assert.deepEqual(await each('outbox', 'body', { link: `credit-notes/${passId}` }), [

@@ -10,7 +10,7 @@ import { taxDocumentPdf } from './invoicePdf/layout.js';
 import { takeCreditNoteNumber } from './numbers.js';
 
 function buildResult({ paymentId, number, totalPaise }, { spentCredits }) {
-  const usage = spentCredits ? `, with ${counted(spentCredits, 'meal')} used` : '';
+  const usage = spentCredits ? `, except ${counted(spentCredits, 'meal')} past the cutoff` : '';
   return {
     creditNoteId: paymentId,
     message: `Voided${usage}. Credit note ${number} records ${rupees(totalPaise)} returned.`,

@@ -60,7 +60,9 @@ export default function ReviewCard({ payment, onVoid }) {
               spent > 0 ? 'Void it and refund' : `Void it and refund ${rupees(pass.paidPaise)}`
             }
             detail={
-              spent > 0 ? `They have used ${counted(spent, 'meal')}` : 'They get a credit note'
+              spent > 0
+                ? `${counted(spent, 'meal is', 'meals are')} past the cutoff`
+                : 'They get a credit note'
             }
             disabled={disabled}
             onPress={() => onVoid({ pass, contact, deliveries, reason: title })}
