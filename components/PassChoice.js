@@ -76,5 +76,5 @@ export default function PassChoice({ book, previewed = book, now, value, onChang
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexBasis: 120 * getFontScale(), padding: 10 },
   credits: { marginRight: 8 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 78 },
+  words: { flexShrink: 1 },
 });

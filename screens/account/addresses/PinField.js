@@ -50,7 +50,15 @@ export default function PinField({ form, serviceArea }) {
         />
       )}
       <MyLocationButton onFound={setPin}>
-        {pin && <Button compact kind="outline" label="Remove pin" onPress={() => setPin(null)} />}
+        {pin && (
+          <Button
+            compact
+            kind="outline"
+            label="Remove pin"
+            style={{ flexGrow: 1 }}
+            onPress={() => setPin(null)}
+          />
+        )}
       </MyLocationButton>
       {placing && (
         <PinSheet pin={pin} frame={frame} onChange={setPin} onClose={() => setPlacing(false)} />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { describePace } from '#domain/booking/validity';
 import { BOWL_NAMES, BOWL_TYPES } from '#domain/bowls';
 import { savingPercent } from '#domain/billing/pricing';
 import { rupees } from '#domain/wording';
@@ -58,7 +59,7 @@ export default function BuyPassScreen({ navigation, route }) {
             />
           ))}
         </Stack>
-        <PassPromises product={chosen} />
+        <PassPromises pace={describePace(chosen)} />
       </>
     ) : (
       <EmptyState

@@ -67,7 +67,7 @@ export default function CheckoutForm({ product, gstPercent, book, world }) {
         locked={locked}
         onWantedChange={checkout.setForCompany}
       />
-      <PassPromises product={product} />
+      <PassPromises />
       {addingPhone && <AddPhoneSheet onClose={() => setAddingPhone(false)} onDone={checkout.pay} />}
     </Screen>
   );

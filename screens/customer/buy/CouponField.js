@@ -27,7 +27,7 @@ export default function CouponField({ form, quote, locked, onRemove }) {
       name="couponCode"
       label="Coupon code"
       optional
-      placeholder="Have a code?"
+      placeholder="Enter code"
       autoCapitalize="characters"
       autoComplete="off"
       autoCorrect={false}

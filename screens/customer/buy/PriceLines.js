@@ -12,7 +12,9 @@ export default function PriceLines({ product, quote, totalLabel, gstPercent }) {
   const line = (label, paise, text) => (
     <Row justify="space-between" gap={4} wrap>
       <Text {...text}>{label}</Text>
-      <Text {...text}>{rupees(paise)}</Text>
+      <Text {...text} style={{ marginLeft: 'auto' }}>
+        {rupees(paise)}
+      </Text>
     </Row>
   );
   return (

@@ -5,6 +5,7 @@ import EmptyState from '../../../components/EmptyState';
 import ListCard from '../../../components/ListCard';
 import ListRow from '../../../components/ListRow';
 import Loaded from '../../../components/Loaded';
+import NotInWallet, { isDenied } from '../../../components/NotInWallet';
 import Screen from '../../../components/Screen';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
@@ -21,6 +22,8 @@ export default function ReceiptScreen({ navigation, route }) {
   const order = usePayment(route.params.orderId);
   const schedules = useSchedules();
   const now = useNow();
+  if (isDenied(order)) return <NotInWallet title="Receipt" what="receipt" />;
+
   const payment = schedules.data && order.data?.status === 'paid' ? order.data : null;
   const type = payment?.product.type;
   const scheduleRuns = payment && scheduleOf({ schedules: schedules.data }, type)?.active;

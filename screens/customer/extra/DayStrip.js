@@ -10,8 +10,9 @@ import IconButton from '../../../components/IconButton';
 import Row from '../../../components/Row';
 import Section from '../../../components/Section';
 import { PLACE_PROBLEMS } from '../../../components/SlotChips';
+import { getFontScale } from '../../../utils/fontScale';
 
-const CHIP_COUNT = 5;
+const CHIP_COUNT = getFontScale() > 1.4 ? 3 : 5;
 
 const listFreeDates = (world, firstDate) =>
   datesFrom(firstDate, WINDOW_DAYS)

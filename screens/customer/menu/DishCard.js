@@ -43,8 +43,13 @@ export default function DishCard({ item, booking, clash, mismatch, onPress }) {
         )}
       </Stack>
       {booking && (
-        <View style={[styles.booking, { backgroundColor: colors[item.type] }]}>
-          <Text type="tag" color="card" align="center">
+        <View style={[styles.picture, styles.overlay]}>
+          <Text
+            type="tag"
+            color="card"
+            align="center"
+            style={[styles.booking, { backgroundColor: colors[item.type] }]}
+          >
             {booking}
           </Text>
         </View>
@@ -70,6 +75,7 @@ const styles = StyleSheet.create({
   badge: { position: 'absolute', top: 8, left: 8 },
   vegMark: { position: 'absolute', top: 10, right: 10 },
   nutrition: { columnGap: 6 },
-  booking: { paddingHorizontal: 8, paddingTop: 4, paddingBottom: 5 },
-  words: { flexGrow: 1, paddingHorizontal: 11, paddingTop: 9, paddingBottom: 11 },
+  overlay: { position: 'absolute', top: 0, left: 0, justifyContent: 'flex-end' },
+  booking: { paddingHorizontal: 6, paddingVertical: 3 },
+  words: { paddingHorizontal: 11, paddingTop: 9, paddingBottom: 11 },
 });

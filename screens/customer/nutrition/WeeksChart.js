@@ -34,13 +34,16 @@ export default function WeeksChart({ weeks, week, onWeek, measure, onMeasure }) 
           <Text type="small" color="soft">
             {weekInWords(week.monday, today)}, from {counted(week.deliveries.length, 'bowl')}
           </Text>
-          <Text type="display">{inWords(week[measure])}</Text>
+          <Text type="display" maxFontSizeMultiplier={1.4}>
+            {inWords(week[measure])}
+          </Text>
         </Stack>
         <View style={{ marginHorizontal: -8 }}>
           <BarChart
             label={`${label} by week`}
             bars={bars}
             color={color}
+            minColumnWidth={44}
             chosen={week.monday}
             onChoose={onWeek}
           />
