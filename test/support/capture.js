@@ -9,6 +9,8 @@ const MARGIN = 16;
 const TALL = 1280;
 const QUICK = process.env.QUICK;
 
+const PAGE_COLORS = { light: 'rgb(248, 250, 252)', dark: 'rgb(7, 20, 38)' };
+
 export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 320, height: 640 };
 
@@ -47,10 +49,22 @@ async function laySideBySide(pictures, file) {
   await sharp({ create }).composite(layers).toFile(file);
 }
 
-async function pictureEveryWay(page, name) {
+// Chromium fires no change event if a render reads the media query first, so the switch is retried.
+async function switchTheme(page, { from, to }) {
+  const body = page.locator('body');
+  await expect(async () => {
+    for (const colorScheme of [from, to]) {
+      await page.emulateMedia({ colorScheme });
+      await page.evaluate(() => new Promise(requestAnimationFrame));
+    }
+    await expect(body).toHaveCSS('background-color', PAGE_COLORS[to], { timeout: 5_000 });
+  }).toPass({ timeout: 60_000 });
+}
+
+async function captureAllVariants(page, name) {
   await page.setViewportSize(SMALL_PHONE);
   const smallLight = await picture(page, `320/${name}-light`, 'css');
-  await page.emulateMedia({ colorScheme: 'dark' });
+  await switchTheme(page, { from: 'light', to: 'dark' });
   await picture(page, `320/${name}-dark`, 'css');
 
   await page.setViewportSize(PHONE);
@@ -62,7 +76,7 @@ async function pictureEveryWay(page, name) {
     await page.evaluate(scrollBack);
   }
 
-  await page.emulateMedia({ colorScheme: 'light' });
+  await switchTheme(page, { from: 'dark', to: 'light' });
   const light = await picture(page, `390/${name}-light`);
   await expectNoFindings(axeOn(page), `${name}, light`);
   await laySideBySide([light, ...darks, smallLight], `${OUT}/${name}.png`);
@@ -74,7 +88,7 @@ async function pictureEveryWay(page, name) {
  */
 export async function capture(page, name) {
   if (!isWanted(name)) return;
-  await (QUICK ? picture(page, `quick/${name}`, 'css') : pictureEveryWay(page, name));
+  await (QUICK ? picture(page, `quick/${name}`, 'css') : captureAllVariants(page, name));
   expect.soft(await page.evaluate(namelessControls), `no role or no name on ${name}`).toEqual([]);
 }
 
