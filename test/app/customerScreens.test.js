@@ -5,6 +5,8 @@ import { useState } from 'react';
 import AddressFormScreen from '../../screens/account/addresses/AddressFormScreen';
 import OpeningScreen from '../../screens/auth/OpeningScreen';
 import BuyPassScreen from '../../screens/customer/buy/BuyPassScreen';
+import ReceiptScreen from '../../screens/customer/buy/ReceiptScreen';
+import AddExtraScreen from '../../screens/customer/extra/AddExtraScreen';
 import DayStrip from '../../screens/customer/extra/DayStrip';
 import { answering, NOW, renderWithFakes } from './support/renderWithFakes';
 
@@ -13,6 +15,8 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => 'request-id' }));
 
 const Stack = createNativeStackNavigator();
 const Blank = () => null;
+const watchEmpty = () => answering([]);
+const watchDenied = () => (onData, onError) => onError({ code: 'permission-denied' });
 
 /** Renders `component` on top of the routes 'Root' and 'Previous', and returns the navigation ref. */
 async function renderScreen(component, { params, apis }) {
@@ -72,11 +76,31 @@ test('Buy a pass opens on fruit when no salad pass is on sale', async () => {
   };
   const apis = {
     products: { watch: () => answering([product]) },
-    menu: { watchItems: () => answering([]) },
+    menu: { watchItems: watchEmpty },
   };
   await renderScreen(BuyPassScreen, { apis });
 
   expect(await screen.findByText('Continue · ₹745')).toBeOnTheScreen();
+});
+
+test("another account's receipt leads to the wallet", async () => {
+  const apis = { payments: { watchOne: watchDenied }, schedules: { watch: watchEmpty } };
+  await renderScreen(ReceiptScreen, { params: { orderId: 'other' }, apis });
+
+  expect(await screen.findByText('Open Wallet')).toBeOnTheScreen();
+});
+
+test('Add extra shows an empty state while the kitchen has no slots', async () => {
+  const apis = {
+    addresses: { watch: watchEmpty },
+    deliveries: { watchFrom: watchEmpty },
+    passes: { watchEndingFrom: watchEmpty },
+    schedules: { watch: watchEmpty },
+    slots: { watch: watchEmpty, watchClosedDaysFrom: watchEmpty, watchLoadsFrom: watchEmpty },
+  };
+  await renderScreen(AddExtraScreen, { apis });
+
+  expect(await screen.findByText('No delivery times yet')).toBeOnTheScreen();
 });
 
 test("an extra's day chips keep their positions when one is tapped", async () => {
@@ -97,7 +121,7 @@ test("an extra's day chips keep their positions when one is tapped", async () =>
 test('a user whose profile fails to load can sign out', async () => {
   const signOut = jest.fn();
   const apis = {
-    profile: { watch: () => (onData, onError) => onError({ code: 'permission-denied' }) },
+    profile: { watch: watchDenied },
     session: { watch: answering({ uid: 'asha', claimedRole: 'customer' }), signOut },
   };
   await renderWithFakes(<OpeningScreen />, { apis });

@@ -8,11 +8,12 @@ import PeriodStepper from '../../../components/PeriodStepper';
 import Screen from '../../../components/Screen';
 import { useDeliveriesBetween } from '../../../hooks/useDeliveries';
 import { useToday } from '../../../hooks/useNow';
+import { getFontScale } from '../../../utils/fontScale';
 import NutritionSkeleton from './NutritionSkeleton';
 import WeekBowls from './WeekBowls';
 import WeeksChart from './WeeksChart';
 
-const WEEKS_A_PAGE = 6;
+const WEEKS_A_PAGE = getFontScale() > 1.2 ? 3 : 6;
 
 export default function NutritionScreen({ navigation }) {
   const [pagesBack, setPagesBack] = useState(0);
