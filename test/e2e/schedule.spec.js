@@ -77,6 +77,7 @@ test('acceptance 6: Monday, Wednesday and Friday book six deliveries and leave 1
 
   await button(page, 'Save schedule').click();
   await expect(getToast(page)).toContainText('Schedule saved: 6 deliveries now, 14 credits left.');
+  await expect(button(page, 'Start Tomorrow, Fri 8 Jan')).toBeVisible();
   expect(await booked(asha)).toEqual(['08 x1', '11 x1', '13 x1', '15 x1', '18 x1', '20 x1']);
   expect(await asha.creditsLeft()).toBe(14);
   expect((await asha.deliveries()).slice(1, 3)).toMatchObject([
