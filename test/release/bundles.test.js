@@ -5,16 +5,24 @@ import { test } from 'node:test';
 const readBuilt = (path) =>
   JSON.parse(readFileSync(new URL(`../../dist/${path}`, import.meta.url)));
 
+function readSourcePaths(platform) {
+  const { bundle } = readBuilt('metadata.json').fileMetadata[platform];
+  return readBuilt(`${bundle}.map`).sources;
+}
+
 for (const platform of ['android', 'ios']) {
   test(`the ${platform} bundle holds the app and nothing from dev/ or test/`, () => {
-    const { bundle } = readBuilt('metadata.json').fileMetadata[platform];
-    const ours = readBuilt(`${bundle}.map`).sources.filter(
-      (path) => !path.includes('node_modules'),
-    );
-    assert.ok(ours.includes('/navigation/RootNavigator.js'));
+    const appPaths = readSourcePaths(platform).filter((path) => !path.includes('node_modules'));
+    assert.ok(appPaths.includes('/navigation/RootNavigator.js'));
     assert.deepEqual(
-      ours.filter((path) => /^\/(dev|test)\//.test(path)),
+      appPaths.filter((path) => /^\/(dev|test)\//.test(path)),
       [],
     );
+  });
+
+  // With two copies, Auth registers in one and the app crashes looking for it in the other.
+  test(`the ${platform} bundle has one copy of @firebase/app`, () => {
+    const copies = readSourcePaths(platform).filter((path) => path.includes('/@firebase/app/'));
+    assert.equal(copies.length, 1, copies.join(', '));
   });
 }

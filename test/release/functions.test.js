@@ -1,8 +1,17 @@
 // A deploy uploads functions/ alone, and installs only what its own package.json lists.
 import assert from 'node:assert/strict';
-import { readdirSync, readFileSync } from 'node:fs';
+import {
+  cpSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  symlinkSync,
+} from 'node:fs';
 import { createRequire } from 'node:module';
-import { dirname, join } from 'node:path';
+import { tmpdir } from 'node:os';
+import { basename, dirname, join } from 'node:path';
 import { test } from 'node:test';
 import { REGION } from '#domain/deployment';
 import { devCalls } from '../../dev/functions/devCalls.js';
@@ -25,6 +34,9 @@ const imports = readdirSync(FOLDER, { recursive: true })
     const source = readFileSync(join(FOLDER, file), 'utf8');
     return [...source.matchAll(IMPORT)].map(([, target]) => ({ file, target }));
   });
+const { packages: lockedPackages } = require('../package-lock.json');
+const getInstallPath = (name) =>
+  [`functions/node_modules/${name}`, `node_modules/${name}`].find((path) => path in lockedPackages);
 const isRelative = ({ target }) => target.startsWith('.');
 
 test('no import reaches outside the folder', () => {
@@ -45,11 +57,24 @@ test('the packages imported are the ones declared', () => {
 });
 
 test('each is pinned to the tested version, since the lockfile stays behind', () => {
-  const { packages } = require('../package-lock.json');
   for (const [name, version] of Object.entries(dependencies)) {
-    const tested = packages[`functions/node_modules/${name}`] ?? packages[`node_modules/${name}`];
-    assert.equal(version, tested.version, name);
+    assert.equal(version, lockedPackages[getInstallPath(name)].version, name);
   }
+});
+
+test('a copy outside the workspace loads with only its declared packages', (context) => {
+  const copyDirectory = mkdtempSync(join(tmpdir(), 'katori-functions-'));
+  context.after(() => rmSync(copyDirectory, { recursive: true }));
+  cpSync(FOLDER, copyDirectory, {
+    recursive: true,
+    filter: (path) => basename(path) !== 'node_modules',
+  });
+  for (const name of Object.keys(dependencies)) {
+    const linkPath = join(copyDirectory, 'node_modules', name);
+    mkdirSync(dirname(linkPath), { recursive: true });
+    symlinkSync(join(FOLDER, '..', getInstallPath(name)), linkPath, 'junction');
+  }
+  assert.deepEqual(Object.keys(require(copyDirectory)), Object.keys(deployed));
 });
 
 test('the entry exposes every function, and no dev call', () => {
