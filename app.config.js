@@ -1,4 +1,4 @@
-import { withInfoPlist } from 'expo/config-plugins.js';
+import { withAndroidManifest, withInfoPlist } from 'expo/config-plugins.js';
 
 const SETTING_NAMES = [
   'FIREBASE_API_KEY',
@@ -25,6 +25,14 @@ const withoutBackgroundFetch = (config) =>
     mod.modResults.UIBackgroundModes = mod.modResults.UIBackgroundModes.filter(
       (mode) => mode !== 'fetch',
     );
+    return mod;
+  });
+
+// The app is in English. On an Urdu or Arabic phone, Android would mirror it and reverse the code boxes.
+const withoutRtlLayout = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const [application] = mod.modResults.manifest.application;
+    application.$['android:supportsRtl'] = 'false';
     return mod;
   });
 
@@ -97,9 +105,11 @@ export default {
     ],
     ...googleSignInPlugins,
     withoutBackgroundFetch,
+    withoutRtlLayout,
   ],
   extra: {
     missingSettings,
+    privacyPolicyUrl: process.env.PRIVACY_POLICY_URL?.trim(),
     google: {
       webClientId: settings.GOOGLE_WEB_CLIENT_ID,
       iosClientId: settings.GOOGLE_IOS_CLIENT_ID,

@@ -10,7 +10,7 @@ import { createPaymentGateway, unpluggedSheet } from './services/paymentGateway'
 import { phoneServices } from './services/phone';
 import { createTripSharing } from './services/tripSharing';
 
-const { firebase: firebaseOptions, missingSettings } = Constants.expoConfig.extra;
+const { firebase: firebaseOptions, missingSettings, privacyPolicyUrl } = Constants.expoConfig.extra;
 
 function registerApp() {
   const functionsUrl = `https://${REGION}-${firebaseOptions.projectId}.cloudfunctions.net`;
@@ -23,6 +23,7 @@ function registerApp() {
     ...phoneServices,
     notifier: createNotifier(unpluggedPush),
     paymentGateway: createPaymentGateway(apis.payments, unpluggedSheet),
+    privacyPolicyUrl,
     tripSharing: createTripSharing(apis, phoneServices.tracker),
   };
   registerRootComponent(() => <App apis={apis} services={services} />);

@@ -1,7 +1,7 @@
 import { Linking } from 'react-native';
 import { useToast } from '../context/OverlayContext';
 
-/** Hands a number to the phone's dialler, or an address to its mail app. */
+/** Opens the phone's dialler, mail app or browser, with a toast when it has none. */
 export function useReach() {
   const toast = useToast();
   const open = (url, message) =>
@@ -9,5 +9,6 @@ export function useReach() {
   return {
     call: (phone) => open(`tel:${phone}`, "This device can't make calls."),
     mail: (email) => open(`mailto:${email}`, 'This device has no mail app.'),
+    openWebPage: (url) => open(url, "This device can't open that page."),
   };
 }

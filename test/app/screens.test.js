@@ -1,7 +1,7 @@
 // The production entry, with its own apis and services, opened on each route's deep link.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addEventListener } from '@react-native-community/netinfo';
-import { act, renderAsync, screen, within } from '@testing-library/react-native';
+import { act, fireEventAsync, renderAsync, screen, within } from '@testing-library/react-native';
 import { registerRootComponent } from 'expo';
 import { Linking } from 'react-native';
 import EmptyState from '../../components/EmptyState';
@@ -28,7 +28,9 @@ jest.mock('expo', () => ({
   registerRootComponent: jest.fn(),
 }));
 jest.mock('expo-constants', () => ({
-  expoConfig: { extra: { firebase: {}, missingSettings: [] } },
+  expoConfig: {
+    extra: { firebase: {}, missingSettings: [], privacyPolicyUrl: 'https://example.com/privacy' },
+  },
 }));
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
@@ -128,6 +130,14 @@ describe.each(VISITORS)('%s', (_, uid, { tabs = {}, screens }) => {
     );
     await open(route).finally(() => blanked.forEach((spy) => spy.mockRestore()));
   });
+});
+
+test('What we store links to the privacy policy', async () => {
+  signInAs(HETAL);
+  Linking.openURL.mockResolvedValue();
+  const page = await open(customerRoutes.screens.WhatWeStore);
+  await fireEventAsync.press(page.getByRole('link', { name: 'Privacy policy' }));
+  expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/privacy');
 });
 
 test.each([

@@ -81,3 +81,10 @@ test('with its settings, the app asks each phone for no more than it uses', asyn
     ['katori', 'app.katori.meals', 'com.googleusercontent.apps.katori'],
   );
 });
+
+test('Android lays the app out left to right in every locale', async () => {
+  const { stdout } = await configureWith({ ...BLANK, EAS_BUILD_PROFILE: 'development' });
+  const [application] =
+    JSON.parse(stdout)._internal.modResults.android.manifest.manifest.application;
+  assert.equal(application.$['android:supportsRtl'], 'false');
+});

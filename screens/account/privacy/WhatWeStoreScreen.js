@@ -11,6 +11,7 @@ import Section from '../../../components/Section';
 import Text from '../../../components/Text';
 import { useTheme } from '../../../context/ThemeContext';
 import { useRole } from '../../../hooks/useProfile';
+import PrivacyPolicyLink from './PrivacyPolicyLink';
 import PrivacyPromise from './PrivacyPromise';
 import { SPANS, storedAbout } from './stored';
 
@@ -56,6 +57,7 @@ export default function WhatWeStoreScreen({ navigation: { navigate } }) {
           <ListRow icon="trash" title="Have it erased" onPress={() => navigate('DeleteAccount')} />
         </ListCard>
       </Section>
+      <PrivacyPolicyLink />
     </Screen>
   );
 }
