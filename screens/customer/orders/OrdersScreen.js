@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import Button from '../../../components/Button';
 import ChipGroup from '../../../components/ChipGroup';
 import DeliveryCard from '../../../components/DeliveryCard';
@@ -18,8 +18,8 @@ const VIEWS = [
   { value: 'past', label: 'Past' },
 ];
 
-// A card is costly to mount, so the list renders only about one beyond the viewport.
-const DRAW_DISTANCE = 120;
+// FlashList mounts and measures every visible row before its first frame, so the rest are deferred.
+const INITIAL_ROW_COUNT = 3;
 
 const kindOf = ({ heading }) => (heading ? 'heading' : 'order');
 const renderRow = ({ item }) =>
@@ -34,6 +34,7 @@ export default function OrdersScreen({ navigation }) {
   const orders = latest.data ?? [];
   const inPast = view === 'past';
   const rows = inPast ? pastRows(orders, now) : upcomingRows(current.data ?? [], orders, now);
+  const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
   const earlier = <EarlierOrders pages={latest} />;
   const nothingPast = latest.hasMore ? (
     earlier
@@ -69,10 +70,9 @@ export default function OrdersScreen({ navigation }) {
       empty={inPast ? nothingPast : <NothingUpcoming />}
       list={{
         ref: list,
-        data: rows,
+        data: rows.slice(0, rowLimit),
         renderItem: renderRow,
         getItemType: kindOf,
-        drawDistance: DRAW_DISTANCE,
         ...(inPast &&
           rows.length > 0 && { onEndReached: latest.loadMore, ListFooterComponent: earlier }),
       }}
