@@ -13,7 +13,7 @@ import {
   savedCopyOf,
   setAirplaneMode,
 } from '../support/offline.js';
-import { signOut } from '../support/pageActions.js';
+import { scrollUntilVisible, signOut } from '../support/pageActions.js';
 
 async function expectPhoto(image) {
   await expect(image).toHaveAttribute('src', /\/photo\//);
@@ -42,7 +42,7 @@ test('acceptance 10: in airplane mode the saved week shows under the banner, and
   await asha.act('skipDelivery', '2027-01-08');
   await page.reload();
   await openTab(page, 'Menu');
-  await expect(page.getByRole('heading', { level: 2 })).toHaveCount(6);
+  await expect(page.getByRole('heading', { level: 2, name: /\d Jan$/ })).toHaveCount(6);
   await expect(banner(page)).toContainText(/You're offline · saved.*Changes need a connection/);
   await openTab(page, 'Orders');
   await expect(button(page, 'Skip Fri 8 Jan')).toBeDisabled();
@@ -69,7 +69,7 @@ test('acceptance 10: a week later, with the server unreachable, tabs that were n
 
   await openTab(page, 'Orders');
   await getRadio(page, 'Past', { exact: true }).click();
-  await expect(shown(page, 'Delivered').first()).toBeVisible();
+  await scrollUntilVisible(page, button(page, /^Thu 3 Dec.*Delivered/));
   await openTab(page, 'Wallet');
   await expect(shown(page, 'Salad 20')).toBeVisible();
   await getRadio(page, 'Invoices', { exact: true }).click();
