@@ -1,39 +1,20 @@
-import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
+import Button from '../../components/Button';
 import AddressFormScreen from '../../screens/account/addresses/AddressFormScreen';
 import OpeningScreen from '../../screens/auth/OpeningScreen';
 import BuyPassScreen from '../../screens/customer/buy/BuyPassScreen';
 import ReceiptScreen from '../../screens/customer/buy/ReceiptScreen';
 import AddExtraScreen from '../../screens/customer/extra/AddExtraScreen';
 import DayStrip from '../../screens/customer/extra/DayStrip';
+import { renderScreen } from './support/renderScreen';
 import { answering, NOW, renderWithFakes } from './support/renderWithFakes';
 
 jest.useFakeTimers();
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'request-id' }));
 
-const Stack = createNativeStackNavigator();
-const Blank = () => null;
 const watchEmpty = () => answering([]);
 const watchDenied = () => (onData, onError) => onError({ code: 'permission-denied' });
-
-/** Renders `component` on top of the routes 'Root' and 'Previous', and returns the navigation ref. */
-async function renderScreen(component, { params, apis }) {
-  const navigation = createNavigationContainerRef();
-  const routes = [{ name: 'Root' }, { name: 'Previous' }, { name: 'Tested', params }];
-  await renderWithFakes(
-    <NavigationContainer ref={navigation} initialState={{ routes }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Root" component={Blank} />
-        <Stack.Screen name="Previous" component={Blank} />
-        <Stack.Screen name="Tested" component={component} />
-      </Stack.Navigator>
-    </NavigationContainer>,
-    { apis },
-  );
-  return navigation;
-}
 
 test('an address save that resolves after Back closes no other screen', async () => {
   const address = {
@@ -103,27 +84,39 @@ test('Add extra shows an empty state while the kitchen has no slots', async () =
   expect(await screen.findByText('No delivery times yet')).toBeOnTheScreen();
 });
 
-test("an extra's day chips keep their positions when one is tapped", async () => {
+describe("an extra's day chips, opened on a late date,", () => {
   const slot = { id: 'lunch', start: '12:30', cutoffHoursBefore: 12, capacity: 9, active: true };
+
   function StatefulDayStrip() {
     const [date, setDate] = useState('2027-01-20');
-    return <DayStrip world={{ now: NOW, slots: [slot] }} value={date} onChange={setDate} />;
+    return (
+      <>
+        <DayStrip world={{ now: NOW, slots: [slot] }} value={date} onChange={setDate} />
+        <Button label="Suggest tomorrow" onPress={() => setDate('2027-01-08')} />
+      </>
+    );
   }
-  await renderWithFakes(<StatefulDayStrip />);
 
-  await userEvent.press(screen.getByLabelText('Fri 22 Jan'));
+  beforeEach(() => renderWithFakes(<StatefulDayStrip />));
 
-  const [first, , third] = screen.getAllByRole('radio');
-  expect(first).toHaveAccessibleName('Wed 20 Jan');
-  expect(third).toBeChecked();
+  test('keep their positions when one is tapped', async () => {
+    await userEvent.press(screen.getByLabelText('Fri 22 Jan'));
+
+    const [first, , third] = screen.getAllByRole('radio');
+    expect(first).toHaveAccessibleName('Wed 20 Jan');
+    expect(third).toBeChecked();
+  });
+
+  test('include a date that the form sets', async () => {
+    await userEvent.press(screen.getByText('Suggest tomorrow'));
+
+    expect(screen.getByRole('radio', { name: 'Fri 8 Jan' })).toBeChecked();
+  });
 });
 
 test('a user whose profile fails to load can sign out', async () => {
   const signOut = jest.fn();
-  const apis = {
-    profile: { watch: watchDenied },
-    session: { watch: answering({ uid: 'asha', claimedRole: 'customer' }), signOut },
-  };
+  const apis = { profile: { watch: watchDenied }, session: { signOut } };
   await renderWithFakes(<OpeningScreen />, { apis });
 
   await userEvent.press(await screen.findByText('Sign out'));

@@ -1,5 +1,3 @@
-import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { addDays } from '#domain/calendar';
 import VoidSheet from '../../components/VoidSheet';
@@ -8,6 +6,7 @@ import MakeGoodSheet from '../../screens/kitchen/customers/MakeGoodSheet';
 import DishFormScreen from '../../screens/kitchen/menu/DishFormScreen';
 import PrepListScreen from '../../screens/kitchen/prep/PrepListScreen';
 import AddStaffSheet from '../../screens/kitchen/staff/AddStaffSheet';
+import { renderScreen } from './support/renderScreen';
 import { answering, renderWithFakes } from './support/renderWithFakes';
 import { recordsIn } from './support/snapshotFirebase';
 
@@ -18,30 +17,13 @@ const TODAY = '2027-01-07';
 const YESTERDAY = '2027-01-06';
 const DELIVERY = recordsIn('deliveries').find(({ status }) => status === 'out_for_delivery');
 
-const Stack = createNativeStackNavigator();
-const BlankScreen = () => null;
-
-/** Renders `component` with route `params` on top of two blank screens, and returns the navigation ref. */
-async function renderScreen(component, params, apis) {
-  const navigation = createNavigationContainerRef();
-  const routes = [{ name: 'Root' }, { name: 'Previous' }, { name: 'Current', params }];
-  await renderWithFakes(
-    <NavigationContainer ref={navigation} initialState={{ routes }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Root" component={BlankScreen} />
-        <Stack.Screen name="Previous" component={BlankScreen} />
-        <Stack.Screen name="Current" component={component} />
-      </Stack.Navigator>
-    </NavigationContainer>,
-    { apis: { photos: { urlOf: (path) => path }, ...apis } },
-  );
-  return navigation;
-}
-
 /** Renders the prep list of `date` with one order, and selects that order. */
 async function renderSelectedOrder(date, prepApi) {
   const watchDay = () => answering([{ ...DELIVERY, date }]);
-  await renderScreen(PrepListScreen, { date }, { prep: { watchDay, ...prepApi } });
+  await renderScreen(PrepListScreen, {
+    params: { date },
+    apis: { prep: { watchDay, ...prepApi } },
+  });
   await userEvent.press((await screen.findAllByRole('checkbox'))[0]);
 }
 
@@ -126,7 +108,7 @@ test('a dish save that completes after its form closed does not close another sc
     slots: { watchClosedDaysFrom: () => answering([]) },
     menuEditor: { saveDish: () => new Promise((resolve) => (resolveSave = resolve)) },
   };
-  const navigation = await renderScreen(DishFormScreen, { itemId: dish.id }, apis);
+  const navigation = await renderScreen(DishFormScreen, { params: { itemId: dish.id }, apis });
   await userEvent.press(await screen.findByText('Save dish'));
   await act(async () => navigation.goBack());
 
@@ -136,7 +118,7 @@ test('a dish save that completes after its form closed does not close another sc
   expect(navigation.getCurrentRoute().name).toBe('Previous');
 });
 
-test("a customer's past delivery is listed behind more than a page of future ones", async () => {
+test("a customer's delivery for today is listed after more than a page of future ones", async () => {
   const futureCount = 30;
   const deliveries = Array.from({ length: futureCount + 1 }, (_, index) => ({
     ...DELIVERY,
@@ -153,7 +135,7 @@ test("a customer's past delivery is listed behind more than a page of future one
     customers: { get: async () => customer },
     orders: { watchLatest: (_, count) => answering(deliveries.slice(0, count)) },
   };
-  await renderScreen(CustomerScreen, { customerId: 'asha' }, apis);
+  await renderScreen(CustomerScreen, { params: { customerId: 'asha' }, apis });
 
   await userEvent.press(await screen.findByText('Deliveries'));
 

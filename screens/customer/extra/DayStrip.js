@@ -22,14 +22,15 @@ const listFreeDates = (world, firstDate) =>
 /** The next few free days at one tap, and a calendar for the rest. */
 export default function DayStrip({ world, value, onChange }) {
   const [open, setOpen] = useState(false);
+  const [lastTap, setLastTap] = useState(null);
   const today = dateOf(world.now);
-  const getFirstDate = (date) => (date > listFreeDates(world, today).at(-1) ? date : today);
-  // Only a calendar pick changes `firstDate`, so a tapped chip keeps its position.
-  const [firstDate, setFirstDate] = useState(() => getFirstDate(value));
+  const defaultFirstDate = value > listFreeDates(world, today).at(-1) ? value : today;
+  // The strip keeps its `firstDate` after a tap, so that the tapped chip keeps its position.
+  const firstDate = lastTap?.date === value ? lastTap.firstDate : defaultFirstDate;
   const dates = listFreeDates(world, firstDate);
 
-  function pickFromCalendar(date) {
-    setFirstDate(getFirstDate(date));
+  function selectChip(date) {
+    setLastTap({ date, firstDate });
     onChange(date);
   }
 
@@ -45,7 +46,7 @@ export default function DayStrip({ world, value, onChange }) {
               label={weekdayAndDay(date).replace(' ', '\n')}
               aria-label={shortDate(date)}
               chosen={date === value}
-              onPress={() => onChange(date)}
+              onPress={() => selectChip(date)}
               style={styles.day}
             />
           ))}
@@ -64,7 +65,7 @@ export default function DayStrip({ world, value, onChange }) {
           value={value}
           min={comingDates(world)[0]}
           whyNot={(date) => PLACE_PROBLEMS[dateProblem(world, date)]}
-          onChange={pickFromCalendar}
+          onChange={onChange}
           onClose={() => setOpen(false)}
         />
       )}
