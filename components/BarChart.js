@@ -6,7 +6,6 @@ import Text from './Text';
 import Touchable from './Touchable';
 
 const EMPTY_BAR = 3;
-const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, align: 'center' };
 
 /**
  * Upright `bars`, each `{ key, value, caption, figure, spoken, segments? }`: `figure` stands over the
@@ -19,7 +18,7 @@ export default function BarChart({
   bars,
   color = 'salad',
   height = 132,
-  minColumnWidth = 0,
+  minColumnWidth,
   chosen,
   onChoose,
 }) {
@@ -46,12 +45,12 @@ export default function BarChart({
     return (
       <Column key={key} aria-label={spoken} style={columnStyle} {...control}>
         <View style={[styles.plot, { minHeight: height }]}>
-          <Text type="tag" color={isHighlighted ? 'ink' : 'soft'} {...ONE_LINE}>
+          <Text type="tag" color={isHighlighted ? 'ink' : 'soft'} align="center" fitToLine>
             {figure}
           </Text>
           <View style={[styles.bar, fill]}>{segments?.map(renderSegment)}</View>
         </View>
-        <Text type="tag" color={isHighlighted ? 'ink' : 'soft'} {...ONE_LINE}>
+        <Text type="tag" color={isHighlighted ? 'ink' : 'soft'} align="center" fitToLine>
           {caption}
         </Text>
       </Column>

@@ -18,7 +18,7 @@ export default function Layer({ label, onBack, children }) {
     return () => setParentCovered(false);
   }, [setParentCovered]);
 
-  // A deep link or a push can open another screen. A modal left mounted would take its toasts.
+  // A modal left mounted under another screen would stay the top OverlayHost, and hide its toasts.
   if (!useContext(ScreenFocusContext)) return null;
   return (
     <Presenter

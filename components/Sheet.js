@@ -21,7 +21,7 @@ import Text from './Text';
 const RISE = 320;
 const DRAG_TO_CLOSE = 110;
 
-/** A bottom sheet with a pinned `footer`. It is open for as long as it is mounted. */
+/** A bottom sheet with a pinned `footer`. It is open while mounted on the focused screen. */
 export default function Sheet({ title, subtitle, footer, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();

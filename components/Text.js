@@ -3,12 +3,25 @@ import { useTheme } from '../context/ThemeContext';
 import { MAX_FONT_SCALE } from '../utils/fontScale';
 import { TYPE } from '../utils/theme';
 
-/** `type` is a key of TYPE and `color` a key of the theme's colours. `grow` fills a row. */
-export default function Text({ type = 'body', color = 'ink', align, grow, style, ...props }) {
+/**
+ * `type` is a key of TYPE and `color` a key of the theme's colours. `grow` fills a row, and
+ * `fitToLine` reduces the font size until the text fits on one line.
+ */
+export default function Text({
+  type = 'body',
+  color = 'ink',
+  align,
+  grow,
+  fitToLine,
+  style,
+  ...props
+}) {
   const { colors } = useTheme();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      numberOfLines={fitToLine ? 1 : undefined}
+      adjustsFontSizeToFit={fitToLine}
       // React Native's Text ignores `aria-live`.
       accessibilityLiveRegion={props['aria-live']}
       style={[

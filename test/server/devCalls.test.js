@@ -32,9 +32,13 @@ test('devLastSms accepts a phone number in any format that requestOtp accepts', 
   assert.equal(body, 'Hello');
 });
 
-test('devFeed names the recipient of a push', async () => {
+test('devFeed returns no names for an empty feed', async () => {
   const kitchen = await openKitchen({ catalogue: false });
   assert.deepEqual((await invokeDevCall(kitchen, 'devFeed')).namesByUserId, {});
+});
+
+test('devFeed names the recipient of a push', async () => {
+  const kitchen = await openKitchen({ catalogue: false });
   const { uid } = await kitchen.addPerson({ name: 'Riya Patel' });
   await kitchen.providers.notifier.send(uid, 'account', { title: 'Hello' });
 

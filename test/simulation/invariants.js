@@ -41,10 +41,11 @@ function assertRatingsAddUp({ deliveries, dishRatings, menuItems }) {
 function assertBowlTotals({ deliveries, slotLoads }) {
   const counted = deliveries.filter(({ status }) => COUNTED.includes(status));
   for (const load of slotLoads) {
+    const drops = counted.filter(
+      ({ date, slotId }) => date === load.date && slotId === load.slotId,
+    );
     const sumBowls = (type) =>
-      counted
-        .filter((one) => one.date === load.date && one.slotId === load.slotId && one.type === type)
-        .reduce((sum, { qty }) => sum + qty, 0);
+      drops.filter((drop) => drop.type === type).reduce((sum, { qty }) => sum + qty, 0);
     assert.deepEqual(
       [load.totalledDrops, load.saladBowls, load.fruitBowls],
       [load.count, sumBowls('salad'), sumBowls('fruit')],

@@ -16,7 +16,6 @@ const EMPTY_DAYS = {
   free: { icon: 'add-circle-outline', size: 28, color: 'link', spoken: 'add an extra' },
   gone: { icon: 'remove-outline', spoken: 'no delivery', inert: true },
 };
-const SINGLE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 const inWords = ({ qty, type, status }) =>
   `${bowlsInWords(qty, type)} ${STATUS_NAMES[status].toLowerCase()}`;
@@ -34,7 +33,7 @@ export default function DayTile({ day: { date, kind, deliveries }, isToday, isNe
       <Text
         type="tag"
         color={isToday ? 'action' : inert ? 'soft' : 'ink'}
-        {...SINGLE_LINE}
+        fitToLine
         style={styles.date}
       >
         {isToday ? 'Today' : weekdayAndDay(date)}
@@ -46,7 +45,7 @@ export default function DayTile({ day: { date, kind, deliveries }, isToday, isNe
           <DayBowls deliveries={deliveries} />
         )}
         {word && (
-          <Text type="small" color="soft" {...SINGLE_LINE} style={styles.word}>
+          <Text type="small" color="soft" fitToLine style={styles.word}>
             {word}
           </Text>
         )}

@@ -38,12 +38,7 @@ export default function CountRow({ title, detail, isFinal, columns, chosen, onPr
       </Row>
       {columns.map((column) => (
         <DishCell key={column.id} column={column}>
-          <Text
-            type="title"
-            color={column.bowls ? column.type : 'soft'}
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
+          <Text type="title" color={column.bowls ? column.type : 'soft'} fitToLine>
             {column.bowls || '–'}
           </Text>
         </DishCell>

@@ -5,7 +5,7 @@ import Text from '../../../components/Text';
 import { themedStyles } from '../../../context/ThemeContext';
 import { getFontScale } from '../../../utils/fontScale';
 
-const FITTED = { align: 'center', numberOfLines: 1, adjustsFontSizeToFit: true };
+const FITTED = { align: 'center', fitToLine: true };
 
 export default function DayLoad({ date, count, closed, capacity }) {
   const styles = useStyles();
