@@ -14,6 +14,7 @@ import Text from '../../../components/Text';
 import { useApis } from '../../../context/PlatformContext';
 import { useToday } from '../../../hooks/useNow';
 import { useSales } from '../../../hooks/useSales';
+import { useScreenReaderAlert } from '../../../hooks/useScreenReaderAlert';
 import PassesSold from './PassesSold';
 import SalesChart from './SalesChart';
 import SalesSkeleton from './SalesSkeleton';
@@ -26,6 +27,7 @@ export default function SalesScreen() {
   const query = useSales(month);
   const { register } = useApis().sales;
   const name = monthAndYear(firstDayOf(month));
+  useScreenReaderAlert(picked && name);
   const hasEntries = query.data?.sold.count > 0 || query.data?.refunded.count > 0;
 
   const footer = hasEntries && (
