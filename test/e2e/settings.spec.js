@@ -2,9 +2,9 @@ import { addCustomer } from '../support/booking.js';
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
 import { getHeading, getTab } from '../support/locators.js';
 import { downloadFile } from '../support/pageActions.js';
+import { PAGE_COLORS } from '../support/pageColors.js';
 import { confirmDeletion, row, signInAgain, whileFilesWait } from '../support/settings.js';
 
-const [LIGHT_PAGE, DARK_PAGE] = ['rgb(248, 250, 252)', 'rgb(7, 20, 38)'];
 const [LIGHT_INK, DARK_INK] = ['rgb(12, 35, 64)', 'rgb(238, 246, 255)'];
 
 const theme = (page, name) => page.getByRole('radio', { name });
@@ -66,10 +66,10 @@ test('acceptance 12: after choosing the dark theme, every screen is dark from th
   await expect(theme(page, 'Dark')).toBeChecked();
   await row(page, 'Addresses').click();
   await expect(getHeading(page, 'Addresses')).toHaveCSS('color', DARK_INK);
-  await expect(page.locator('body')).toHaveCSS('background-color', DARK_PAGE);
+  await expect(page.locator('body')).toHaveCSS('background-color', PAGE_COLORS.dark);
   const everDrawn = await page.evaluate(() => [...globalThis.backgrounds].join());
   expect(everDrawn).toMatch(/gradient/);
-  expect(everDrawn).not.toContain(LIGHT_PAGE);
+  expect(everDrawn).not.toContain(PAGE_COLORS.light);
 });
 
 test('the profile, the theme and the switches are saved, the theme even offline', async ({

@@ -3,13 +3,12 @@ import { expect } from '@playwright/test';
 import sharp from 'sharp';
 import { shown } from './browser.js';
 import { comeToRest, namelessControls, scrollBack, scrollToEnd } from './inPage.js';
+import { PAGE_COLORS } from './pageColors.js';
 
 const OUT = 'screens-out';
 const MARGIN = 16;
 const TALL = 1280;
 const QUICK = process.env.QUICK;
-
-const PAGE_COLORS = { light: 'rgb(248, 250, 252)', dark: 'rgb(7, 20, 38)' };
 
 export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 320, height: 640 };
