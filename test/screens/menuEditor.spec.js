@@ -39,6 +39,9 @@ test('dishes and fruit facts', async ({ page, demo }) => {
   await capture(page, 'kitchen-menu-dishes');
   await dishCard(page, 'Tofu Tikka').click();
   await capture(page, 'kitchen-dish');
+  await button(page, 'Add a day').click();
+  await captureWhenVisible(page, 'January 2027', 'kitchen-dish-add-day');
+  await button(page, 'Close').click();
   await button(page, 'Delete dish').click();
   await capture(page, 'kitchen-dish-replace');
 

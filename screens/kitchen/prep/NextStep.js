@@ -41,5 +41,5 @@ export default function NextStep({ orders, byHand, work, now, onNoRider }) {
 }
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1, flexBasis: 105 * getFontScale() },
+  button: { flexGrow: 1, flexBasis: 105 * getFontScale(), paddingHorizontal: 6 },
 });

@@ -75,7 +75,7 @@ const useStyles = themedStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
-  actions: { minHeight: TOUCH },
+  actions: { minHeight: TOUCH, alignContent: 'center' },
   selection: { marginTop: -6 },
   count: { flexGrow: 1, marginLeft: 8 },
 }));
