@@ -71,8 +71,7 @@ test('a kitchen with no dishes', async ({ page, kitchen }) => {
 test('closed days', async ({ page, demo }) => {
   await demo.store.set('closedDays', '2027-01-26', { date: '2027-01-26', reason: 'Republic Day' });
   await openAs(page, LOGINS.kitchen, '/closed-days');
-  await expect(shown(page, 'Republic Day')).toBeVisible();
-  await capture(page, 'kitchen-closed-days');
+  await captureWhenVisible(page, 'Republic Day', 'kitchen-closed-days');
   await button(page, 'Reopen Tue 26 Jan').click();
   await captureWhenVisible(page, 'Keep it closed', 'kitchen-closed-days-reopen');
   await button(page, 'Keep it closed').click();
