@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { PORTS } from '../emulators.js';
 import { openDevBackend } from '../functions/devBackend.js';
 import { recordMailIn, startMailCatcher } from '../mailCatcher.js';
-import { seedDemoKitchen } from '../seed/index.js';
+import { isSeeded, seedDemoKitchen } from '../seed/index.js';
 import { emulatorCommand, requirePrerequisites, ROOT, run } from './tools.js';
 
 const DATA = join(ROOT, '.emulator-data');
@@ -25,7 +25,7 @@ await new Promise((resolve) =>
 const backend = openDevBackend();
 await startMailCatcher(PORTS.mail, recordMailIn(backend.providers.feed));
 
-if (!(await backend.store.get('devState', 'clock'))) {
+if (!(await isSeeded(backend))) {
   console.log('Setting up the demo kitchen…');
   await seedDemoKitchen(backend);
 }

@@ -17,6 +17,7 @@ function demoStart() {
 /** Replaces whatever the emulators hold with the demo kitchen, and sets the dev clock to `now`. */
 export async function seedDemoKitchen(backend, now = demoStart()) {
   await wipe(backend);
+  await backend.store.set('devState', 'seedInProgress', {});
   await backend.providers.clock.set(now);
   await seedCatalogue(backend.store, now);
   await seedMenu(backend.store, now);
@@ -24,4 +25,12 @@ export async function seedDemoKitchen(backend, now = demoStart()) {
   await seedHistory(backend, now);
   await seedFeedback(backend, now);
   await seedMessages(backend, now);
+  await backend.store.remove('devState', 'seedInProgress');
+}
+
+/** False for empty emulators, and after a seed that was interrupted. */
+export async function isSeeded({ store }) {
+  const clock = await store.get('devState', 'clock');
+  const seedInProgress = await store.get('devState', 'seedInProgress');
+  return Boolean(clock) && !seedInProgress;
 }
