@@ -1,11 +1,15 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { SECOND } from '#domain/calendar';
 import { useToast } from '../context/OverlayContext';
 import { useApis } from '../context/PlatformContext';
 import { useAction } from './useAction';
 import { useLivePages } from './useLivePages';
 import { useToday } from './useNow';
 import { usePages } from './usePages';
+
+// The kitchen reads a customer through callables, which have no listener, so open screens poll.
+const POLL_INTERVAL_MS = 20 * SECOND;
 
 export const useFindCustomer = () => useAction(useApis().customers.find);
 
@@ -19,7 +23,11 @@ export const useRecentBuyers = () =>
 /** `{ contact, passes, unfinished, actions }`. `unfinished` are the deliveries that hold credits. */
 export function useCustomer(customerId) {
   const { customers } = useApis();
-  return useQuery({ queryKey: ['customer', customerId], queryFn: () => customers.get(customerId) });
+  return useQuery({
+    queryKey: ['customer', customerId],
+    queryFn: () => customers.get(customerId),
+    refetchInterval: POLL_INTERVAL_MS,
+  });
 }
 
 /** A customer's deliveries by date, descending. Pages load until one is dated today or earlier. */
@@ -43,6 +51,7 @@ export function useCustomerStatement(passId) {
     queryFn: ({ pageParam }) => customers.statement(passId, pageParam),
     getNextPageParam: ({ entries }) => (entries.at(-1)?.seq > 1 ? entries.at(-1).seq : null),
     select: ({ pages }) => pages.flatMap(({ entries }) => entries),
+    refetchInterval: POLL_INTERVAL_MS,
   });
 }
 

@@ -1,5 +1,5 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { addDays } from '#domain/calendar';
+import { addDays, SECOND } from '#domain/calendar';
 import VoidSheet from '../../components/VoidSheet';
 import CustomerScreen from '../../screens/kitchen/customers/CustomerScreen';
 import MakeGoodSheet from '../../screens/kitchen/customers/MakeGoodSheet';
@@ -118,6 +118,25 @@ test('a dish save that completes after its form closed does not close another sc
   expect(navigation.getCurrentRoute().name).toBe('Previous');
 });
 
+const buildCustomer = (name) => ({
+  contact: { name, createdAt: 0 },
+  passes: [],
+  unfinished: [],
+  actions: [],
+});
+
+test("an open Customer screen shows the customer's later changes", async () => {
+  const get = jest.fn().mockResolvedValue(buildCustomer('Asha Mehta'));
+  const apis = { customers: { get }, orders: { watchLatest: () => answering([]) } };
+  await renderScreen(CustomerScreen, { params: { customerId: 'asha' }, apis });
+  await screen.findByText('Asha Mehta');
+
+  get.mockResolvedValue(buildCustomer('Asha Joshi'));
+  await act(() => jest.advanceTimersByTimeAsync(20 * SECOND));
+
+  expect(await screen.findByText('Asha Joshi')).toBeOnTheScreen();
+});
+
 test("a customer's delivery for today is listed after more than a page of future ones", async () => {
   const futureCount = 30;
   const deliveries = Array.from({ length: futureCount + 1 }, (_, index) => ({
@@ -125,14 +144,8 @@ test("a customer's delivery for today is listed after more than a page of future
     id: `delivery-${index}`,
     date: addDays(TODAY, futureCount - index),
   }));
-  const customer = {
-    contact: { name: 'Asha', createdAt: 0 },
-    passes: [],
-    unfinished: [],
-    actions: [],
-  };
   const apis = {
-    customers: { get: async () => customer },
+    customers: { get: async () => buildCustomer('Asha') },
     orders: { watchLatest: (_, count) => answering(deliveries.slice(0, count)) },
   };
   await renderScreen(CustomerScreen, { params: { customerId: 'asha' }, apis });
