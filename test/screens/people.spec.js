@@ -36,6 +36,9 @@ test('looking after a customer', async ({ page, demo: _demo }) => {
 test('problem reports', async ({ page, demo: _demo }) => {
   await openAs(page, LOGINS.kitchen, '/reports');
   await captureWhenVisible(page, 'Spilt or damaged', 'kitchen-reports');
+  await button(page, 'Reply').click();
+  await captureWhenVisible(page, 'Your reply', 'kitchen-reports-reply');
+  await button(page, 'Close').click();
   await button(page, 'Make good').click();
   await captureWhenVisible(page, 'Make it good', 'kitchen-reports-answer');
   await button(page, 'Give back 2 credits').click();
@@ -51,6 +54,9 @@ test('the books', async ({ page, demo }) => {
   await captureWhenVisible(page, 'Void it and refund', 'kitchen-payment-reviews');
   await button(page, /^They keep the pass/).click();
   await captureWhenVisible(page, 'Leave it with them?', 'kitchen-payment-reviews-confirm');
+  await button(page, 'Not now').click();
+  await button(page, /^I collected the other/).click();
+  await captureWhenVisible(page, 'Yes, give the pass', 'kitchen-payment-reviews-collected');
   await button(page, 'Not now').click();
   await button(page, /^Void it/).click();
   await field(page, 'Refund reference').fill('UTR 700712345678');
