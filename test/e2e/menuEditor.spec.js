@@ -110,11 +110,11 @@ test('closing a day gives a make-good pass and takes the date out of the picker'
   await openCustomerHome(secondDevice, kitchen);
   await openAs(page, await addChef(kitchen), '/closed-days');
   await getRadio(page, 'Fri 8 Jan').click();
-  await expect(shown(page, '1 delivery will be cancelled and refunded')).toBeVisible();
-  await button(page, 'Close and refund').click();
+  await expect(shown(page, '1 delivery will be cancelled and made good')).toBeVisible();
+  await button(page, 'Close and make good').click();
   await expect(shown(page, 'Enter a reason')).toBeVisible();
   await getRadio(page, 'Heavy rain').click();
-  await button(page, 'Close and refund').click();
+  await button(page, 'Close and make good').click();
   await expect(shown(secondDevice, 'Salad make-good')).toBeVisible();
 
   await secondDevice.goto('/extra');

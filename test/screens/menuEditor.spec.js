@@ -77,6 +77,6 @@ test('closed days', async ({ page, demo }) => {
   await button(page, 'Keep it closed').click();
   await getRadio(page, 'Thu 14 Jan').click();
   await getRadio(page, 'Uttarayan').click();
-  await expect(button(page, 'Close and refund')).toBeVisible();
+  await expect(button(page, 'Close and make good')).toBeVisible();
   await capture(page, 'kitchen-closed-days-closing');
 });

@@ -88,7 +88,7 @@ test('the job finishes a closing that died midway', async (t) => {
   const { refunded, warnings } = await close(11);
   assert.deepEqual(
     [refunded, warnings],
-    [50, ['We are still refunding 1 delivery, which can take a few minutes.']],
+    [50, ['We are still making good 1 delivery, which can take a few minutes.']],
   );
 
   recover();

@@ -38,8 +38,8 @@ test('closeDay reports the refunds left at its timeout, and the requested job ma
   assert.deepEqual(result, {
     refunded: 1,
     pending: 1,
-    message: 'Closed Fri 8 Jan, and refunded 1 delivery.',
-    warnings: ['We are still refunding 1 delivery, which can take a few minutes.'],
+    message: 'Closed Fri 8 Jan, and made good 1 delivery.',
+    warnings: ['We are still making good 1 delivery, which can take a few minutes.'],
   });
 
   await runRequestedJobs(kitchen);

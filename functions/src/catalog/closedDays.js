@@ -51,9 +51,9 @@ async function closeDay(ctx, { date, reason }) {
   return {
     refunded,
     pending,
-    message: refunded ? `${closed}, and refunded ${formatDeliveries(refunded)}.` : `${closed}.`,
+    message: refunded ? `${closed}, and made good ${formatDeliveries(refunded)}.` : `${closed}.`,
     warnings: pending
-      ? [`We are still refunding ${formatDeliveries(pending)}, which can take a few minutes.`]
+      ? [`We are still making good ${formatDeliveries(pending)}, which can take a few minutes.`]
       : [],
   };
 }

@@ -39,7 +39,7 @@ export default function CloseDaySheet({ date, onClose }) {
       form={form}
       title={`Close ${shortDate(date)}?`}
       submit={{
-        label: effect.data?.deliveries ? 'Close and refund' : 'Close the day',
+        label: effect.data?.deliveries ? 'Close and make good' : 'Close the day',
         disabled: !effect.data,
       }}
       onClose={onClose}

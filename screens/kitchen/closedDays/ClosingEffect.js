@@ -3,7 +3,7 @@ import Notice from '../../../components/Notice';
 
 export default function ClosingEffect({ deliveries, customers, credits, sent, underWay }) {
   if (underWay) {
-    const left = deliveries > 0 && `${deliveries} still to refund.`;
+    const left = deliveries > 0 && `${deliveries} still to make good.`;
     return <Notice icon="hourglass" title="Closing the day" message={left} />;
   }
   return (
@@ -11,13 +11,13 @@ export default function ClosingEffect({ deliveries, customers, credits, sent, un
       {deliveries ? (
         <Notice
           tone="warning"
-          title={`${counted(deliveries, 'delivery', 'deliveries')} will be cancelled and refunded`}
+          title={`${counted(deliveries, 'delivery', 'deliveries')} will be cancelled and made good`}
           message={`We tell ${counted(customers, 'customer')}, and return ${counted(credits, 'credit')} on make-good passes. Reopening won't undo that.`}
         />
       ) : (
         <Notice
           tone="good"
-          title="Nothing to refund"
+          title="Nothing to cancel"
           message="The day leaves every date picker, and schedules pass over it."
         />
       )}
