@@ -1,4 +1,4 @@
-import { useDeferredValue, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import Button from '../../../components/Button';
 import ChipGroup from '../../../components/ChipGroup';
 import DeliveryCard from '../../../components/DeliveryCard';
@@ -18,9 +18,6 @@ const VIEWS = [
   { value: 'past', label: 'Past' },
 ];
 
-// FlashList mounts and measures every visible row before its first frame, so the rest are deferred.
-const INITIAL_ROW_COUNT = 3;
-
 const kindOf = ({ heading }) => (heading ? 'heading' : 'order');
 const renderRow = ({ item }) =>
   item.heading ? <Section title={item.heading} /> : <DeliveryCard delivery={item} />;
@@ -34,7 +31,6 @@ export default function OrdersScreen({ navigation }) {
   const orders = latest.data ?? [];
   const inPast = view === 'past';
   const rows = inPast ? pastRows(orders, now) : upcomingRows(current.data ?? [], orders, now);
-  const rowLimit = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
   const earlier = <EarlierOrders pages={latest} />;
   const nothingPast = latest.hasMore ? (
     earlier
@@ -70,7 +66,7 @@ export default function OrdersScreen({ navigation }) {
       empty={inPast ? nothingPast : <NothingUpcoming />}
       list={{
         ref: list,
-        data: rows.slice(0, rowLimit),
+        data: rows,
         renderItem: renderRow,
         getItemType: kindOf,
         ...(inPast &&
