@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import Button from '../../../components/Button';
 import ChipGroup from '../../../components/ChipGroup';
+import DeliveryCard from '../../../components/DeliveryCard';
 import EmptyState from '../../../components/EmptyState';
 import ListScreen from '../../../components/ListScreen';
 import Section from '../../../components/Section';
@@ -9,7 +10,6 @@ import { useNow } from '../../../hooks/useNow';
 import { useLatestOrders } from '../../../hooks/useOrders';
 import EarlierOrders from './EarlierOrders';
 import NothingUpcoming from './NothingUpcoming';
-import OrderRow from './OrderRow';
 import { pastRows, upcomingRows } from './orderRows';
 import OrdersSkeleton from './OrdersSkeleton';
 
@@ -19,8 +19,8 @@ const VIEWS = [
 ];
 
 const kindOf = ({ heading }) => (heading ? 'heading' : 'order');
-const renderRow = ({ item, index }) =>
-  item.heading ? <Section title={item.heading} /> : <OrderRow delivery={item} index={index} />;
+const renderRow = ({ item }) =>
+  item.heading ? <Section title={item.heading} /> : <DeliveryCard delivery={item} />;
 
 export default function OrdersScreen({ navigation }) {
   const [view, setView] = useState('upcoming');
