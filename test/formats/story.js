@@ -7,7 +7,7 @@ import { LOGINS } from '../../dev/logins.js';
 import { menuItemOf, RECIPES } from '../../dev/menu/recipes.js';
 import { HETAL_OFFICE, REGULARS } from '../../dev/seed/historyPeople.js';
 import { buyPass } from '../../dev/seed/purchases.js';
-import { noteMenuChange } from '../../functions/src/catalog/followMenu.js';
+import { recordMenuChange } from '../../functions/src/catalog/followMenu.js';
 import { createFormatCheck } from '../../functions/src/platform/dataFormat.js';
 import { payWrongly } from '../support/people.js';
 import { UP_THE_ROAD } from '../support/ride.js';
@@ -93,6 +93,6 @@ export async function liveFourDays(kitchen) {
   }
   await store.update('users', hetal.uid, { 'notifPrefs.promo': true });
   await request(nirav, 'sendAnnouncement', { title: 'Kite week', body: 'Til bowls are back.' });
-  await store.transact((tx) => noteMenuChange(tx, [FRIDAY]));
+  await store.transact((tx) => recordMenuChange(tx, [FRIDAY]));
   await kitchen.call('requestOtp', { phone: rohan.phone });
 }
