@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   nutrition: { columnGap: 6 },
   overlay: { position: 'absolute', top: 0, left: 0, justifyContent: 'flex-end' },
   booking: { paddingHorizontal: 6, paddingVertical: 3 },
-  words: { paddingHorizontal: 11, paddingTop: 9, paddingBottom: 11 },
+  words: { paddingHorizontal: 9, paddingTop: 9, paddingBottom: 11 },
 });
