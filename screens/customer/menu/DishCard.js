@@ -10,10 +10,14 @@ import Text from '../../../components/Text';
 import VegMark from '../../../components/VegMark';
 import { useTheme } from '../../../context/ThemeContext';
 
+// Longer names use smaller type, so that their words fit the card at 320 points wide.
+const LONG_NAME_LENGTH = 20;
+
 /** `clash` is why it doesn't suit the customer, and `mismatch` why it misses the chosen filters. */
 export default function DishCard({ item, booking, clash, mismatch, onPress }) {
   const { colors } = useTheme();
   const badge = mismatch ?? (item.seasonal && 'Seasonal');
+  const nameType = item.name.length > LONG_NAME_LENGTH ? 'label' : 'heading';
   return (
     <Card flush onPress={onPress} style={styles.card}>
       <DishPicture
@@ -22,7 +26,7 @@ export default function DishCard({ item, booking, clash, mismatch, onPress }) {
         plateStyle={styles.plate}
       />
       <Stack gap={2} style={styles.words}>
-        <Text type="heading" color={mismatch ? 'soft' : 'ink'}>
+        <Text type={nameType} color={mismatch ? 'soft' : 'ink'}>
           {item.name}
         </Text>
         <Row gap={0} justify="space-between" wrap style={styles.nutrition}>
@@ -77,5 +81,5 @@ const styles = StyleSheet.create({
   nutrition: { columnGap: 6 },
   overlay: { position: 'absolute', top: 0, left: 0, justifyContent: 'flex-end' },
   booking: { paddingHorizontal: 6, paddingVertical: 3 },
-  words: { paddingHorizontal: 9, paddingTop: 9, paddingBottom: 11 },
+  words: { paddingHorizontal: 11, paddingTop: 9, paddingBottom: 11 },
 });
