@@ -1,5 +1,5 @@
 // `npm test` runs every suite; `npm test -- domain e2e` runs the named ones.
-import { EXPORT_WEB, requirePrerequisites, runOnEmulators, runOrExit } from './tools.js';
+import { emulatorCommand, EXPORT_WEB, requirePrerequisites, run } from './tools.js';
 
 // Two files at once: on two cores Node would run one, and many would swamp the emulator.
 const nodeTests = (folder) =>
@@ -12,7 +12,7 @@ const SUITES = {
   server: { onEmulators: nodeTests('server') },
   simulation: { onEmulators: nodeTests('simulation') },
   rules: { onEmulators: nodeTests('rules') },
-  e2e: { alone: EXPORT_WEB, onEmulators: 'playwright test --project e2e' },
+  e2e: { onEmulators: 'playwright test --project e2e' },
   indexes: { onEmulators: nodeTests('indexes') },
   release: { alone: `npm run build && ${nodeTests('release')}` },
 };
@@ -24,9 +24,36 @@ if (unknown) {
   process.exit(1);
 }
 
-const scriptFor = (step) => names.flatMap((name) => SUITES[name][step] ?? []).join(' && ');
+const joinCommands = (kind) => names.flatMap((name) => SUITES[name][kind] ?? []).join(' && ');
 const env = { EXPO_UNSTABLE_HEADLESS: '1' };
 
-if (scriptFor('onEmulators')) requirePrerequisites();
-if (scriptFor('alone')) await runOrExit(scriptFor('alone'), { shell: true, env });
-if (scriptFor('onEmulators')) await runOnEmulators(scriptFor('onEmulators'));
+async function runEmulatorSuites(script) {
+  if (names.includes('e2e')) {
+    const exportResult = await run(EXPORT_WEB, { shell: true, env });
+    if (exportResult.failed) return exportResult;
+  }
+  return run(...emulatorCommand('exec', [script]));
+}
+
+/** Runs `script` on otherwise idle CPU time, and prints its output in one piece when it exits. */
+async function runInBackground(script) {
+  const options = { env, stdio: ['ignore', 'pipe', 'pipe'], all: true };
+  const result = await run('nice', ['-n', '19', 'sh', '-c', script], options);
+  console.log(result.all);
+  return result;
+}
+
+const standaloneScript = joinCommands('alone');
+const emulatorScript = joinCommands('onEmulators');
+const tasks = [];
+if (emulatorScript) {
+  requirePrerequisites();
+  tasks.push(runEmulatorSuites(emulatorScript));
+  if (standaloneScript) tasks.push(runInBackground(standaloneScript));
+} else {
+  tasks.push(run(standaloneScript, { shell: true, env }));
+}
+
+const failures = (await Promise.all(tasks)).filter(({ failed }) => failed);
+failures.forEach(({ shortMessage }) => console.error(shortMessage));
+if (failures.length) process.exitCode = 1;
