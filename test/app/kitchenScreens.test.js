@@ -5,6 +5,7 @@ import CustomerScreen from '../../screens/kitchen/customers/CustomerScreen';
 import MakeGoodSheet from '../../screens/kitchen/customers/MakeGoodSheet';
 import DishFormScreen from '../../screens/kitchen/menu/DishFormScreen';
 import PrepListScreen from '../../screens/kitchen/prep/PrepListScreen';
+import ReviewCard from '../../screens/kitchen/sales/ReviewCard';
 import AddStaffSheet from '../../screens/kitchen/staff/AddStaffSheet';
 import { renderScreen } from './support/renderScreen';
 import { answering, renderWithFakes } from './support/renderWithFakes';
@@ -153,4 +154,14 @@ test("a customer's delivery for today is listed after more than a page of future
   await userEvent.press(await screen.findByText('Deliveries'));
 
   expect(await screen.findByText(/^Thu 7 Jan/)).toBeOnTheScreen();
+});
+
+test('a payment review renders its void row, disabled, while the payer is loading', async () => {
+  const paidPayment = recordsIn('payments').find(({ passId }) => passId);
+  const Review = () => <ReviewCard payment={{ ...paidPayment, problem: 'paid-twice' }} />;
+  const apis = { customers: { get: () => new Promise(() => {}) }, sales: {} };
+
+  await renderScreen(Review, { apis });
+
+  expect(screen.getByRole('button', { name: /Void it and refund/ })).toBeDisabled();
 });

@@ -105,6 +105,7 @@ test('a double payment and a wrong amount are settled', async ({ page, kitchen }
   await payTwice(kitchen, asha);
   await payWrongly(kitchen, bina, 300000);
   await openAs(page, await addOperator(kitchen), '/payment-reviews');
+  await expect(button(page, /^Asha Mehta/)).toHaveCount(2);
   await tap(page, 'I collected the other ₹380');
   await tap(page, 'Yes, give the pass');
   await expect(page.getByTestId('payment-review')).toHaveCount(1);

@@ -52,19 +52,20 @@ export default function ReviewCard({ payment, onVoid }) {
           At your provider: {gatewayOrderId}
         </Text>
         <Divider />
-        {pass && (
+        {/* Rendered before the pass loads, so that the rows below don't shift under a tap. */}
+        {Boolean(passId) && !isRemoved && (
           <ListRow
             icon="arrow-undo-outline"
             tone="warning"
             title={
-              spent > 0 ? 'Void it and refund' : `Void it and refund ${rupees(pass.paidPaise)}`
+              spent > 0 ? 'Void it and refund' : `Void it and refund ${rupees(payment.amountPaise)}`
             }
             detail={
               spent > 0
                 ? `${counted(spent, 'meal is', 'meals are')} past the cutoff`
                 : 'They get a credit note'
             }
-            disabled={disabled}
+            disabled={disabled || !pass}
             onPress={() => onVoid({ pass, contact, deliveries, reason: title })}
           />
         )}
