@@ -4,6 +4,7 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
 import { themedStyles } from '../context/ThemeContext';
 import { useLasting } from '../hooks/useLasting';
 import { useOnline } from '../hooks/useOnline';
@@ -33,11 +34,10 @@ export default function Sheet({ title, subtitle, footer, onClose, children }) {
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   const dimming = useAnimatedStyle(() => ({ opacity: 1 - drop.get() / RISE }));
   const drag = Gesture.Pan()
-    .runOnJS(true)
     .activeOffsetY(8)
     .onUpdate(({ translationY }) => drop.set(Math.max(0, translationY)))
     .onEnd(({ translationY }) => {
-      if (translationY > DRAG_TO_CLOSE) onClose();
+      if (translationY > DRAG_TO_CLOSE) scheduleOnRN(onClose);
       drop.set(withTiming(0));
     });
 
