@@ -15,7 +15,11 @@ export default function Dialog({ title, message, yes, no = 'Not now', danger, ic
   const insets = useSafeAreaInsets();
   return (
     <Layer label={title} onBack={() => answer(null)}>
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.stage}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.stage}
+      >
         <Card
           gap={20}
           style={[styles.dialog, { marginTop: insets.top, marginBottom: insets.bottom }]}

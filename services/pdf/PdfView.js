@@ -3,6 +3,9 @@ import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { useViewerUri } from './useViewerUri';
 
+// iOS's normal rate. The native default is 0, and Android rejects the string 'normal'.
+const DECELERATION_RATE = 0.998;
+
 const drawScript = (base64) => `
   showPdf(${JSON.stringify(base64)})
     .then(() => 'drawn', () => 'failed')
@@ -21,6 +24,7 @@ export default function PdfView({ base64, label, onDrawn, onError }) {
       source={{ uri }}
       originWhitelist={['file://']}
       allowFileAccess
+      decelerationRate={DECELERATION_RATE}
       onLoad={() => webView.current.injectJavaScript(drawScript(base64))}
       onMessage={({ nativeEvent }) => (nativeEvent.data === 'drawn' ? onDrawn() : onError())}
       onError={onError}
