@@ -1,6 +1,7 @@
-import { useEffect } from 'react';
+import { useContext, useEffect } from 'react';
 import { useAccount } from '../context/AccountContext';
 import { useApis } from '../context/PlatformContext';
+import { ProfileContext } from '../context/ProfileContext';
 import { useAction } from './useAction';
 import { useLiveQuery } from './useLiveQuery';
 
@@ -12,7 +13,7 @@ export function useProfileQuery() {
 }
 
 /** The signed-in user. Every screen past Profile setup can count on it. */
-export const useProfile = () => useProfileQuery().data;
+export const useProfile = () => useContext(ProfileContext);
 
 /** Staff need the token's claim and the profile to agree, so a disagreement renews the token. */
 export function useRole() {

@@ -2,9 +2,10 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { useAccount } from '../context/AccountContext';
+import { ProfileContext } from '../context/ProfileContext';
 import { useTheme } from '../context/ThemeContext';
 import { useClockSync } from '../hooks/useNow';
-import { useProfile, useRole } from '../hooks/useProfile';
+import { useProfile, useProfileQuery, useRole } from '../hooks/useProfile';
 import { useThemeSync } from '../hooks/useThemeChoice';
 import Farewell from '../screens/account/deletion/Farewell';
 import MessageListener from '../screens/account/inbox/MessageListener';
@@ -21,7 +22,7 @@ import { riderRoutes } from './riderRoutes';
 const ROUTES_BY_ROLE = { customer: customerRoutes, kitchen: kitchenRoutes, rider: riderRoutes };
 const ADDRESS_FIRST = { routes: [{ name: 'Tabs' }, { name: 'AddressForm' }] };
 
-function SignedIn() {
+function SignedInFlow() {
   const profile = useProfile();
   const role = useRole();
   const [isNew, setIsNew] = useState(false);
@@ -45,6 +46,15 @@ function SignedIn() {
       <MessageListener />
       {role === 'customer' && <CopyKeeper />}
     </Flow>
+  );
+}
+
+// Screens get the profile that chose their flow, so none renders with a profile that was removed.
+function SignedIn() {
+  return (
+    <ProfileContext value={useProfileQuery().data}>
+      <SignedInFlow />
+    </ProfileContext>
   );
 }
 
