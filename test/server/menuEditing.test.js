@@ -118,7 +118,7 @@ test('a fruit has one fact, which can be edited and deleted', async () => {
   await assert.rejects(save({ name: ' KIWI', requestId: 'b' }), /already has a fact/);
   await save({ id: factId, season: 'Winter', requestId: 'c' });
   assert.deepEqual(await kitchen.all('fruitFacts'), [
-    { id: factId, name: 'Kiwi', fact: 'A berry.', season: 'Winter' },
+    { id: factId, name: 'Kiwi', fact: 'A berry.', season: 'Winter', revision: 'c' },
   ]);
   await chef.call('deleteFruitFact', { factId });
   assert.deepEqual(await kitchen.all('fruitFacts'), []);

@@ -9,6 +9,7 @@ async function setUp() {
   const { kitchen, send } = await openWithOperator();
   const { store } = kitchen;
   await store.set('menuItems', 'chaat', SPROUT_CHAAT);
+  await store.set('fruitFacts', 'kiwi', { name: 'Kiwi', fact: 'A berry.' });
   async function openForm(callName, collection, id) {
     const record = await store.get(collection, id);
     const values = { revision: INITIAL_REVISION, ...record, requestId: store.newId() };
@@ -17,28 +18,30 @@ async function setUp() {
   return { store, send, openForm };
 }
 
-for (const [callName, collection, id, field] of [
-  ['saveDish', 'menuItems', 'chaat', 'calories'],
-  ['saveProduct', 'passProducts', 'salad-20', 'meals'],
-  ['saveSlot', 'timeSlots', 'lunch', 'capacity'],
-  ['saveCoupon', 'coupons', 'WELCOME10', 'maxUses'],
+for (const [callName, collection, id, field, firstValue, secondValue] of [
+  ['saveDish', 'menuItems', 'chaat', 'calories', 11, 22],
+  ['saveProduct', 'passProducts', 'salad-20', 'meals', 11, 22],
+  ['saveSlot', 'timeSlots', 'lunch', 'capacity', 11, 22],
+  ['saveCoupon', 'coupons', 'WELCOME10', 'maxUses', 11, 22],
+  ['saveBusiness', 'settings', 'business', 'gstPercent', 12, 18],
+  ['saveFruitFact', 'fruitFacts', 'kiwi', 'season', 'Winter', 'Spring'],
 ]) {
   describe(callName, () => {
     test('refuses a form opened before another save', async () => {
       const { store, openForm } = await setUp();
       const saveFirst = await openForm(callName, collection, id);
       const saveSecond = await openForm(callName, collection, id);
-      await saveFirst({ [field]: 11 });
-      await assert.rejects(saveSecond({ [field]: 22 }), { reason: 'stale' });
-      assert.equal((await store.get(collection, id))[field], 11);
+      await saveFirst({ [field]: firstValue });
+      await assert.rejects(saveSecond({ [field]: secondValue }), { reason: 'stale' });
+      assert.equal((await store.get(collection, id))[field], firstValue);
     });
 
     test('accepts the same form again, after a lost response', async () => {
       const { store, openForm } = await setUp();
       const save = await openForm(callName, collection, id);
-      await save({ [field]: 11 });
-      await save({ [field]: 22 });
-      assert.equal((await store.get(collection, id))[field], 22);
+      await save({ [field]: firstValue });
+      await save({ [field]: secondValue });
+      assert.equal((await store.get(collection, id))[field], secondValue);
     });
   });
 }
@@ -66,4 +69,12 @@ test('a form opened before endCoupon cannot revive the coupon', async () => {
   const save = await openForm('saveCoupon', 'coupons', 'WELCOME10');
   await send('endCoupon', { code: 'WELCOME10' });
   await assert.rejects(save({ maxUses: 11 }), { reason: 'stale' });
+});
+
+test('saveBusiness without a requestId makes open forms stale', async () => {
+  const { openForm } = await setUp();
+  const saveFirst = await openForm('saveBusiness', 'settings', 'business');
+  const saveSecond = await openForm('saveBusiness', 'settings', 'business');
+  await saveFirst({ gstPercent: 12, requestId: null, revision: null });
+  await assert.rejects(saveSecond({ gstPercent: 18 }), { reason: 'stale' });
 });

@@ -1,7 +1,8 @@
 import * as v from 'valibot';
-import { digits, email, form, optional, text, typedNumber } from '../fields.js';
+import { digits, email, form, optional, requestId, text, typedNumber } from '../fields.js';
 import { gstin } from '../billing/gstin.js';
 import { mobileNumber } from '../accounts/phone.js';
+import { revision } from './revisions.js';
 
 export const businessFields = {
   name: text('the legal name', 80),
@@ -15,4 +16,4 @@ export const businessFields = {
   supportEmail: optional(email),
 };
 
-export const businessInput = form(businessFields);
+export const businessInput = form({ ...businessFields, requestId: optional(requestId), revision });

@@ -105,6 +105,7 @@ export const copyWeekInput = form({
 export const fruitFactInput = form({
   id: optional(id('Pick a fact')),
   requestId,
+  revision,
   name: v.pipe(text('the fruit', 60), v.transform(capitalised)),
   season: optional(text('the season', 40)),
   fact: text('the fact', 240),

@@ -1,3 +1,4 @@
+import { INITIAL_REVISION } from '#domain/catalog/revisions';
 import { fruitFactInput } from '#domain/menuEditing/inputs';
 import Button from '../../../../components/Button';
 import FormField from '../../../../components/FormField';
@@ -15,7 +16,14 @@ export default function FactSheet({ fact, onClose }) {
   const [requestId] = useRequestId();
   const form = useServerForm({
     schema: fruitFactInput,
-    defaultValues: { name: '', season: '', fact: '', ...fact, requestId },
+    defaultValues: {
+      name: '',
+      season: '',
+      fact: '',
+      revision: INITIAL_REVISION,
+      ...fact,
+      requestId,
+    },
     action: useSaveFruitFact(),
     onDone: finish,
   });
