@@ -74,7 +74,7 @@ export default function VoidSheet({ pass, contact, deliveries, reason = '', onCl
         autoCorrect={false}
         optional
         // Voiding is irreversible, so the Done key only dismisses the keyboard.
-        onSubmitEditing={null}
+        submitOnReturn={false}
       />
     </FormSheet>
   );

@@ -34,7 +34,7 @@ export default function CompanyFields({ form, wanted, locked, onWantedChange }) 
             autoCorrect={false}
             readOnly={locked}
             // Return only closes the keyboard: nothing but the Pay button starts a payment.
-            onSubmitEditing={undefined}
+            submitOnReturn={false}
           />
         </Stack>
       )}

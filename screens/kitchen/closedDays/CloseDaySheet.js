@@ -53,7 +53,7 @@ export default function CloseDaySheet({ date, onClose }) {
         label="Reason"
         hint="Customers will read this."
         // Refunds can't be undone, so only the button closes the day.
-        onSubmitEditing={null}
+        submitOnReturn={false}
       />
       <ChipGroup
         label="Usual reasons"

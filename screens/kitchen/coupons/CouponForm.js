@@ -110,7 +110,7 @@ export default function CouponForm({ title, coupon }) {
           label="Uses per customer"
           inputMode="numeric"
           // "Last day" follows, so the Done key only dismisses the keyboard.
-          onSubmitEditing={null}
+          submitOnReturn={false}
         />
       </FieldPair>
       <PickerField

@@ -9,7 +9,7 @@ export default function NoteField({ form, placeholder }) {
       placeholder={placeholder}
       hint="Only staff see it. Leave out names and numbers."
       // The actions that take a note are irreversible, so the Done key only dismisses the keyboard.
-      onSubmitEditing={null}
+      submitOnReturn={false}
     />
   );
 }

@@ -43,7 +43,7 @@ export default function CancelSheet({ orders, work }) {
         placeholder="We ran out of paneer"
         hint="The customer will read this."
         // Cancelling is irreversible, so the Done key only dismisses the keyboard.
-        onSubmitEditing={null}
+        submitOnReturn={false}
       />
     </FormSheet>
   );

@@ -88,7 +88,7 @@ export default function ProductForm({ title, product }) {
         hint="GST included"
         inputMode="decimal"
         // "On sale" follows, so the Done key only dismisses the keyboard.
-        onSubmitEditing={null}
+        submitOnReturn={false}
       />
       <ListCard>
         <SwitchRow

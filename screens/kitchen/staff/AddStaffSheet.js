@@ -60,7 +60,7 @@ export default function AddStaffSheet({ onClose }) {
         readOnly={form.pending}
         onChangeText={changePhone}
         // The role follows, so the Done key only dismisses the keyboard.
-        onSubmitEditing={null}
+        submitOnReturn={false}
       />
       {evenIfCustomer && <Notice tone="warning" title="Is this who you mean?" message={warning} />}
       <RoleChoice value={role} onChange={(picked) => form.setValue('role', picked)} />

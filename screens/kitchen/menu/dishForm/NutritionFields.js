@@ -9,7 +9,7 @@ export const FIGURES = [
   { name: 'carbsG', label: 'Carbs (g)', next: 'fatG' },
   { name: 'fatG', label: 'Fat (g)', next: 'fiberG' },
   // Return must not save the dish before its allergens have been seen.
-  { name: 'fiberG', label: 'Fibre (g)', onSubmitEditing: null },
+  { name: 'fiberG', label: 'Fibre (g)', submitOnReturn: false },
 ];
 
 export default function NutritionFields({ form }) {
