@@ -29,6 +29,9 @@ const NOT_ON_HERMES = [
   ),
 ].map((feature) => ({ ...feature, message: "Hermes can't be counted on to have it." }));
 
+// Expo's preset lists 35 platform and TypeScript extensions, and tries each for every import.
+const EXTENSIONS = ['.js', '.mjs', '.cjs'];
+
 const forbid = (group, message) => ['error', { patterns: [{ group, message }] }];
 
 export default defineConfig([
@@ -37,12 +40,14 @@ export default defineConfig([
   {
     languageOptions: { ecmaVersion: 'latest' },
     settings: {
-      // The resolver that follows package.json's "imports" and "exports". It checks no types.
-      'import/resolver': { typescript: true },
+      'import/extensions': EXTENSIONS,
+      // The `typescript` resolver follows package.json's "imports" and "exports". It checks no types.
+      'import/resolver': { node: { extensions: EXTENSIONS }, typescript: true },
     },
     rules: {
       'import/named': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
+      // The rule's pre-processing (SCC) is repeated for each file, and costs more than it saves.
+      'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }],
       'import/no-restricted-paths': ['error', { zones: importZones }],
       // Playwright's fixtures must destructure their first argument, even when they need none.
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
@@ -61,5 +66,7 @@ export default defineConfig([
     files: ['functions/**', 'dev/**', 'test/**', '*.config.js'],
     languageOptions: { globals: globals.node },
   },
+  // Nothing imports a test file, so none can be part of a cycle.
+  { files: ['**/*.{test,spec}.js'], rules: { 'import/no-cycle': 'off' } },
   { files: ['test/app/**'], languageOptions: { globals: globals.jest } },
 ]);

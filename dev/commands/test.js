@@ -5,6 +5,10 @@ import { emulatorCommand, EXPORT_WEB, requirePrerequisites, run } from './tools.
 const nodeTests = (folder) =>
   `node --test --test-concurrency=2 --test-reporter=spec test/${folder}/*.test.js`;
 
+// The Firestore emulator's optimising compiler and parallel collector use more CPU than they save
+// in a test run.
+const JAVA_TOOL_OPTIONS = '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC -Xms512m';
+
 const SUITES = {
   lint: { alone: 'npm run lint' },
   domain: { alone: nodeTests('domain') },
@@ -32,7 +36,7 @@ async function runEmulatorSuites(script) {
     const exportResult = await run(EXPORT_WEB, { shell: true, env });
     if (exportResult.failed) return exportResult;
   }
-  return run(...emulatorCommand('exec', [script]));
+  return run(...emulatorCommand('exec', [script], { JAVA_TOOL_OPTIONS }));
 }
 
 /** Runs `script` on otherwise idle CPU time, and prints its output in one piece when it exits. */

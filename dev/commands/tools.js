@@ -33,7 +33,7 @@ function* withoutChatter(line) {
 }
 
 /** The arguments of `run` for `firebase emulators:start` or `emulators:exec`. */
-export const emulatorCommand = (verb, args) => [
+export const emulatorCommand = (verb, args, env) => [
   'firebase',
   [`emulators:${verb}`, ...EMULATOR_FLAGS, ...args],
   {
@@ -42,6 +42,7 @@ export const emulatorCommand = (verb, args) => [
     env: {
       NODE_OPTIONS: `--require ${JSON.stringify(join(import.meta.dirname, 'freshConnections.cjs'))}`,
       FUNCTIONS_DISCOVERY_TIMEOUT: '60',
+      ...env,
     },
   },
 ];

@@ -13,6 +13,8 @@ const DISABLED_FEATURES = [
   // Preloading the address bar's popups costs over a second of CPU for each browser context.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
+  // A spare renderer process is started for each browser context, and never used.
+  'SpareRendererForSitePerProcess',
   // These make network requests of their own.
   'MediaRouter',
   'NetworkTimeServiceQuerying',
