@@ -1,4 +1,5 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import { MAX_HEADER_FONT_SCALE } from '../utils/fontScale';
 import { TOUCH } from '../utils/theme';
 import IconButton from './IconButton';
 import Row from './Row';
@@ -20,13 +21,18 @@ export default function ScreenHeader({ title, subtitle, aside }) {
           type={pushed ? 'title' : 'display'}
           role="heading"
           aria-level={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           numberOfLines={2}
         >
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text type="small" color="soft" maxFontSizeMultiplier={1.4} numberOfLines={2}>
+          <Text
+            type="small"
+            color="soft"
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            numberOfLines={2}
+          >
             {subtitle}
           </Text>
         )}

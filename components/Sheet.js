@@ -9,6 +9,7 @@ import { themedStyles } from '../context/ThemeContext';
 import { useLasting } from '../hooks/useLasting';
 import { useOnline } from '../hooks/useOnline';
 import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
+import { MAX_HEADER_FONT_SCALE } from '../utils/fontScale';
 import { COLUMN, GAP, GUTTER, RADIUS } from '../utils/theme';
 import Footer from './Footer';
 import IconButton from './IconButton';
@@ -62,11 +63,16 @@ export default function Sheet({ title, subtitle, footer, onClose, children }) {
                 <View style={styles.handle} />
                 <Row>
                   <Stack gap={0} grow>
-                    <Text type="title" role="heading" aria-level={2}>
+                    <Text
+                      type="title"
+                      role="heading"
+                      aria-level={2}
+                      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                    >
                       {title}
                     </Text>
                     {Boolean(subtitle) && (
-                      <Text type="small" color="soft">
+                      <Text type="small" color="soft" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
                         {subtitle}
                       </Text>
                     )}

@@ -6,6 +6,7 @@ import { seedCatalogue } from '../../dev/seed/catalogue.js';
 import { seedDemoKitchen } from '../../dev/seed/index.js';
 import { wipe } from '../../dev/seed/wipe.js';
 import { collectConsoleErrors } from './console.js';
+import { doubleText } from './inPage.js';
 import { kitchenOn, THURSDAY } from './kitchen.js';
 import { signInWithToken } from './pageActions.js';
 
@@ -32,6 +33,12 @@ export const button = (scope, name) => scope.getByRole('button', { name, exact: 
 export const field = (scope, name) => scope.getByRole('textbox', { name, exact: true });
 
 export const test = base.extend({
+  /** With `LARGE_TEXT` set in the environment, the page renders at 200% text. */
+  async page({ page }, provide) {
+    if (process.env.LARGE_TEXT) await page.addInitScript(doubleText);
+    await provide(page);
+  },
+
   mailCatcher: [
     async ({}, provide) => {
       const catcher = await startMailCatcher(PORTS.mail, recordMailIn(backend.providers.feed));

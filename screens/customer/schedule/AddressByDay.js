@@ -5,6 +5,7 @@ import Notice from '../../../components/Notice';
 import Row from '../../../components/Row';
 import Section from '../../../components/Section';
 import Text from '../../../components/Text';
+import { getFontScale } from '../../../utils/fontScale';
 
 export default function AddressByDay({ addresses, settings, onEdit }) {
   const { days, addressId, addressByDay } = settings;
@@ -23,7 +24,7 @@ export default function AddressByDay({ addresses, settings, onEdit }) {
     <Section title="Somewhere else on some days?">
       {days.map((day) => (
         <Row key={day}>
-          <Text type="label" color="soft" style={styles.day}>
+          <Text type="label" color="soft" style={{ minWidth: 36 * getFontScale() }}>
             {weekdayShort(day)}
           </Text>
           <View style={styles.choice}>
@@ -42,6 +43,5 @@ export default function AddressByDay({ addresses, settings, onEdit }) {
 }
 
 const styles = StyleSheet.create({
-  day: { minWidth: 36 },
   choice: { flex: 1 },
 });

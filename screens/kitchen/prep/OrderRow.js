@@ -27,11 +27,11 @@ export default function OrderRow({ row: { orders, isLast }, view, work }) {
         style={styles.order}
       >
         <Row gap={8}>
-          <Text type="heading" numberOfLines={2} grow>
+          <Text type="heading" numberOfLines={3} grow>
             {firstName}
             {'  '}
             <Text type="label" color={type}>
-              {bowls.replaceAll(' ', '\u00a0')}
+              {bowls.replace(' ', '\u00a0')}
             </Text>
           </Text>
           <StatusBadge status={status} style={styles.aside} />

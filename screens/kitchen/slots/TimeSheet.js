@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { clockTime } from '#domain/wording';
 import Button from '../../../components/Button';
 import ChipGroup from '../../../components/ChipGroup';
 import Section from '../../../components/Section';
 import Sheet from '../../../components/Sheet';
+import { getFontScale } from '../../../utils/fontScale';
 
 const FIRST_HOUR = 4;
 const HOURS = Array.from({ length: 24 - FIRST_HOUR }, (_, i) =>
@@ -14,8 +14,10 @@ const MINUTES = ['00', '15', '30', '45'];
 
 export default function TimeSheet({ title, value, onChange, onClose }) {
   const [[hour, minute], setTime] = useState(value.split(':'));
+  // Four columns, or two when large text would wrap a label.
+  const cellStyle = { flexBasis: getFontScale() > 1.3 ? '42%' : '21%' };
   const cells = (values, labelOf) =>
-    values.map((one) => ({ value: one, label: labelOf(one), style: styles.cell }));
+    values.map((one) => ({ value: one, label: labelOf(one), style: cellStyle }));
 
   function pick() {
     onChange(`${hour}:${minute}`);
@@ -47,7 +49,3 @@ export default function TimeSheet({ title, value, onChange, onClose }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  cell: { flexBasis: '21%' },
-});
