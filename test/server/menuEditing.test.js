@@ -39,6 +39,18 @@ test('scheduled and skipped deliveries follow every kind of edit', async () => {
   await assertBooksBalance(kitchen);
 });
 
+test('a booking gets the current dish, not the one prefetched for its date', async () => {
+  const { kitchen, chef } = await open();
+  await chef.save({ name: 'Moong', addDates: [jan(8)] });
+  const earlierCustomer = await addCustomer(kitchen, ['salad-20']);
+  await earlierCustomer.schedule();
+
+  await chef.plan(jan(8), await chef.save({ name: 'Rajma' }));
+  const laterCustomer = await addCustomer(kitchen, ['salad-20']);
+  await laterCustomer.schedule();
+  assert.equal((await laterCustomer.on(jan(8))).dish.name, 'Rajma');
+});
+
 test('no edit changes what is being prepared or was served', async () => {
   const { kitchen, asha, chef, dishesOn } = await open();
   const photo = await tablePhoto();

@@ -2,6 +2,7 @@
 import { addressIdsOf } from '../domain/booking/book.js';
 import { placeId } from '../domain/booking/places.js';
 import { placesWanted } from '../domain/booking/planner.js';
+import { getPrefetchItemIds, readMenu } from './readMenu.js';
 
 export const readSlots = (store) => store.find(store.query('timeSlots'));
 
@@ -15,22 +16,21 @@ export const planningNeeds = (
   addressIds: schedules.flatMap(addressIdsOf),
 });
 
-async function menuOf(tx, days) {
-  const { menuItems } = await tx.getEach({ menuItems: days.flatMap((day) => day.itemIds) });
-  return Object.fromEntries(
-    days.map((day) => [day.date, menuItems.filter(({ id }) => day.itemIds.includes(id))]),
-  );
-}
-
 /**
  * Closed days and the menu are read under the transaction's lock, so a booking lands either before
  * the kitchen changes that day, where the kitchen's sweep finds it, or after, knowing of it.
  */
 export async function readWorld(tx, { places, addressIds, userIds }) {
   const dates = places.map(({ date }) => date);
-  const [{ slotLoads }, { menuDays, ...records }] = await Promise.all([
+  const [{ slotLoads }, { menuDays, menuItems, ...records }] = await Promise.all([
     tx.peekEach({ slotLoads: places.map(placeId) }),
-    tx.getEach({ closedDays: dates, menuDays: dates, addresses: addressIds, users: userIds }),
+    tx.getEach({
+      closedDays: dates,
+      menuDays: dates,
+      menuItems: getPrefetchItemIds(dates),
+      addresses: addressIds,
+      users: userIds,
+    }),
   ]);
-  return { ...records, slotLoads, menu: await menuOf(tx, menuDays) };
+  return { ...records, slotLoads, menu: await readMenu(tx, menuDays, menuItems) };
 }
