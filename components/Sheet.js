@@ -37,8 +37,8 @@ export default function Sheet({ title, subtitle, footer, onClose, children }) {
   const drag = Gesture.Pan()
     .activeOffsetY(8)
     .onUpdate(({ translationY }) => drop.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) => {
-      if (translationY > DRAG_TO_CLOSE) scheduleOnRN(onClose);
+    .onEnd(({ translationY }, isCompleted) => {
+      if (isCompleted && translationY > DRAG_TO_CLOSE) scheduleOnRN(onClose);
       drop.set(withTiming(0));
     });
 

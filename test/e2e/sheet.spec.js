@@ -11,14 +11,17 @@ async function dragDown(locator, distance) {
   await mouse.up();
 }
 
-test('a sheet closes only after a long drag down', async ({ page, kitchen }) => {
+test.beforeEach(async ({ page, kitchen }) => {
   await openAs(page, await kitchen.addPerson(), '/settings');
   await button(page, 'Edit profile').click();
-  const sheetTitle = getHeading(page, 'Your profile');
+});
 
-  await dragDown(sheetTitle, 60);
+test('a short drag leaves a sheet open', async ({ page }) => {
+  await dragDown(getHeading(page, 'Your profile'), 60);
   await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
+});
 
-  await dragDown(sheetTitle, 200);
-  await expect(sheetTitle).toBeHidden();
+test('a long drag closes a sheet', async ({ page }) => {
+  await dragDown(getHeading(page, 'Your profile'), 200);
+  await expect(button(page, 'Save')).toBeHidden();
 });
