@@ -3,13 +3,15 @@
 /** Resolves once the pictures have loaded and the page has stopped changing, or has never stopped. */
 export async function comeToRest() {
   const [STILL_FRAMES, MOST_FRAMES] = [6, 180];
-  const isLoading = ({ complete, loading }) => !complete && loading !== 'lazy';
   let still = 0;
   const observer = new MutationObserver(() => (still = 0));
   observer.observe(document.body, { subtree: true, childList: true, attributes: true });
   for (let frame = 0; frame < MOST_FRAMES && still < STILL_FRAMES; frame += 1) {
     await new Promise(requestAnimationFrame);
-    still = [...document.images].some(isLoading) ? 0 : still + 1;
+    const pendingImages = [...document.images].filter(({ complete }) => !complete);
+    // A lazy image outside the viewport would never complete.
+    for (const image of pendingImages) image.loading = 'eager';
+    still = pendingImages.length ? 0 : still + 1;
   }
   observer.disconnect();
 }
