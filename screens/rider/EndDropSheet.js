@@ -9,9 +9,14 @@ import { DROP_ENDINGS } from '../../utils/dropEndings';
 import BigButton from './BigButton';
 
 const LOOKS = {
-  delivered: { kind: 'action', news: (name) => ({ message: `Delivered to ${name}` }) },
+  delivered: {
+    kind: 'action',
+    label: 'Confirm delivered',
+    news: (name) => ({ message: `Delivered to ${name}` }),
+  },
   failed: {
     kind: 'danger',
+    label: 'Mark as failed',
     news: (name) => ({ tone: 'info', message: `${name}'s drop is marked failed` }),
   },
 };
@@ -19,7 +24,7 @@ const LOOKS = {
 /** Asks how a drop ended before sending it, since neither ending can be undone. */
 export default function EndDropSheet({ drop, to, onEnded, onClose }) {
   const { question, field, options } = DROP_ENDINGS[to];
-  const { kind, news } = LOOKS[to];
+  const { kind, label, news } = LOOKS[to];
   const toast = useToast();
   const end = useEndDrop();
   // Nothing is chosen at first: Confirm opens under the thumb, where a double tap would reach it.
@@ -41,12 +46,16 @@ export default function EndDropSheet({ drop, to, onEnded, onClose }) {
   const footer = (
     <>
       {unanswered && (
-        <Notice tone="warning" icon="cellular" message="No answer yet. It's safe to send again." />
+        <Notice
+          tone="warning"
+          icon="cellular"
+          message="This may not have been saved. It's safe to send again."
+        />
       )}
       <BigButton
         needsConnection
         kind={kind}
-        label={unanswered ? 'Send again' : `Confirm ${to}`}
+        label={unanswered ? 'Send again' : label}
         disabled={!choice}
         busy={end.pending}
         onPress={() => end.run({ to, deliveryId: drop.id, [field]: choice }, { onDone, onProblem })}

@@ -145,7 +145,8 @@ test('every listed pincode can be served, and has a name and a centre in the cit
 const LUNCH = { id: 'lunch', start: '12:30', end: '13:30', cutoffHoursBefore: 12, capacity: 10 };
 
 test('a cutoff is told by the clock, and a moved slot keeps its length within the day', () => {
-  assert.equal(slotCutoffInWords(LUNCH), '12:30 am the same day');
+  assert.equal(slotCutoffInWords(LUNCH), '12:30 am the night before');
+  assert.equal(slotCutoffInWords({ ...LUNCH, start: '16:00' }), '4 am the same day');
   assert.equal(slotCutoffInWords({ ...LUNCH, start: '09:00' }), '9 pm the day before');
   assert.equal(slotCutoffInWords({ ...LUNCH, cutoffHoursBefore: 48 }), '12:30 pm 2 days before');
   assert.equal(endAfterMove(LUNCH, '16:15'), '17:15');

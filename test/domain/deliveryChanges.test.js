@@ -72,6 +72,12 @@ test('short of credits, an extra offers the end of the schedule, or else is capp
   assert.deepEqual([qty, warnings], [1, ['Not enough credits for 4 bowls, so Sat 9 Jan gets 1.']]);
 });
 
+test('the dates cancelled to pay for an extra share one clause', () => {
+  const paper = scheduledPaperBook(6, 60);
+  const { warnings } = paper.run(addExtraDelivery, extra(paper, { qty: 2, whenShort: 'take' }));
+  assert.deepEqual(warnings, ['To pay for it, Mon 18 Jan and Wed 20 Jan are cancelled.']);
+});
+
 test('no offer is made of credits that end before the day asked for', () => {
   const paper = scheduledPaperBook(2, 6, { days: [1, 5] });
   paper.crowd('lunch', [jan(15), jan(18)]);

@@ -104,9 +104,9 @@ test('a round survives a refusal, a restart and a lost answer', async ({ page, k
 
   await button(page, /^Bhavna/).click();
   await button(page, 'Failed').click();
-  await expect(button(page, 'Confirm failed')).toBeDisabled();
+  await expect(button(page, 'Mark as failed')).toBeDisabled();
   await getRadio(page, 'Nobody there').click();
-  await button(page, 'Confirm failed').click();
+  await button(page, 'Mark as failed').click();
   await expect(shown(page, '1 drop delivered today, 1 failed')).toBeVisible();
   await expect(shown(page, 'Location sharing is off')).toBeVisible();
   expect(await kitchen.all('riderLocations')).toEqual([]);

@@ -186,9 +186,7 @@ test('a skip, a pause and a stop each say what would lapse', async ({ page, kitc
   await expect(plan(page)).toContainText('7 deliveries now, 0 credits left');
 
   await button(page, 'Stop').click();
-  await expect(
-    shown(page, 'returns 7 credits. With nothing booked, 7 meals would lapse'),
-  ).toBeVisible();
+  await expect(shown(page, 'returns 7 credits. Then 7 meals would lapse')).toBeVisible();
   await button(page, 'Stop schedule').click();
   await expect(shown(page, 'This schedule is stopped')).toBeVisible();
   expect(await asha.creditsLeft()).toBe(7);

@@ -33,7 +33,7 @@ test("a rider's round", async ({ page, context, demo }) => {
   await button(page, 'Delivered').click();
   await page.getByRole('radio', { name: 'Reception' }).click();
   await button(page, 'Confirm delivered').click();
-  await captureWhenVisible(page, 'No answer yet', 'rider-drop-unanswered');
+  await captureWhenVisible(page, 'may not have been saved', 'rider-drop-unanswered');
   await button(page, 'Close').click();
   await captureWhenVisible(page, 'No longer on your list', 'rider-drop-gone');
   await button(page, 'Back to my drops').click();

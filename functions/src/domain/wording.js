@@ -8,7 +8,7 @@ const MONTHS =
   );
 const NEAR_DAYS = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 const NEAR_WEEKS = { '-7': 'Last week', 0: 'This week', 7: 'Next week' };
-const DAWN = '04:00';
+export const DAWN = '04:00';
 const DUSK = '19:00';
 
 const monthName = (date) => MONTHS[Number(date.slice(5, 7)) - 1];

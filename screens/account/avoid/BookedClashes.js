@@ -32,7 +32,7 @@ export default function BookedClashes({ clashes }) {
       {reviewing && (
         <Sheet
           title="Booked dishes to check"
-          subtitle="They still come unless you skip them."
+          subtitle="They still come unless skipped before the cutoff."
           onClose={() => setReviewing(false)}
         >
           <ListCard>

@@ -28,7 +28,7 @@ export default function WhatHappens({ preview }) {
   const now = useNow();
   const erased =
     role === 'customer'
-      ? 'We erase your profile, addresses, passes and messages. Invoices and payments stay, for tax records.'
+      ? 'We erase your profile, addresses, passes and messages. Orders stay without your name. Invoices and payments stay, for tax records.'
       : "We erase your profile, and take your name off the kitchen's records.";
   return (
     <Section title="What happens">

@@ -25,7 +25,7 @@ export default function DeliveryTiles() {
       icon: 'leaf',
       tone: 'salad',
       title: 'What I avoid',
-      detail: avoidedInWords(useProfile()) ?? 'Allergens, Jain food',
+      detail: avoidedInWords(useProfile()) ?? 'Nothing yet',
     },
   };
   return (

@@ -4,8 +4,8 @@ import { forecastOf } from '#domain/booking/forecast';
 import { preview } from '#domain/booking/preview';
 import { stopSchedule } from '#domain/booking/scheduleChanges';
 import { returnInWords } from '#domain/booking/scheduleWords';
-import { forecastInWords } from '#domain/booking/words';
 import { dateOf } from '#domain/calendar';
+import { counted, shortDate } from '#domain/wording';
 import Button from '../../../components/Button';
 import Row from '../../../components/Row';
 import { useConfirm } from '../../../context/OverlayContext';
@@ -26,8 +26,10 @@ export default function BreakActions({ book, world, schedule }) {
 
   async function askToStop() {
     const after = preview(stopSchedule, book, world, { type });
-    const forecast = forecastOf(after.book, after.world, type);
-    const lapse = forecast.lapsing ? ` ${forecastInWords(forecast)}` : '';
+    const { lapsing, lapsesOn } = forecastOf(after.book, after.world, type);
+    const lapse = lapsing
+      ? ` Then ${counted(lapsing, 'meal')} would lapse by ${shortDate(lapsesOn)}.`
+      : '';
     const agreed = await confirm({
       danger: true,
       icon: 'stop',

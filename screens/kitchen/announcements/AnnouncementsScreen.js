@@ -41,7 +41,11 @@ export default function AnnouncementsScreen() {
           <EmptyState
             icon="megaphone-outline"
             title="Nothing announced yet"
-            message="Tell customers of a new bowl, a fruit in season or a coupon."
+            message={
+              readers
+                ? 'Tell customers of a new bowl, a fruit in season or a coupon.'
+                : 'You can write one once a customer turns on Offers.'
+            }
           />
         }
         list={{

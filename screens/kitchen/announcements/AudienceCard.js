@@ -17,7 +17,7 @@ export default function AudienceCard({ readers, leftToday }) {
       <EmblemBanner
         tone="fruit"
         icon="megaphone"
-        label="Taking offers"
+        label="Opted in to offers"
         value={readers ? counted(readers, 'customer') : 'Nobody yet'}
         detail={allowanceInWords(readers, leftToday)}
       />

@@ -14,7 +14,7 @@ export default function StaffActivityScreen() {
 
   function dayOf({ at }) {
     const date = dateOf(at);
-    return date.slice(0, 4) === today.slice(0, 4) ? namedDate(date, today) : fullDate(date);
+    return date.slice(0, 4) === today.slice(0, 4) ? namedDate(date, today, ' · ') : fullDate(date);
   }
 
   return (

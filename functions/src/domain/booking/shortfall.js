@@ -34,19 +34,26 @@ function findDonors(draft, now, { type, date, qty, delivery }, spare) {
   return donors;
 }
 
-const effectInWords = (donors, [cancelled, cut]) =>
-  listed(
-    donors.map(
-      ({ date, qtyLeft }) =>
-        `${shortDate(date)} ${qtyLeft ? `${cut} ${counted(qtyLeft, 'bowl')}` : cancelled}`,
-    ),
-  );
+const OFFER_VERBS = { reduced: 'would get', cancelled: 'would be', cancelledPlural: 'would be' };
+const RESULT_VERBS = { reduced: 'gets', cancelled: 'is', cancelledPlural: 'are' };
+
+function describeEffect(donors, verbs) {
+  const clauses = donors
+    .filter(({ qtyLeft }) => qtyLeft > 0)
+    .map(({ date, qtyLeft }) => `${shortDate(date)} ${verbs.reduced} ${counted(qtyLeft, 'bowl')}`);
+  const cancelledDates = donors.filter(({ qtyLeft }) => qtyLeft === 0).map(({ date }) => date);
+  if (cancelledDates.length) {
+    const verb = cancelledDates.length === 1 ? verbs.cancelled : verbs.cancelledPlural;
+    clauses.push(`${listed(cancelledDates.map(shortDate))} ${verb} cancelled`);
+  }
+  return listed(clauses);
+}
 
 const offerFrom = (donors, spare) => ({
   qty: spare + creditsIn(donors),
   dates: donors.map(({ date }) => date),
   question: `Take ${counted(creditsIn(donors), 'credit')} from ${datesInWords(donors)}?`,
-  effect: `${effectInWords(donors, ['would be cancelled', 'would get'])}.`,
+  effect: `${describeEffect(donors, OFFER_VERBS)}.`,
 });
 
 /**
@@ -66,7 +73,7 @@ export function afford(draft, now, wish) {
   const capped = (qty) => (qty < wish.qty ? [cappedInWords({ date, qty }, wish.qty)] : []);
   if (offer && whenShort === 'take') {
     donors.forEach(({ donor, qtyLeft }) => resize(donor, qtyLeft, now, 'credits_moved'));
-    const taken = `To pay for it, ${effectInWords(donors, ['is cancelled', 'gets'])}.`;
+    const taken = `To pay for it, ${describeEffect(donors, RESULT_VERBS)}.`;
     return { qty: offer.qty, offer: null, warnings: [taken, ...capped(offer.qty)] };
   }
   if (spare === 0 || (offer && whenShort === 'ask')) {

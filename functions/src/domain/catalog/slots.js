@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { cutoffOf } from '../booking/places.js';
 import { dateOf, datesFrom, daysBetween, instantOf, isSunday, timeOf } from '../calendar.js';
 import { form, id, optional, requestId, text, typedNumber } from '../fields.js';
-import { clockTime } from '../wording.js';
+import { clockTime, DAWN } from '../wording.js';
 import { revision } from './revisions.js';
 
 const DAYS_AHEAD = 14;
@@ -36,12 +36,15 @@ export const slotInput = v.pipe(
 export const slotChoiceInput = form({ slotId });
 export const slotRetirementInput = form({ slotId, replacementId: optional(slotId) });
 
-/** "12:30 am the same day", "9 pm the day before" */
+/** "9 pm the day before", "12:30 am the night before", "4 am the same day" */
 export function slotCutoffInWords(slot) {
   const cutoff = cutoffOf(ANY_DATE, slot);
   const days = daysBetween(dateOf(cutoff), ANY_DATE);
+  const cutoffTime = timeOf(cutoff);
+  // Beside a 12:30 pm slot, "12:30 am the same day" is misread as midday.
+  if (days === 0 && cutoffTime < DAWN) return `${clockTime(cutoffTime)} the night before`;
   const day = ['the same day', 'the day before'][days] ?? `${days} days before`;
-  return `${clockTime(timeOf(cutoff))} ${day}`;
+  return `${clockTime(cutoffTime)} ${day}`;
 }
 
 /** The end that keeps a slot as long as it was, when it starts at `newStart`. */

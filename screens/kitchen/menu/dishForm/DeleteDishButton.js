@@ -25,7 +25,7 @@ export default function DeleteDishButton({ menu, item, onDeleted }) {
       danger: true,
       icon: 'trash',
       title: `Delete ${item.name}?`,
-      message: 'It is on no coming day. Past orders keep its name, photo and nutrition.',
+      message: "It isn't planned for any day. Past orders keep its name, photo and nutrition.",
       yes: 'Delete',
       no: 'Keep it',
     });
