@@ -40,7 +40,7 @@ export default function BarChart({
     const fill = {
       height: Math.max(EMPTY_BAR, (height * value) / tallest),
       backgroundColor: value && segments ? undefined : colors[value ? color : 'hint'],
-      opacity: isHighlighted ? 1 : 0.35,
+      opacity: isHighlighted ? 1 : 0.7,
     };
     return (
       <Column key={key} aria-label={spoken} style={columnStyle} {...control}>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import Badge from '../../components/Badge';
 import BowlPicture from '../../components/BowlPicture';
 import { themedStyles } from '../../context/ThemeContext';
+import { getFontScale } from '../../utils/fontScale';
 import { RADIUS } from '../../utils/theme';
 
 const ASPECT = 1.08;
@@ -24,7 +25,7 @@ export default function BowlsHero() {
         <View style={[styles.mat, styles.fruitMat]}>
           <BowlPicture type="fruit" size={width * 0.48} />
         </View>
-        {width >= SMALLEST_WITH_BADGES && (
+        {width >= SMALLEST_WITH_BADGES * getFontScale() && (
           <>
             <Badge raised tone="fruit" icon="sunny" label="Cut fresh daily" style={styles.upper} />
             <Badge raised tone="salad" icon="leaf" label="All vegetarian" style={styles.lower} />

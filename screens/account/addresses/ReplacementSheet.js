@@ -36,6 +36,7 @@ export default function ReplacementSheet({ address, others, busy, onChoose, onCl
       onClose={onClose}
       footer={
         <Button
+          kind="danger"
           label="Move and delete"
           needsConnection
           busy={busy}

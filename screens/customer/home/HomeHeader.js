@@ -6,6 +6,7 @@ import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import { useAddresses } from '../../../hooks/useAddresses';
 import { useProfile } from '../../../hooks/useProfile';
+import { MAX_HEADER_FONT_SCALE } from '../../../utils/fontScale';
 import Bell from './Bell';
 import SmallLink from './SmallLink';
 
@@ -31,7 +32,7 @@ export default function HomeHeader() {
           type="display"
           role="heading"
           aria-level={1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           numberOfLines={1}
           style={styles.greeting}
         >

@@ -29,7 +29,7 @@ export default function DishCard({ item, booking, clash, mismatch, onPress }) {
         <Text type={nameType} color={mismatch ? 'soft' : 'ink'}>
           {item.name}
         </Text>
-        <Row gap={0} justify="space-between" wrap style={styles.nutrition}>
+        <Row gap={6} justify="space-between" wrap style={{ rowGap: 0 }}>
           <Text type="small" color="soft">
             {kcal(item.calories)}
           </Text>
@@ -78,7 +78,6 @@ const styles = StyleSheet.create({
   plate: { top: 10, width: '92%' },
   badge: { position: 'absolute', top: 8, left: 8 },
   vegMark: { position: 'absolute', top: 10, right: 10 },
-  nutrition: { columnGap: 6 },
   overlay: { position: 'absolute', top: 0, left: 0, justifyContent: 'flex-end' },
   booking: { paddingHorizontal: 6, paddingVertical: 3 },
   words: { paddingHorizontal: 11, paddingTop: 9, paddingBottom: 11 },

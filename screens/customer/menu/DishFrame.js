@@ -14,6 +14,7 @@ import OfflineBanner from '../../../components/OfflineBanner';
 import Stack from '../../../components/Stack';
 import Text from '../../../components/Text';
 import { themedStyles } from '../../../context/ThemeContext';
+import { MAX_HEADER_FONT_SCALE } from '../../../utils/fontScale';
 import { COLUMN, GUTTER, RADIUS, TOUCH } from '../../../utils/theme';
 
 const PICTURE = 316;
@@ -56,7 +57,7 @@ export default function DishFrame({ item, footer, children }) {
       </Animated.ScrollView>
       <Animated.View aria-hidden style={[styles.bar, { paddingTop: top + BAR.above }, fading]}>
         <View style={styles.title}>
-          <Text type="title" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text type="title" numberOfLines={1} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
             {item.name}
           </Text>
         </View>

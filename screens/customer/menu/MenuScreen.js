@@ -10,6 +10,7 @@ import { useCurrentDeliveries } from '../../../hooks/useDeliveries';
 import { useMenuDays, useMenuItems } from '../../../hooks/useMenu';
 import { useToday } from '../../../hooks/useNow';
 import { useClosedDays } from '../../../hooks/useSlots';
+import { MAX_HEADER_FONT_SCALE } from '../../../utils/fontScale';
 import FilterBar from './FilterBar';
 import MenuSkeleton from './MenuSkeleton';
 import MenuWeek from './MenuWeek';
@@ -36,7 +37,12 @@ export default function MenuScreen() {
       scrollRef={scroller}
       header={
         <Row justify="space-between" gap={6} wrap>
-          <Text type="display" role="heading" aria-level={1} maxFontSizeMultiplier={1.4}>
+          <Text
+            type="display"
+            role="heading"
+            aria-level={1}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             Menu
           </Text>
           <ChipGroup

@@ -39,7 +39,7 @@ export default function TimelineStep({ step: { status, at, state }, news, isLast
         {!isLast && <View style={[styles.rail, state === 'done' && styles.travelled]} />}
       </Stack>
       <Stack gap={0} grow style={[styles.words, !isLast && styles.spaced]}>
-        <Row gap={0} justify="space-between" wrap style={styles.titleRow}>
+        <Row justify="space-between" wrap style={{ rowGap: 0 }}>
           <Text type="heading" color={state === 'ahead' ? 'hint' : 'ink'}>
             {STATUS_NAMES[status]}
           </Text>
@@ -73,6 +73,5 @@ const useStyles = themedStyles(({ colors }) => ({
   rail: { flex: 1, width: 2, backgroundColor: colors.line },
   travelled: { backgroundColor: colors.salad },
   words: { paddingTop: 4 },
-  titleRow: { columnGap: 10 },
   spaced: { paddingBottom: 20 },
 }));

@@ -40,6 +40,7 @@ export default function CloseDaySheet({ date, onClose }) {
       title={`Close ${shortDate(date)}?`}
       submit={{
         label: effect.data?.deliveries ? 'Close and make good' : 'Close the day',
+        kind: effect.data?.deliveries ? 'danger' : 'action',
         disabled: !effect.data,
       }}
       onClose={onClose}

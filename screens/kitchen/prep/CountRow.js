@@ -38,7 +38,12 @@ export default function CountRow({ title, detail, isFinal, columns, chosen, onPr
       </Row>
       {columns.map((column) => (
         <DishCell key={column.id} column={column}>
-          <Text type="title" color={column.bowls ? column.type : 'soft'} fitToLine>
+          <Text
+            type="title"
+            color={column.bowls ? column.type : 'soft'}
+            maxFontSizeMultiplier={column.maxFontScale}
+            fitToLine
+          >
             {column.bowls || '–'}
           </Text>
         </DishCell>

@@ -3,10 +3,17 @@ import { useTheme } from '../../../context/ThemeContext';
 
 /** A cell of a dish's `column` in the count table, in the tint of its bowl type. */
 export default function DishCell({ column: { type, width }, style, children }) {
-  const backgroundColor = useTheme().tones[type].ground;
-  return <View style={[styles.cell, { width, backgroundColor }, style]}>{children}</View>;
+  const { colors, tones } = useTheme();
+  const columnStyle = { width, backgroundColor: tones[type].ground, borderColor: colors.card };
+  return <View style={[styles.cell, columnStyle, style]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  cell: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: 2 },
+  // The border separates two dishes of the same type, which share a tint.
+  cell: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderRightWidth: 2,
+  },
 });

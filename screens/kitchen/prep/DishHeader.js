@@ -13,13 +13,17 @@ import DishCell from './DishCell';
  * that runs from the table's left edge to the column. `columnsToRight` continue down past it.
  */
 export default function DishHeader({ column, columnsToRight, pictureSize }) {
-  const { tones } = useTheme();
+  const { colors, tones } = useTheme();
   const { type, name, photoUrl, bowls } = column;
   const typeBehindCorner = columnsToRight[0]?.type ?? type;
 
   return (
     <Row gap={0} align="stretch" style={{ backgroundColor: tones[typeBehindCorner].ground }}>
-      <Stack gap={0} grow style={[styles.name, { backgroundColor: tones[type].ground }]}>
+      <Stack
+        gap={0}
+        grow
+        style={[styles.name, { backgroundColor: tones[type].ground, borderColor: colors.card }]}
+      >
         <Text type="heading">{name}</Text>
         <Text type="smallStrong" color={type}>
           {bowlsInWords(bowls, type)}
@@ -36,6 +40,6 @@ export default function DishHeader({ column, columnsToRight, pictureSize }) {
 }
 
 const styles = StyleSheet.create({
-  name: { justifyContent: 'center', paddingVertical: 8, paddingLeft: GUTTER },
-  corner: { paddingVertical: 5, borderTopRightRadius: RADIUS.card },
+  name: { justifyContent: 'center', paddingVertical: 8, paddingLeft: GUTTER, borderTopWidth: 2 },
+  corner: { paddingVertical: 5, borderTopWidth: 2, borderTopRightRadius: RADIUS.card },
 });

@@ -37,7 +37,7 @@ export default function OrderRow({ row: { orders, isLast }, view, work }) {
           <StatusBadge status={status} style={styles.aside} />
         </Row>
         <Row gap={8}>
-          <Text type="small" color="soft" numberOfLines={1} grow>
+          <Text type="small" color="soft" numberOfLines={2} grow>
             {desk}
           </Text>
           {note === riderName && (

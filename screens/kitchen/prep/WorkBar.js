@@ -54,7 +54,13 @@ export default function WorkBar({ view, work, now }) {
         <Row gap={8} wrap style={styles.actions}>
           {!areOverdue && <RidersButton onPress={chooseRiders} />}
           {areOverdue && byHand && (
-            <Button compact kind="soft" label="Not delivered" onPress={askFailReason} />
+            <Button
+              compact
+              kind="soft"
+              label="Not delivered"
+              onPress={askFailReason}
+              style={styles.failButton}
+            />
           )}
           <NextStep {...{ orders, byHand, work, now }} onNoRider={chooseRiders} />
         </Row>
@@ -76,6 +82,7 @@ const useStyles = themedStyles(({ colors, shadows }) => ({
     boxShadow: shadows.floating,
   },
   actions: { minHeight: TOUCH, alignContent: 'center' },
+  failButton: { flexGrow: 1 },
   selection: { marginTop: -6 },
-  count: { flexGrow: 1, marginLeft: 8 },
+  count: { flexGrow: 1, marginLeft: 8, paddingVertical: 8 },
 }));

@@ -28,6 +28,7 @@ export default function ReplaceDishSheet({ menu, item, dates, busy, onChoose, on
         others.length ? (
           <Button
             needsConnection
+            kind="danger"
             label="Replace and delete"
             disabled={!chosen}
             busy={busy}
